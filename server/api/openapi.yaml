@@ -1,0 +1,47 @@
+openapi: 3.0.3
+info:
+  title: Capnora API
+  version: 1.0.0
+  description: >-
+    JSON in camelCase. Calendar dates are YYYY-MM-DD, instants are RFC 3339, money is integer cents,
+    and errors are RFC 9457 problem documents.
+security:
+  - accessToken: []
+components:
+  securitySchemes:
+    accessToken: { type: http, scheme: bearer, bearerFormat: JWT }
+# `go generate` rewrites the index below from the feature files in this directory.
+paths:
+  /me: { $ref: 'account.yaml#/paths/~1me' }
+  /auth/signup: { $ref: 'auth.yaml#/paths/~1auth~1signup' }
+  /auth/code/request: { $ref: 'auth.yaml#/paths/~1auth~1code~1request' }
+  /auth/code/verify: { $ref: 'auth.yaml#/paths/~1auth~1code~1verify' }
+  /auth/login: { $ref: 'auth.yaml#/paths/~1auth~1login' }
+  /auth/refresh: { $ref: 'auth.yaml#/paths/~1auth~1refresh' }
+  /auth/logout: { $ref: 'auth.yaml#/paths/~1auth~1logout' }
+  /me/password: { $ref: 'auth.yaml#/paths/~1me~1password' }
+  /catalog: { $ref: 'catalog.yaml#/paths/~1catalog' }
+  /credentials: { $ref: 'credential.yaml#/paths/~1credentials' }
+  /credentials/{id}: { $ref: 'credential.yaml#/paths/~1credentials~1{id}' }
+  /credentials/{id}/versions: { $ref: 'credential.yaml#/paths/~1credentials~1{id}~1versions' }
+  /files: { $ref: 'document.yaml#/paths/~1files' }
+  /files/{id}: { $ref: 'document.yaml#/paths/~1files~1{id}' }
+  /files/{id}/references: { $ref: 'document.yaml#/paths/~1files~1{id}~1references' }
+  /files/{id}/thumbnail: { $ref: 'document.yaml#/paths/~1files~1{id}~1thumbnail' }
+  /files/{id}/pages/{pageNumber}: { $ref: 'document.yaml#/paths/~1files~1{id}~1pages~1{pageNumber}' }
+  /files/{id}/unlock: { $ref: 'document.yaml#/paths/~1files~1{id}~1unlock' }
+  /healthz: { $ref: 'health.yaml#/paths/~1healthz' }
+  /readyz: { $ref: 'health.yaml#/paths/~1readyz' }
+  /packets: { $ref: 'packet.yaml#/paths/~1packets' }
+  /packets/{id}: { $ref: 'packet.yaml#/paths/~1packets~1{id}' }
+  /packets/{id}/contents: { $ref: 'packet.yaml#/paths/~1packets~1{id}~1contents' }
+  /packets/{id}/pages/{pageNumber}: { $ref: 'packet.yaml#/paths/~1packets~1{id}~1pages~1{pageNumber}' }
+  /packets/{id}/pdf: { $ref: 'packet.yaml#/paths/~1packets~1{id}~1pdf' }
+  /packets/{id}/share-links: { $ref: 'sharelink.yaml#/paths/~1packets~1{id}~1share-links' }
+  /share-links/{id}: { $ref: 'sharelink.yaml#/paths/~1share-links~1{id}' }
+  /share-links/{id}/events: { $ref: 'sharelink.yaml#/paths/~1share-links~1{id}~1events' }
+  /share/{token}: { $ref: 'sharelink.yaml#/paths/~1share~1{token}' }
+  /share/{token}/packet.pdf: { $ref: 'sharelink.yaml#/paths/~1share~1{token}~1packet.pdf' }
+  /share/{token}/packet.zip: { $ref: 'sharelink.yaml#/paths/~1share~1{token}~1packet.zip' }
+  /share/{token}/items/{id}: { $ref: 'sharelink.yaml#/paths/~1share~1{token}~1items~1{id}' }
+  /fonts/{name}: { $ref: 'sharelink.yaml#/paths/~1fonts~1{name}' }

@@ -1,0 +1,64 @@
+// Command capnora is the production server. It reads its settings from the environment.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/caarlos0/env/v11"
+
+	"capnora.app/server/internal/app"
+	"capnora.app/server/internal/platform/clock"
+	"capnora.app/server/internal/platform/config"
+	"capnora.app/server/internal/platform/converter"
+	"capnora.app/server/internal/platform/mail"
+	"capnora.app/server/internal/platform/postgres"
+)
+
+func main() {
+	converter.ServeIfChild()
+	if err := run(); err != nil {
+		fmt.Fprintln(os.Stderr, "capnora:", err)
+		os.Exit(1)
+	}
+}
+
+func run() error {
+	ctx, stop := signal.NotifyContext(context.Background(), syscall.SIGINT, syscall.SIGTERM)
+	defer stop()
+	settings, err := config.Load(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	pool, err := postgres.Connect(ctx, settings.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+	if err := postgres.Migrate(ctx, pool); err != nil {
+		return err
+	}
+	converterPool, err := converter.NewPool(converter.Options{
+		ProcessCount: settings.ConverterProcesses, CacheDirectory: settings.ConverterCacheDirectory,
+	})
+	if err != nil {
+		return err
+	}
+	defer converterPool.Close()
+	server, err := app.New(app.Options{
+		Converter: converterPool,
+		Config:    settings,
+		Logger:    slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
+		Pool:      pool,
+		Clock:     clock.System{},
+		Mailer:    mail.SMTPSender{Settings: settings.SMTP},
+	})
+	if err != nil {
+		return err
+	}
+	return server.Serve(ctx)
+}

@@ -1,0 +1,126 @@
+package auth
+
+import (
+	"context"
+	"crypto/hmac"
+	"net/http"
+	"time"
+
+	"github.com/google/uuid"
+
+	"capnora.app/server/internal/db"
+	"capnora.app/server/internal/feature/account"
+	"capnora.app/server/internal/platform/problem"
+	"capnora.app/server/internal/platform/secret"
+)
+
+const (
+	codeLifetime    = 10 * time.Minute
+	maxCodeFailures = 5
+)
+
+var (
+	errWrongCode   = problem.New(http.StatusUnprocessableEntity, "wrong_code", "That code isn’t right. Check it and try again.")
+	errCodeExpired = problem.New(http.StatusUnprocessableEntity, "code_expired", "That code has expired. Ask for a new one.")
+	errCodeLocked  = problem.New(http.StatusTooManyRequests, "code_locked", "Too many wrong codes. Ask for a new one.")
+)
+
+func (h *handler) SignUp(ctx context.Context, request SignUpRequestObject) (SignUpResponseObject, error) {
+	params := db.CreateChallengeParams{Email: request.Body.Email, AccountType: new(string(request.Body.AccountType))}
+	if request.Body.Password != nil {
+		var err error
+		if params.PasswordHash, err = secret.HashPassword(*request.Body.Password, "password", minPasswordLength); err != nil {
+			return nil, err
+		}
+	}
+	challenge, err := h.createChallenge(ctx, params)
+	return SignUp202JSONResponse(challenge), err
+}
+
+func (h *handler) RequestCode(ctx context.Context, request RequestCodeRequestObject) (RequestCodeResponseObject, error) {
+	challenge, err := h.createChallenge(ctx, db.CreateChallengeParams{Email: request.Body.Email})
+	return RequestCode202JSONResponse(challenge), err
+}
+
+func (h *handler) VerifyCode(ctx context.Context, request VerifyCodeRequestObject) (VerifyCodeResponseObject, error) {
+	var session Session
+	err := h.consumeCode(ctx, request.Body.ChallengeID, request.Body.Code, func(tx *db.Tx, challenge db.CodeChallenge) error {
+		user, err := findOrCreateUser(ctx, tx, challenge)
+		if err != nil {
+			return err
+		}
+		session, err = h.startSession(ctx, tx, user, signInByCode)
+		return err
+	})
+	return VerifyCode200JSONResponse(session), err
+}
+
+// createChallenge never looks the address up, so neither its reply nor its duration reveals a registration.
+func (h *handler) createChallenge(ctx context.Context, params db.CreateChallengeParams) (Challenge, error) {
+	params.ID = uuid.New()
+	params.Email = account.NormalizeEmail(params.Email)
+	params.ExpiresAt = h.Clock.Now().Add(codeLifetime)
+	err := h.Database.Transact(ctx, func(tx *db.Tx) error {
+		if _, err := codeRequestThrottle.reserveAttempt(ctx, tx, params.Email); err != nil {
+			return err
+		}
+		if err := tx.CreateChallenge(ctx, params); err != nil {
+			return err
+		}
+		return tx.EnqueueJobs(ctx, sendCodeArgs{ChallengeID: params.ID})
+	})
+	return Challenge{ChallengeID: params.ID}, err
+}
+
+// consumeCode runs onVerified in the transaction that ends the challenge. A wrong code commits the failure count.
+func (h *handler) consumeCode(ctx context.Context, challengeID uuid.UUID, code string, onVerified func(*db.Tx, db.CodeChallenge) error) error {
+	isCorrect := false
+	err := h.Database.Transact(ctx, func(tx *db.Tx) error {
+		challenge, err := tx.GetChallengeForUpdate(ctx, db.GetChallengeForUpdateParams{ID: challengeID, Now: tx.Now})
+		switch {
+		case db.IsNoRows(err):
+			return errCodeExpired
+		case err != nil:
+			return err
+		case challenge.FailureCount >= maxCodeFailures:
+			return errCodeLocked
+		}
+		attemptID, err := codeFailureThrottle.reserveAttempt(ctx, tx, challenge.Email)
+		if err != nil {
+			return err
+		}
+		if isCorrect = hmac.Equal(challenge.CodeHash, h.hashCode(challengeID, code)); !isCorrect {
+			return tx.IncrementChallengeFailures(ctx, challengeID)
+		}
+		if err := tx.DeleteAttempt(ctx, attemptID); err != nil {
+			return err
+		}
+		if err := tx.DeleteChallenge(ctx, challengeID); err != nil {
+			return err
+		}
+		return onVerified(tx, challenge)
+	})
+	if err == nil && !isCorrect {
+		return errWrongCode
+	}
+	return err
+}
+
+// hashCode is keyed, because a plain hash of six digits can be reversed by trying them all.
+func (h *handler) hashCode(challengeID uuid.UUID, code string) []byte {
+	return secret.ComputeMAC(h.Config.SigningKey, "code", challengeID.String(), code)
+}
+
+// findOrCreateUser leaves an existing account unchanged: a sign-up for its address is only a sign-in.
+func findOrCreateUser(ctx context.Context, tx *db.Tx, challenge db.CodeChallenge) (db.User, error) {
+	user, err := tx.GetUserByEmail(ctx, challenge.Email)
+	if !db.IsNoRows(err) {
+		return user, err
+	}
+	if challenge.AccountType == nil {
+		return db.User{}, errCodeExpired
+	}
+	return tx.CreateUser(ctx, db.CreateUserParams{
+		ID: uuid.New(), Email: challenge.Email, PasswordHash: challenge.PasswordHash, AccountType: *challenge.AccountType, CreatedAt: tx.Now,
+	})
+}

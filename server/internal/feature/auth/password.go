@@ -1,0 +1,123 @@
+package auth
+
+import (
+	"bytes"
+	"context"
+	"errors"
+	"net/http"
+	"sync"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"capnora.app/server/internal/audit"
+	"capnora.app/server/internal/authorization"
+	"capnora.app/server/internal/db"
+	"capnora.app/server/internal/feature/account"
+	"capnora.app/server/internal/platform/problem"
+	"capnora.app/server/internal/platform/secret"
+)
+
+const (
+	minPasswordLength = 8
+	// passwordResetWindow is how long a code sign-in can replace the password without the current one.
+	passwordResetWindow = 15 * time.Minute
+)
+
+var errWrongPassword = problem.New(http.StatusUnauthorized, "wrong_credentials", "That email and password don’t match.")
+
+// getDummyHash is compared when there is no password, so that a refusal always takes as long.
+var getDummyHash = sync.OnceValue(func() []byte {
+	return lo.Must(secret.HashPassword(secret.GenerateToken(), "password", minPasswordLength))
+})
+
+func (h *handler) LogIn(ctx context.Context, request LogInRequestObject) (LogInResponseObject, error) {
+	verified, err := h.verifyPassword(ctx, account.NormalizeEmail(request.Body.Email), request.Body.Password)
+	if err != nil {
+		return nil, err
+	}
+	var session Session
+	err = h.Database.Transact(ctx, func(tx *db.Tx) error {
+		// A password change that commits during the comparison must not leave this session behind.
+		user, err := tx.GetUserForUpdate(ctx, verified.ID)
+		if err != nil {
+			return err
+		}
+		if !bytes.Equal(user.PasswordHash, verified.PasswordHash) {
+			return errWrongPassword
+		}
+		session, err = h.startSession(ctx, tx, user, signInByPassword)
+		return err
+	})
+	return LogIn200JSONResponse(session), err
+}
+
+func (h *handler) SetPassword(ctx context.Context, request SetPasswordRequestObject) (SetPasswordResponseObject, error) {
+	user, err := h.Database.GetUser(ctx, authorization.GetUserID(ctx))
+	if err != nil {
+		return nil, err
+	}
+	if err := h.authorizePasswordChange(ctx, user.Email, request.Body.CurrentPassword); err != nil {
+		return nil, err
+	}
+	if user.PasswordHash, err = secret.HashPassword(request.Body.NewPassword, "newPassword", minPasswordLength); err != nil {
+		return nil, err
+	}
+	var session Session
+	err = h.Database.Transact(ctx, func(tx *db.Tx) error {
+		if err := tx.SetPasswordHash(ctx, db.SetPasswordHashParams{ID: user.ID, PasswordHash: user.PasswordHash}); err != nil {
+			return err
+		}
+		if err := tx.DeleteUserSessions(ctx, user.ID); err != nil {
+			return err
+		}
+		if session, err = h.startSession(ctx, tx, user, signInByPassword); err != nil {
+			return err
+		}
+		return audit.RecordOwnAction(ctx, tx, user.ID, "password.changed", user.ID)
+	})
+	return SetPassword200JSONResponse(session), err
+}
+
+func (h *handler) authorizePasswordChange(ctx context.Context, email string, currentPassword *string) error {
+	if currentPassword != nil {
+		_, err := h.verifyPassword(ctx, email, *currentPassword)
+		if errors.Is(err, errWrongPassword) {
+			return problem.NewFieldError("currentPassword", "That isn’t your current password.")
+		}
+		return err
+	}
+	session, err := h.Database.GetSession(ctx, authorization.GetPrincipal(ctx).SessionID)
+	if err != nil {
+		return err
+	}
+	if session.SignInMethod != signInByCode || h.Clock.Now().Sub(session.CreatedAt) > passwordResetWindow {
+		return problem.New(http.StatusForbidden, "reauthentication_required", "Enter your current password, or sign in again with an emailed code.")
+	}
+	return nil
+}
+
+// verifyPassword compares outside any transaction, so that bcrypt holds no database connection.
+func (h *handler) verifyPassword(ctx context.Context, email, password string) (db.User, error) {
+	var attemptID uuid.UUID
+	err := h.Database.Transact(ctx, func(tx *db.Tx) (err error) {
+		attemptID, err = passwordFailureThrottle.reserveAttempt(ctx, tx, email)
+		return err
+	})
+	if err != nil {
+		return db.User{}, err
+	}
+	user, err := h.Database.GetUserByEmail(ctx, email)
+	if err != nil && !db.IsNoRows(err) {
+		return db.User{}, err
+	}
+	hash := user.PasswordHash
+	if hash == nil {
+		hash = getDummyHash()
+	}
+	if !secret.VerifyPassword(hash, password) {
+		return db.User{}, errWrongPassword
+	}
+	return user, h.Database.DeleteAttempt(ctx, attemptID)
+}

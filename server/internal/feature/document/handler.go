@@ -1,0 +1,96 @@
+// Package document owns uploaded files, their metadata and their renditions.
+package document
+
+import (
+	"context"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/samber/lo"
+
+	"capnora.app/server/internal/authorization"
+	"capnora.app/server/internal/db"
+	"capnora.app/server/internal/feature"
+	"capnora.app/server/internal/platform/httpserver"
+	"capnora.app/server/internal/platform/paging"
+	"capnora.app/server/internal/platform/text"
+	"capnora.app/server/internal/record"
+)
+
+var documents = record.Collection[db.Document]{
+	Name:      "document",
+	GetRow:    (*db.Queries).GetDocument,
+	DeleteRow: (*db.Queries).DeleteDocument,
+	GetMetadata: func(row db.Document) record.Metadata {
+		return record.Metadata{OwnerID: row.OwnerID, UpdatedAt: row.UpdatedAt}
+	},
+}
+
+type handler struct {
+	feature.Dependencies
+}
+
+type discardFilesArgs struct{}
+
+func (discardFilesArgs) Kind() string { return "discard_unreferenced_files" }
+
+// Register adds the feature's routes and jobs.
+func Register(registry *feature.Registry, dependencies feature.Dependencies) {
+	h := &handler{dependencies}
+	mountRoutes(registry.Router, h)
+	registry.Router.Get("/files/{id}", httpserver.HandleErrors(h.downloadOriginal))
+	registry.Router.Get("/files/{id}/thumbnail", httpserver.HandleErrors(h.downloadThumbnail))
+	registry.Router.Get("/files/{id}/pages/{pageNumber}", httpserver.HandleErrors(h.downloadPageImage))
+	feature.AddJob(registry, h.processDocument)
+	feature.AddPeriodicJob(registry, 5*time.Minute, func(ctx context.Context, _ discardFilesArgs) error {
+		return h.Files.DiscardUnreferenced(ctx)
+	})
+}
+
+func (h *handler) ListDocuments(ctx context.Context, request ListDocumentsRequestObject) (ListDocumentsResponseObject, error) {
+	rows, nextCursor, err := paging.LoadPage(paging.Query[db.Document, uuid.UUID]{
+		Cursor: request.Params.Cursor,
+		Limit:  request.Params.Limit,
+		GetKey: func(row db.Document) uuid.UUID { return row.ID },
+		ListRows: func(afterID uuid.UUID, rowLimit int) ([]db.Document, error) {
+			return h.Database.ListDocuments(ctx, db.ListDocumentsParams{OwnerID: authorization.GetUserID(ctx), AfterID: afterID, RowLimit: rowLimit})
+		},
+	})
+	if err != nil {
+		return nil, err
+	}
+	items := lo.Map(rows, func(row db.Document, _ int) Document { return ConvertDocument(row) })
+	return ListDocuments200JSONResponse{Items: items, NextCursor: nextCursor}, nil
+}
+
+func (h *handler) UpdateDocument(ctx context.Context, request UpdateDocumentRequestObject) (UpdateDocumentResponseObject, error) {
+	params := db.UpdateDocumentParams{ID: request.ID, OwnerID: authorization.GetUserID(ctx), Name: text.TrimOptional(request.Body.Name), Now: h.Clock.Now()}
+	if request.Body.Tags != nil {
+		trimmedTags := lo.Map(request.Body.Tags, func(tag string, _ int) string { return strings.TrimSpace(tag) })
+		params.Tags = lo.UniqBy(trimmedTags, strings.ToLower)
+	}
+	row, err := h.Database.UpdateDocument(ctx, params)
+	if err != nil {
+		return nil, err
+	}
+	return UpdateDocument200JSONResponse(ConvertDocument(row)), nil
+}
+
+func (h *handler) DeleteDocument(ctx context.Context, request DeleteDocumentRequestObject) (DeleteDocumentResponseObject, error) {
+	return DeleteDocument204Response{}, documents.Delete(ctx, h.Database, request.ID)
+}
+
+func (h *handler) ListDocumentReferences(ctx context.Context, request ListDocumentReferencesRequestObject) (ListDocumentReferencesResponseObject, error) {
+	if _, err := documents.Get(ctx, h.Database.Queries, request.ID); err != nil {
+		return nil, err
+	}
+	rows, err := h.Database.ListDocumentReferences(ctx, request.ID)
+	if err != nil {
+		return nil, err
+	}
+	items := lo.Map(rows, func(row db.ListDocumentReferencesRow, _ int) DocumentReference {
+		return DocumentReference{Kind: DocumentReferenceKind(row.Kind), ID: row.ID, Name: row.Name}
+	})
+	return ListDocumentReferences200JSONResponse{Items: items}, nil
+}

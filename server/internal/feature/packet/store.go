@@ -1,0 +1,50 @@
+package packet
+
+import (
+	"context"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"capnora.app/server/internal/authorization"
+	"capnora.app/server/internal/db"
+	"capnora.app/server/internal/record"
+)
+
+func storePacket(ctx context.Context, tx *db.Tx, id uuid.UUID, input PacketInput, metadata record.Metadata) error {
+	credentialIDs, err := authorization.ResolveOwnedCredentials(ctx, tx, input.CredentialIds)
+	if err != nil {
+		return err
+	}
+	documentIDs, err := authorization.ResolveOwnedDocuments(ctx, tx, input.DocumentIds)
+	if err != nil {
+		return err
+	}
+	err = tx.UpsertPacket(ctx, db.UpsertPacketParams{
+		ID: id, OwnerID: metadata.OwnerID, Name: strings.TrimSpace(input.Name), CreatedAt: tx.Now, UpdatedAt: metadata.UpdatedAt,
+	})
+	if err != nil {
+		return err
+	}
+	return replaceSelection(ctx, tx, id, credentialIDs, documentIDs)
+}
+
+func replaceSelection(ctx context.Context, tx *db.Tx, packetID uuid.UUID, credentialIDs, documentIDs []uuid.UUID) error {
+	if err := tx.DeletePacketCredentials(ctx, packetID); err != nil {
+		return err
+	}
+	if err := tx.CreatePacketCredentials(ctx, db.CreatePacketCredentialsParams{PacketID: packetID, CredentialIds: credentialIDs}); err != nil {
+		return err
+	}
+	if err := tx.DeletePacketDocuments(ctx, packetID); err != nil {
+		return err
+	}
+	if err := tx.CreatePacketDocuments(ctx, db.CreatePacketDocumentsParams{PacketID: packetID, DocumentIds: documentIDs}); err != nil {
+		return err
+	}
+	contents, err := readContents(ctx, tx.Queries, packetID, tx.Now)
+	if err != nil {
+		return err
+	}
+	return contents.checkLimits()
+}

@@ -1,0 +1,86 @@
+// Package postgres owns the connection pool and schema migration.
+package postgres
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/golang-migrate/migrate/v4"
+	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
+	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
+	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+	"github.com/riverqueue/river/rivermigrate"
+
+	"capnora.app/server/migrations"
+)
+
+// Connect opens a pool and checks that the database answers.
+func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
+	config, err := pgxpool.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
+		connection.TypeMap().RegisterType(&pgtype.Type{
+			Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+		})
+		return nil
+	}
+	pool, err := pgxpool.NewWithConfig(ctx, config)
+	if err != nil {
+		return nil, fmt.Errorf("create connection pool: %w", err)
+	}
+	if err := pool.Ping(ctx); err != nil {
+		pool.Close()
+		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
+	}
+	return pool, nil
+}
+
+// Migrate brings River's tables and the application's schema to the newest version.
+// Instances that start together take turns.
+func Migrate(ctx context.Context, pool *pgxpool.Pool) (err error) {
+	// River's migrator takes no lock. Closing this connection releases the one taken for it.
+	lockConnection, err := pgx.ConnectConfig(ctx, pool.Config().ConnConfig)
+	if err != nil {
+		return fmt.Errorf("connect for the migration lock: %w", err)
+	}
+	defer func() { err = errors.Join(err, lockConnection.Close(ctx)) }()
+	if _, err := lockConnection.Exec(ctx, "SELECT pg_advisory_lock(hashtextextended('migrations', 0))"); err != nil {
+		return fmt.Errorf("acquire the migration lock: %w", err)
+	}
+	jobMigrator, err := rivermigrate.New(riverpgxv5.New(pool), nil)
+	if err != nil {
+		return fmt.Errorf("create job migrator: %w", err)
+	}
+	if _, err := jobMigrator.Migrate(ctx, rivermigrate.DirectionUp, nil); err != nil {
+		return fmt.Errorf("migrate job tables: %w", err)
+	}
+	return migrateSchema(pool)
+}
+
+func migrateSchema(pool *pgxpool.Pool) (err error) {
+	source, err := iofs.New(migrations.Files, ".")
+	if err != nil {
+		return fmt.Errorf("read migrations: %w", err)
+	}
+	driver, err := migratepgx.WithInstance(stdlib.OpenDBFromPool(pool), &migratepgx.Config{})
+	if err != nil {
+		return fmt.Errorf("open migration driver: %w", err)
+	}
+	defer func() { err = errors.Join(err, driver.Close()) }()
+	migrator, err := migrate.NewWithInstance("iofs", source, "pgx", driver)
+	if err != nil {
+		return fmt.Errorf("create schema migrator: %w", err)
+	}
+	if err := migrator.Up(); err != nil && !errors.Is(err, migrate.ErrNoChange) {
+		return fmt.Errorf("migrate schema: %w", err)
+	}
+	return nil
+}
