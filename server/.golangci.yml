@@ -30,7 +30,7 @@ linters:
       exclude-functions: ['(io.Closer).Close', '(io.ReadCloser).Close', fmt.Fprintf, fmt.Fprintln]
     exhaustive:
       default-signifies-exhaustive: true
-      ignore-enum-types: 'go-pdfium'
+      ignore-types: 'go-pdfium'
 formatters:
   enable: [gofmt, goimports]
   settings:

@@ -113,8 +113,9 @@ components:
         baseUpdatedAt: { type: string, format: date-time }
     PacketContents:
       type: object
-      required: [items, pageCount, sizeBytes]
+      required: [items, pageCount, sizeBytes, hasPendingFiles]
       properties:
+        hasPendingFiles: { type: boolean, description: 'While true, the page counts are provisional.' }
         items: { type: array, items: { $ref: '#/components/schemas/PacketItem' } }
         pageCount: { type: integer }
         sizeBytes: { type: integer, format: int64, description: The size of the attachments' renditions. }

@@ -102,7 +102,9 @@ func (h *handler) GetPacketContents(ctx context.Context, request GetPacketConten
 	items := lo.Map(contents.Items, func(item Item, index int) PacketItem {
 		return PacketItem{ID: item.ID, Title: item.Title, PageCount: item.CountPages(), FirstPageNumber: lo.EmptyableToPtr(layout.itemPageNumbers[index])}
 	})
-	return GetPacketContents200JSONResponse{Items: items, PageCount: layout.PageCount, SizeBytes: contents.sumRenditionBytes()}, nil
+	return GetPacketContents200JSONResponse{
+		Items: items, PageCount: layout.PageCount, SizeBytes: contents.sumRenditionBytes(), HasPendingFiles: contents.HasPendingFiles(),
+	}, nil
 }
 
 func (h *handler) convertPacket(row db.PacketRecord) Packet {

@@ -22,7 +22,7 @@ import (
 
 func createRenditions(t *testing.T, mimeType string, content []byte) converter.Renditions {
 	t.Parallel()
-	renditions, err := localapp.Converter.CreateRenditions(t.Context(), converter.Source{Content: content, MIMEType: mimeType})
+	renditions, err := localapp.GetConverter().CreateRenditions(t.Context(), converter.Source{Content: content, MIMEType: mimeType})
 	require.NoError(t, err)
 	return renditions
 }

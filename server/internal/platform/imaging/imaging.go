@@ -48,8 +48,12 @@ func Downscale(picture image.Image, maxSide int) image.Image {
 	return imaging.PasteOntoBackground(scaled, color.White)
 }
 
-// EncodeJPEG returns a JPEG without metadata.
+// EncodeJPEG returns an opaque picture as a JPEG without metadata.
 func EncodeJPEG(picture image.Image) ([]byte, error) {
+	// The encoder has a fast path for RGBA, whose pixels equal those of an opaque NRGBA.
+	if pixels, ok := picture.(*image.NRGBA); ok {
+		picture = (*image.RGBA)(pixels)
+	}
 	var encoded bytes.Buffer
 	if err := jpeg.Encode(&encoded, picture, &jpeg.Options{Quality: jpegQuality}); err != nil {
 		return nil, fmt.Errorf("encode JPEG of size %v: %w", picture.Bounds().Size(), err)

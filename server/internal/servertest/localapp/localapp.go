@@ -10,6 +10,7 @@ import (
 	"os"
 	"path/filepath"
 	"slices"
+	"sync"
 
 	"filippo.io/age"
 	"github.com/samber/lo"
@@ -29,8 +30,10 @@ func init() {
 	converter.ServeIfChild()
 }
 
-// Converter is shared by every Instance of this process. Its children exit with the process.
-var Converter = lo.Must(converter.NewPool(converter.Options{ProcessCount: 2, CacheDirectory: GetCacheDirectory()}))
+// GetConverter returns the pool that every Instance of this process shares. Its children exit with the process.
+var GetConverter = sync.OnceValue(func() *converter.Pool {
+	return lo.Must(converter.NewPool(converter.Options{ProcessCount: 2, CacheDirectory: GetCacheDirectory()}))
+})
 
 // Options configures an Instance.
 type Options struct {
@@ -102,7 +105,7 @@ func (i *Instance) assemble(ctx context.Context, options Options) error {
 		return err
 	}
 	i.App, err = app.New(app.Options{
-		Config: settings, Logger: options.Logger, Pool: pool, Converter: Converter, Clock: options.Clock, Mailer: i.Mailbox,
+		Config: settings, Logger: options.Logger, Pool: pool, Converter: GetConverter(), Clock: options.Clock, Mailer: i.Mailbox,
 	})
 	return err
 }
