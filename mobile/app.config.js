@@ -1,0 +1,41 @@
+const APPLICATION_ID = 'app.capnora.mobile';
+const BRAND_COLOR = '#1F4F86';
+
+// Absolute, so that the development config can extend this one from its own directory.
+function resolveAsset(name) {
+  return require.resolve(`./assets/${name}`);
+}
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Capnora',
+  slug: 'capnora',
+  scheme: 'capnora',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: resolveAsset('icon.png'),
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  android: {
+    package: APPLICATION_ID,
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: resolveAsset('mark.png'), backgroundColor: BRAND_COLOR },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    'expo-font',
+    'expo-image',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    ['expo-splash-screen', { image: resolveAsset('mark.png'), imageWidth: 200, backgroundColor: BRAND_COLOR }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Capnora uses the camera to photograph your licenses, cards and receipts.',
+        photosPermission: 'Capnora attaches the photos you choose to your records.',
+        microphonePermission: false,
+      },
+    ],
+  ],
+};

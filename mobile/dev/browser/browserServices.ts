@@ -1,0 +1,29 @@
+import { TextInput } from 'react-native';
+
+import type { Services } from '@/services/services';
+
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserFiles, browserSharing } from './browserFiles';
+
+/** Replaces the capabilities that a browser lacks. The other native adapters work there as they are. */
+export function createBrowserServices(nativeServices: Services): Services {
+  // The bottom sheet's text input calls a method that react-native-web does not have.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // Inputs draw their own focus border.
+  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none; }</style>');
+
+  return {
+    ...nativeServices,
+    datePicker: { presentation: 'inline', Picker: BrowserDatePicker },
+    files: browserFiles,
+    haptics: { playTap: () => undefined },
+    printing: { printFile: async (file) => void window.open(file.uri) },
+    secureStore: {
+      getItem: async (key) => localStorage.getItem(key),
+      setItem: async (key, value) => localStorage.setItem(key, value),
+      deleteItem: async (key) => localStorage.removeItem(key),
+    },
+    sharing: { ...nativeServices.sharing, ...browserSharing },
+    systemSettings: { openAppSettings: async () => window.alert('On a phone, this opens the app’s system settings.') },
+  };
+}

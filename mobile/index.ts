@@ -1,0 +1,13 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { createNativeServices } from '@/services/nativeServices';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL was not set when the app was built');
+}
+const services = createNativeServices(apiUrl);
+
+registerRootComponent(() => createElement(App, { services }));

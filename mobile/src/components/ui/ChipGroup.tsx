@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { radii, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/useTheme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ChipGroupProps<Value> {
+  options: readonly { value: Value; label: string }[];
+  selectedValues: readonly Value[];
+  onPress: (value: Value) => void;
+  role?: 'radio' | 'checkbox';
+  /** Keeps the chips on one line that scrolls to the screen's edges, instead of wrapping. */
+  isScrollable?: boolean;
+}
+
+export function ChipGroup<Value>({
+  options,
+  selectedValues,
+  onPress,
+  role = 'radio',
+  isScrollable,
+}: ChipGroupProps<Value>): ReactNode {
+  const styles = useStyles();
+  const chips = options.map(({ value, label }) => {
+    const isSelected = selectedValues.includes(value);
+    return (
+      <Touchable
+        key={String(value)}
+        role={role}
+        aria-checked={isSelected}
+        onPress={() => onPress(value)}
+        style={styles.target}
+      >
+        <View style={[styles.chip, isSelected && styles.selected]}>
+          <Text variant={isSelected ? 'strong' : 'body'} color={isSelected ? 'onBrand' : 'text'} style={styles.label}>
+            {label}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  });
+
+  if (!isScrollable) return <View style={styles.wrapped}>{chips}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.line}
+    >
+      {chips}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: 2 },
+  scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  line: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  target: { maxWidth: 300 },
+  chip: {
+    paddingHorizontal: 14,
+    paddingVertical: 7,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  selected: { borderColor: colors.brand, backgroundColor: colors.brand },
+  label: { fontSize: 14, textAlign: 'center' },
+}));

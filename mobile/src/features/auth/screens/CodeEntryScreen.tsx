@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { useToast } from '@/components/feedback/ToastProvider';
+import { CODE_LENGTH, CodeField } from '@/components/form/CodeField';
+import { FormScreen } from '@/components/form/FormScreen';
+import { useZodForm } from '@/components/form/useZodForm';
+import { Introduction } from '@/components/layout/Introduction';
+import { TextButton } from '@/components/ui/TextButton';
+import type { ScreenProps } from '@/config/routes';
+import { useAction } from '@/hooks/useAction';
+
+import { useAuthentication } from '../hooks/useAuthentication';
+
+const schema = z.object({ code: z.string().length(CODE_LENGTH, 'Enter all 6 digits.') });
+
+export function CodeEntryScreen({ navigation, route }: ScreenProps<'CodeEntry'>): ReactNode {
+  const { request, challengeId } = route.params;
+  const { requestCode, verifyCode, startSession } = useAuthentication();
+  const showToast = useToast();
+  const form = useZodForm(schema, { code: '' });
+
+  const resendCode = useAction(async () => {
+    navigation.setParams({ challengeId: await requestCode(request) });
+    form.reset();
+    showToast('We sent a new code');
+  });
+
+  async function submitCode({ code }: z.infer<typeof schema>): Promise<void> {
+    const session = await verifyCode(challengeId, code);
+    if (request.purpose === 'passwordReset') navigation.replace('NewPassword', { session });
+    else await startSession(session);
+  }
+
+  return (
+    <FormScreen
+      key={challengeId}
+      isStep
+      title="Enter your code"
+      form={form}
+      submitLabel="Continue"
+      onSubmit={submitCode}
+    >
+      <Introduction
+        title="Check your email"
+        message={`We sent a message to ${request.email}. Its code works for 10 minutes.`}
+      />
+      <CodeField form={form} name="code" label="6-digit code" />
+      <TextButton label="Send a new code" onPress={resendCode.run} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { FormScreen } from '@/components/form/FormScreen';
+import { TextField } from '@/components/form/TextField';
+import { useZodForm } from '@/components/form/useZodForm';
+import { Introduction } from '@/components/layout/Introduction';
+import type { ScreenProps } from '@/config/routes';
+
+import { useAuthentication } from '../hooks/useAuthentication';
+import { emailSchema } from '../schemas';
+
+const schema = z.object({ email: emailSchema });
+
+const TITLES = { signIn: 'Sign in with a code', passwordReset: 'Reset your password' };
+
+export function CodeRequestScreen({ navigation, route }: ScreenProps<'CodeRequest'>): ReactNode {
+  const { purpose, email } = route.params;
+  const { requestCode } = useAuthentication();
+  const form = useZodForm(schema, { email });
+
+  async function sendCode(values: z.infer<typeof schema>): Promise<void> {
+    const request = { purpose, ...values };
+    navigation.navigate('CodeEntry', { request, challengeId: await requestCode(request) });
+  }
+
+  return (
+    <FormScreen isStep title={TITLES[purpose]} form={form} submitLabel="Send code" onSubmit={sendCode}>
+      <Introduction title="What’s your email?" message="We’ll send a 6-digit code to confirm it’s you." />
+      <TextField form={form} name="email" kind="email" label="Email" submitsForm />
+    </FormScreen>
+  );
+}

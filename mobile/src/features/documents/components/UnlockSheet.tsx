@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import type { Document } from '@/api/schema.gen';
+import { FormSheet } from '@/components/form/FormSheet';
+import { TextField } from '@/components/form/TextField';
+import { useZodForm } from '@/components/form/useZodForm';
+
+import { useDocumentOperations } from '../hooks/useDocuments';
+
+const schema = z.object({ password: z.string().min(1, 'Enter the PDF’s password.') });
+
+export function UnlockSheet({ document, onClose }: { document: Document; onClose: () => void }): ReactNode {
+  const form = useZodForm(schema, { password: '' });
+  const { unlockDocument } = useDocumentOperations(document);
+  return (
+    <FormSheet
+      title="Unlock this PDF"
+      subtitle="We use the password once and don’t keep it."
+      form={form}
+      submitLabel="Unlock"
+      onSubmit={({ password }) => unlockDocument(password).then(onClose)}
+      onClose={onClose}
+    >
+      <TextField form={form} name="password" kind="password" autoComplete="off" label="PDF password" submitsForm />
+    </FormSheet>
+  );
+}

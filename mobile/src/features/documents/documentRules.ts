@@ -1,0 +1,30 @@
+import type { Document, DocumentReference } from '@/api/schema.gen';
+import { compareText, formatCount, formatFileSize, joinDetails, matchesSearch } from '@/utils/text';
+
+export const MAX_FILE_BYTES = 20 * 1024 ** 2;
+export const QUOTA_BYTES = 2 * 1024 ** 3;
+export const ACCEPTED_MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/heic', 'image/heif'];
+
+export function describeDocument({ pageCount, sizeBytes }: Document): string {
+  return joinDetails(pageCount > 0 && formatCount(pageCount, 'page'), formatFileSize(sizeBytes));
+}
+
+export function listTags(documents: Document[]): string[] {
+  return [...new Set(documents.flatMap((document) => document.tags))].sort(compareText);
+}
+
+/** Returns the documents that match the query and have any of the tags, newest first. */
+export function filterDocuments(documents: Document[], query: string, tags: string[] = []): Document[] {
+  return documents
+    .filter((document) => tags.length === 0 || document.tags.some((tag) => tags.includes(tag)))
+    .filter((document) => matchesSearch(query, [document.name, ...document.tags]))
+    .sort((first, second) => Date.parse(second.uploadedAt) - Date.parse(first.uploadedAt));
+}
+
+export function describeDeletion(references: DocumentReference[]): string {
+  const names = references.map(({ kind, name }) =>
+    kind === 'earlier_version' ? `an earlier version of ${name}` : name,
+  );
+  const usage = names.length > 0 ? `It will also be removed from: ${names.join(', ')}. ` : '';
+  return `${usage}This can’t be undone.`;
+}

@@ -1,0 +1,69 @@
+import { screen } from '@testing-library/react-native';
+import { buildDocument, buildLocalFile } from '@test/factories';
+import { fillField, openTab, pressControl, renderApp } from '@test/renderApp';
+
+async function openDocuments(records) {
+  const app = await renderApp({ records });
+  await openTab('More');
+  await pressControl('Documents');
+  return app;
+}
+
+it('applies a tag filter only on Apply', async () => {
+  await openDocuments({ '/files': [buildDocument({ tags: ['Texas'] }), buildDocument({ name: 'Diploma.pdf' })] });
+  await pressControl('Filter by tag');
+  await pressControl('Texas', 'checkbox');
+  expect(screen.getByText('Diploma.pdf', { includeHiddenElements: true })).toBeOnTheScreen();
+
+  await pressControl('Apply');
+
+  expect(screen.getAllByText(/\.pdf$/)).toHaveLength(1);
+});
+
+it('uploads on Retry after a failure', async () => {
+  const { server, services } = await openDocuments({});
+  services.filePicker.pickFiles.mockResolvedValue([buildLocalFile()]);
+  server.failOnce('POST /files', 'disconnect');
+  await pressControl('Upload your first document');
+  await pressControl('Files');
+
+  await pressControl('Retry scan.pdf');
+
+  expect(await screen.findByText('2 KB of 2 GB used')).toBeVisible();
+});
+
+it('says where a document is used before deleting it', async () => {
+  await openDocuments({
+    '/files': [buildDocument()],
+    '/document-references': [{ id: 'packet', kind: 'packet', name: 'Mercy packet' }],
+  });
+  await pressControl('ACLS card.pdf');
+  await pressControl('More actions');
+
+  await pressControl('Delete');
+
+  expect(await screen.findByText(/also be removed from: Mercy packet/)).toBeVisible();
+});
+
+it('shows the pages of a protected PDF after unlocking', async () => {
+  await openDocuments({ '/files': [buildDocument({ processingState: 'password_protected' })] });
+  await pressControl('ACLS card.pdf');
+  await pressControl('Enter password');
+  await fillField('PDF password', 'open-sesame');
+
+  await pressControl('Unlock');
+
+  expect(await screen.findByText('Page 1 of 1')).toBeVisible();
+});
+
+it('shows the new name after renaming', async () => {
+  await openDocuments({ '/files': [buildDocument()] });
+  await pressControl('ACLS card.pdf');
+  await pressControl('More actions');
+  await pressControl('Rename or tag');
+  await fillField('Name', 'ACLS 2027');
+
+  await pressControl('Save');
+
+  expect(await screen.findByRole('heading', { name: 'ACLS 2027' })).toBeVisible();
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { HeaderSurface } from '@/components/layout/HeaderSurface';
+import { PersonSummary } from '@/components/layout/PersonSummary';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { TileGrid } from '@/components/layout/TileGrid';
+import { RowGroup } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { STATE_NAMES } from '@/config/states';
+import { useCurrentUser } from '@/contexts/UserContext';
+import { PROFESSION_LABELS } from '@/features/account/professions';
+import { useSignOut } from '@/features/auth/hooks/useSignOut';
+import { joinDetails } from '@/utils/text';
+
+import { CLINICIAN_TILES } from '../tiles';
+
+export function MoreScreen(): ReactNode {
+  const { name, email, profession, homeState } = useCurrentUser();
+  const signOut = useSignOut();
+  const details = joinDetails(profession && PROFESSION_LABELS[profession], homeState && STATE_NAMES[homeState]);
+  return (
+    <Screen
+      header={
+        <HeaderSurface>
+          <PersonSummary name={name} details={details} />
+        </HeaderSurface>
+      }
+    >
+      <ScrollBody>
+        <TileGrid tiles={CLINICIAN_TILES} />
+        <RowGroup>
+          <ListRow icon="log-out" tone="neutral" title="Sign out" subtitle={email} onPress={signOut.run} />
+        </RowGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+
+import type { CreatedShareLink } from '@/api/schema.gen';
+import { Sheet } from '@/components/feedback/Sheet';
+import { Row } from '@/components/layout/Stack';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { IconTile } from '@/components/ui/IconTile';
+import { useServices } from '@/contexts/RuntimeContext';
+import { useAction } from '@/hooks/useAction';
+import { useCopyText } from '@/hooks/useCopyText';
+import { radii, spacing } from '@/theme/metrics';
+import { createThemedStyles, useTheme } from '@/theme/useTheme';
+import { formatDate } from '@/utils/dates';
+
+const QR_CODE_SIZE = 150;
+
+export interface ReadyLink extends CreatedShareLink {
+  passcode: string | undefined;
+}
+
+interface LinkReadySheetProps {
+  link: ReadyLink;
+  contentsSummary: string;
+  onClose: () => void;
+}
+
+export function LinkReadySheet({ link, contentsSummary, onClose }: LinkReadySheetProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const { sharing } = useServices();
+  const copyText = useCopyText();
+  const share = useAction(() => sharing.shareText(link.url));
+
+  return (
+    <Sheet
+      leading={<IconTile icon="checkmark" tone="success" />}
+      title="Your link is ready"
+      subtitle={
+        link.passcode ? 'It’s shown only once. Send the passcode separately.' : 'It’s shown only once, so send it now.'
+      }
+      onClose={onClose}
+    >
+      <View accessible role="img" aria-label="QR code of the link" style={styles.qrCode}>
+        <QRCode value={link.url} size={QR_CODE_SIZE} color={colors.onPaper} backgroundColor={colors.paper} />
+      </View>
+      <RowGroup isInset>
+        <DetailRow label="Expires" value={formatDate(link.expiresAt)} />
+        <DetailRow label="Passcode" value={link.passcode ?? 'None'} isCopyable={link.passcode !== undefined} />
+        <DetailRow label="Contains" value={contentsSummary} />
+      </RowGroup>
+      <Row canWrap>
+        <Button
+          isFlexible
+          label="Copy link"
+          icon="copy-outline"
+          variant="secondary"
+          onPress={() => copyText('Link', link.url)}
+        />
+        <Button isFlexible label="Share" icon="share-outline" onPress={share.run} />
+      </Row>
+    </Sheet>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  qrCode: {
+    alignSelf: 'center',
+    padding: spacing.lg,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.paper,
+  },
+}));

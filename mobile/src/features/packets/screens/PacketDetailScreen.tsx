@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+
+import type { Packet } from '@/api/schema.gen';
+import { HeaderMenu } from '@/components/feedback/ActionSheet';
+import { useConfirm } from '@/components/feedback/DialogProvider';
+import { LoadedContent } from '@/components/feedback/LoadedContent';
+import { useToast } from '@/components/feedback/ToastProvider';
+import { Footer } from '@/components/layout/Footer';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import type { ScreenProps } from '@/config/routes';
+import { useAction } from '@/hooks/useAction';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { formatCount, joinDetails } from '@/utils/text';
+
+import { CreateLinkSheet } from '../components/CreateLinkSheet';
+import { IncludedItems } from '../components/IncludedItems';
+import { LinkReadySheet, type ReadyLink } from '../components/LinkReadySheet';
+import { ShareLinkList } from '../components/ShareLinkList';
+import { useDeletePacket, usePacket, usePacketContents } from '../hooks/usePackets';
+import { useShareLinks } from '../hooks/useShareLinks';
+import { countItems } from '../packetRules';
+
+export function PacketDetailScreen({ route }: ScreenProps<'PacketDetail'>): ReactNode {
+  const query = usePacket(route.params.packetId);
+  return (
+    <LoadedContent query={query} fallbackHeader={<Header title="Packet" />}>
+      {(packet) => <PacketDetail packet={packet} onRefresh={query.refetch} />}
+    </LoadedContent>
+  );
+}
+
+function PacketDetail({ packet, onRefresh }: { packet: Packet; onRefresh: () => Promise<unknown> }): ReactNode {
+  const navigation = useNavigation();
+  const contents = usePacketContents(packet.id);
+  const links = useShareLinks(packet.id);
+  const linkSheet = useDisclosure();
+  const [readyLink, setReadyLink] = useState<ReadyLink | null>(null);
+  const summary = joinDetails(
+    formatCount(countItems(packet), 'item'),
+    contents.data?.hasPendingFiles === false && formatCount(contents.data.pageCount, 'page'),
+  );
+
+  return (
+    <Screen header={<Header title={packet.name} actions={<PacketMenu packet={packet} />} />}>
+      <ScrollBody onRefresh={() => Promise.all([onRefresh(), contents.refetch(), links.refetch()])}>
+        <RowGroup>
+          <ListRow icon="sparkles" title={summary} subtitle="Stays current as you renew" />
+        </RowGroup>
+        <IncludedItems packet={packet} contents={contents.data} />
+        <ShareLinkList links={links} />
+      </ScrollBody>
+      <Footer>
+        <Button
+          isFlexible
+          label="Generate PDF"
+          icon="document-text"
+          variant="secondary"
+          onPress={() => navigation.navigate('PacketPreview', { packetId: packet.id })}
+        />
+        <Button isFlexible label="Create link" icon="link" onPress={linkSheet.open} />
+      </Footer>
+      {linkSheet.isOpen && <CreateLinkSheet packetId={packet.id} onCreated={setReadyLink} onClose={linkSheet.close} />}
+      {readyLink && <LinkReadySheet link={readyLink} contentsSummary={summary} onClose={() => setReadyLink(null)} />}
+    </Screen>
+  );
+}
+
+function PacketMenu({ packet }: { packet: Packet }): ReactNode {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const deletePacket = useDeletePacket();
+  const deletion = useAction(async () => {
+    const message = 'Its links stop working and their history is lost. Your credentials and documents stay.';
+    if (!(await confirm({ title: `Delete ${packet.name}?`, message, confirmLabel: 'Delete', isDestructive: true })))
+      return;
+    await deletePacket(packet.id);
+    navigation.goBack();
+    showToast('Packet deleted');
+  });
+
+  return (
+    <HeaderMenu
+      title={packet.name}
+      actions={[
+        {
+          icon: 'create',
+          title: 'Rename or edit',
+          onPress: () => navigation.navigate('EditPacket', { packetId: packet.id }),
+        },
+        { icon: 'trash', tone: 'danger', title: 'Delete', onPress: deletion.run },
+      ]}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import type { Credential } from '@/api/schema.gen';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { StatusPill } from '@/components/ui/StatusPill';
+import type { CalendarDate } from '@/utils/dates';
+
+import { describeExpiry, formatCredentialTitle, getCredentialIcon, getStatusPill } from '../presentation';
+
+interface CredentialRowProps extends Partial<ListRowProps> {
+  credential: Credential;
+  today: CalendarDate;
+}
+
+export function CredentialRow({ credential, today, ...rowProps }: CredentialRowProps): ReactNode {
+  const pill = getStatusPill(credential);
+  return (
+    <ListRow
+      icon={getCredentialIcon(credential)}
+      tone={pill.tone === 'success' ? 'primary' : pill.tone}
+      title={formatCredentialTitle(credential)}
+      subtitle={describeExpiry(credential, today)}
+      trailing={<StatusPill {...pill} />}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { z } from 'zod';
+
+import type { CatalogEntry, Credential, CredentialCategory, CredentialInput, CreditType } from '@/api/schema.gen';
+import type { ValuesOf } from '@/sync/resource';
+
+import { findCatalogEntry, suggestIssuer } from './catalogRules';
+
+/** For these, an empty expiry date is more likely an oversight than a fact, so the user must say which. */
+const DATED_CATEGORIES: CredentialCategory[] = ['license', 'dea', 'certification'];
+const HOURS_PATTERN = /^(\d{1,3}(\.\d{0,2})?|\.\d{1,2})$/;
+
+export const credentialSchema = z
+  .object({
+    category: z.custom<CredentialCategory>(),
+    title: z.string().trim().min(1, 'Choose or type a title.'),
+    number: z.string().trim(),
+    state: z.string(),
+    issuer: z.string().trim(),
+    issuedOn: z.string(),
+    expiresOn: z.string(),
+    doesNotExpire: z.boolean(),
+    ceuHours: z.string().trim(),
+    creditType: z.custom<CreditType | ''>(),
+    fileIds: z.array(z.string()),
+  })
+  .refine((values) => values.doesNotExpire || values.expiresOn !== '' || !DATED_CATEGORIES.includes(values.category), {
+    path: ['expiresOn'],
+    message: 'Enter the date, or turn on “Does not expire”.',
+  })
+  .refine((values) => values.doesNotExpire || values.expiresOn === '' || values.expiresOn >= values.issuedOn, {
+    path: ['expiresOn'],
+    message: 'The expiry date is before the issue date.',
+  })
+  .refine((values) => values.category !== 'ceu' || HOURS_PATTERN.test(values.ceuHours), {
+    path: ['ceuHours'],
+    message: 'Enter the hours, like 1.5.',
+  });
+
+export type CredentialFormValues = z.infer<typeof credentialSchema>;
+
+export type CredentialPrefill = Partial<Pick<Credential, 'category' | 'title' | 'state' | 'fileIds'>>;
+
+export function toFormValues(credential: Partial<Credential>): CredentialFormValues {
+  return {
+    category: credential.category ?? 'license',
+    title: credential.title ?? '',
+    number: credential.number ?? '',
+    state: credential.state ?? '',
+    issuer: credential.issuer ?? '',
+    issuedOn: credential.issuedOn ?? '',
+    expiresOn: credential.expiresOn ?? '',
+    doesNotExpire: credential.id !== undefined && credential.expiresOn === undefined,
+    ceuHours: credential.ceuHours?.toString() ?? '',
+    creditType: credential.creditType ?? '',
+    fileIds: credential.fileIds ?? [],
+  };
+}
+
+export function toCredentialValues(values: CredentialFormValues): ValuesOf<CredentialInput> {
+  const isCredit = values.category === 'ceu';
+  return {
+    category: values.category,
+    title: values.title,
+    number: values.number || undefined,
+    state: values.state || undefined,
+    issuer: values.issuer || undefined,
+    issuedOn: values.issuedOn || undefined,
+    expiresOn: values.doesNotExpire ? undefined : values.expiresOn || undefined,
+    ceuHours: isCredit && values.ceuHours !== '' ? Number(values.ceuHours) : undefined,
+    creditType: isCredit ? values.creditType || undefined : undefined,
+    fileIds: values.fileIds,
+  };
+}
+
+/** Returns what the catalog knows about the current title and state. It keeps an issuer that the user typed. */
+export function applyCatalog(
+  values: CredentialFormValues,
+  catalog: CatalogEntry[],
+  homeState = '',
+): CredentialFormValues {
+  const entry = findCatalogEntry(catalog, values.title);
+  if (!entry) return values;
+  const state = entry.issuedByState ? values.state || homeState : '';
+  return {
+    ...values,
+    category: entry.category,
+    state,
+    issuer: values.issuer || suggestIssuer(entry, state),
+    doesNotExpire: entry.neverExpires === true && values.expiresOn === '',
+  };
+}

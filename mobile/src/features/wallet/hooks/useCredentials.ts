@@ -1,0 +1,53 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
+
+import { type Api, readBody } from '@/api/client';
+import type { Credential, CredentialInput } from '@/api/schema.gen';
+import { useApi } from '@/contexts/RuntimeContext';
+import { useCurrentUser } from '@/contexts/UserContext';
+import { useToday } from '@/hooks/useToday';
+import type { ValuesOf, WritableResource } from '@/sync/resource';
+import { useRecords } from '@/sync/useRecords';
+import type { Loadable } from '@/utils/loadable';
+
+import { computeCredentialStatus } from '../credentialStatus';
+
+export const credentialResource: WritableResource<Credential, ValuesOf<CredentialInput>> = {
+  name: 'credentials',
+  requestPage: (api, query) => api.GET('/credentials', { params: { query } }),
+  requestPut: (api, id, body) => api.PUT('/credentials/{id}', { params: { path: { id } }, body }),
+  requestDelete: (api, id) => api.DELETE('/credentials/{id}', { params: { path: { id } } }),
+};
+
+/** Returns the user's credentials, with each status computed for the device's date. */
+export function useCredentials(): Loadable<Credential[]> {
+  const { data, error, refetch } = useRecords(credentialResource);
+  const { leadTimeDays } = useCurrentUser();
+  const today = useToday();
+  const credentials = useMemo(
+    () =>
+      data?.map((credential) => ({
+        ...credential,
+        status: computeCredentialStatus(credential.expiresOn, today, leadTimeDays),
+      })),
+    [data, today, leadTimeDays],
+  );
+  return { data: credentials, error, refetch };
+}
+
+export function useEarlierVersions(credentialId: string): Loadable<Credential[]> {
+  return useQuery(buildVersionsQuery(useApi(), credentialId));
+}
+
+export function usePrefetchEarlierVersions(credentialId: string): () => void {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return () => void queryClient.prefetchQuery(buildVersionsQuery(api, credentialId));
+}
+
+function buildVersionsQuery(api: Api, id: string): { queryKey: string[]; queryFn: () => Promise<Credential[]> } {
+  return {
+    queryKey: ['credentials', id, 'versions'],
+    queryFn: async () => (await readBody(api.GET('/credentials/{id}/versions', { params: { path: { id } } }))).items,
+  };
+}

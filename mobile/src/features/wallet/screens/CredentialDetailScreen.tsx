@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { Credential } from '@/api/schema.gen';
+import { HeaderMenu } from '@/components/feedback/ActionSheet';
+import { LoadedContent } from '@/components/feedback/LoadedContent';
+import { Footer } from '@/components/layout/Footer';
+import { Header, HeaderSummary } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { HeaderButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { StatusPill } from '@/components/ui/StatusPill';
+import { Text } from '@/components/ui/Text';
+import type { ScreenProps } from '@/config/routes';
+import { AttachmentList } from '@/features/documents/components/AttachmentList';
+import { useToday } from '@/hooks/useToday';
+import { countDaysBetween } from '@/utils/dates';
+import { findLoadedRecord } from '@/utils/loadable';
+import { formatCount } from '@/utils/text';
+
+import { CredentialFacts } from '../components/CredentialFacts';
+import { useCredentialActions } from '../hooks/useCredentialActions';
+import { useCredentials, usePrefetchEarlierVersions } from '../hooks/useCredentials';
+import { CATEGORIES, describeTimeLeft, formatCredentialTitle, getStatusPill } from '../presentation';
+
+export function CredentialDetailScreen({ navigation, route }: ScreenProps<'CredentialDetail'>): ReactNode {
+  const { credentialId } = route.params;
+  const query = findLoadedRecord(useCredentials(), credentialId);
+  const prefetchEarlierVersions = usePrefetchEarlierVersions(credentialId);
+
+  return (
+    <LoadedContent query={query} fallbackHeader={<Header title="Credential" />}>
+      {(credential) => (
+        <Screen header={<CredentialHeader credential={credential} />}>
+          <ScrollBody onRefresh={query.refetch}>
+            <CredentialFacts credential={credential} />
+            <AttachmentList documentIds={credential.fileIds} />
+            <RowGroup>
+              {credential.fileIds.length === 0 && (
+                <ListRow
+                  icon="attach"
+                  title="Attach a copy"
+                  subtitle="A photo or PDF goes into your packets"
+                  onPress={() => navigation.navigate('EditCredential', { credentialId })}
+                />
+              )}
+              {credential.versionNumber > 1 && (
+                <ListRow
+                  icon="time"
+                  title="Earlier versions"
+                  subtitle={`${formatCount(credential.versionNumber - 1, 'term')} before this one`}
+                  onPressIn={prefetchEarlierVersions}
+                  onPress={() => navigation.navigate('EarlierVersions', { credentialId })}
+                />
+              )}
+            </RowGroup>
+          </ScrollBody>
+          <Footer>
+            <Button
+              isFlexible
+              label="Share"
+              icon="share-outline"
+              variant="secondary"
+              onPress={() =>
+                navigation.navigate('AddPacket', { name: credential.title, credentialIds: [credentialId] })
+              }
+            />
+            <Button
+              isFlexible
+              label="Renew"
+              icon="refresh"
+              onPress={() => navigation.navigate('RenewCredential', { credentialId })}
+            />
+          </Footer>
+        </Screen>
+      )}
+    </LoadedContent>
+  );
+}
+
+function CredentialHeader({ credential }: { credential: Credential }): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { toggleArchived, confirmDeletion } = useCredentialActions(credential);
+  const title = formatCredentialTitle(credential);
+  const archiveText = credential.archived
+    ? { title: 'Restore', subtitle: 'Track its expiry again' }
+    : { title: 'Archive', subtitle: 'Keep it on file without tracking its expiry' };
+
+  return (
+    <Header
+      actions={
+        <>
+          <HeaderButton
+            icon="create-outline"
+            label="Edit"
+            onPress={() => navigation.navigate('EditCredential', { credentialId: credential.id })}
+          />
+          <HeaderMenu
+            title={title}
+            actions={[
+              { icon: 'archive', ...archiveText, onPress: toggleArchived },
+              { icon: 'trash', tone: 'danger', title: 'Delete', onPress: confirmDeletion },
+            ]}
+          />
+        </>
+      }
+    >
+      <HeaderSummary eyebrow={CATEGORIES[credential.category].label} title={title}>
+        <StatusPill {...getStatusPill(credential)} />
+        {credential.expiresOn !== undefined && (
+          <Text color="onBrandSecondary">{describeTimeLeft(countDaysBetween(today, credential.expiresOn))}</Text>
+        )}
+      </HeaderSummary>
+    </Header>
+  );
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/feedback/Banner';
+import { LoadedContent } from '@/components/feedback/LoadedContent';
+import { Header } from '@/components/layout/Header';
+import type { ScreenProps } from '@/config/routes';
+import { useCurrentUser } from '@/contexts/UserContext';
+import { useRecordId } from '@/hooks/useRecordId';
+import { findLoadedRecord } from '@/utils/loadable';
+
+import { CredentialForm } from '../components/CredentialForm';
+import { applyCatalog, toFormValues } from '../credentialForm';
+import { useCatalog } from '../hooks/useCatalog';
+import { useCredentials } from '../hooks/useCredentials';
+
+export function AddCredentialScreen({ route }: ScreenProps<'AddCredential'>): ReactNode {
+  const target = { id: useRecordId(route.params?.credentialId), versionId: useRecordId() };
+  const initialValues = applyCatalog(
+    toFormValues(route.params?.prefill ?? {}),
+    useCatalog(),
+    useCurrentUser().homeState,
+  );
+  return (
+    <CredentialForm
+      title="Add credential"
+      successMessage="Credential added"
+      target={target}
+      initialValues={initialValues}
+    />
+  );
+}
+
+export function EditCredentialScreen({ route }: ScreenProps<'EditCredential'>): ReactNode {
+  const title = 'Edit credential';
+  return (
+    <LoadedContent
+      query={findLoadedRecord(useCredentials(), route.params.credentialId)}
+      fallbackHeader={<Header isModal title={title} />}
+    >
+      {(credential) => (
+        <CredentialForm
+          title={title}
+          successMessage="Credential saved"
+          target={credential}
+          initialValues={toFormValues(credential)}
+        />
+      )}
+    </LoadedContent>
+  );
+}
+
+export function RenewCredentialScreen({ route }: ScreenProps<'RenewCredential'>): ReactNode {
+  const title = 'Renew credential';
+  const versionId = useRecordId();
+  return (
+    <LoadedContent
+      query={findLoadedRecord(useCredentials(), route.params.credentialId)}
+      fallbackHeader={<Header isModal title={title} />}
+    >
+      {(credential) => (
+        <CredentialForm
+          title={title}
+          successMessage="Credential renewed"
+          target={{ id: credential.id, updatedAt: credential.updatedAt, versionId }}
+          initialValues={{ ...toFormValues(credential), issuedOn: '', expiresOn: '', fileIds: [] }}
+          notice={
+            <Banner
+              tone="primary"
+              icon="time"
+              message="Your current dates and files are kept as an earlier version. Your packets update by themselves."
+            />
+          }
+        />
+      )}
+    </LoadedContent>
+  );
+}

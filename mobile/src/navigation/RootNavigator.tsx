@@ -1,0 +1,47 @@
+import { PortalProvider } from '@gorhom/portal';
+import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useSession } from '@/contexts/RuntimeContext';
+import { UserContext } from '@/contexts/UserContext';
+import { signedOutScreens } from '@/features/auth/routes';
+import type { Theme } from '@/theme/colors';
+import { useTheme } from '@/theme/useTheme';
+
+import { SignedInNavigator } from './SignedInNavigator';
+import { renderScreens, Stack, useStackOptions } from './stack';
+
+export function RootNavigator(): ReactNode {
+  const user = useSession((state) => state.session?.user ?? null);
+  const stackOptions = useStackOptions('slide_from_right');
+
+  // The key discards every screen and sheet of one user before the next state is shown.
+  return (
+    <NavigationContainer key={user?.id} theme={buildNavigationTheme(useTheme())} documentTitle={{ enabled: false }}>
+      <UserContext value={user}>
+        <PortalProvider>
+          {user ? (
+            <SignedInNavigator />
+          ) : (
+            <Stack.Navigator screenOptions={stackOptions}>{renderScreens(signedOutScreens)}</Stack.Navigator>
+          )}
+        </PortalProvider>
+      </UserContext>
+    </NavigationContainer>
+  );
+}
+
+function buildNavigationTheme({ isDark, colors }: Theme): NavigationTheme {
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.text,
+      border: colors.divider,
+      notification: colors.brand,
+    },
+  };
+}

@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/ui/Icon';
+import { useServices } from '@/contexts/RuntimeContext';
+import { spacing } from '@/theme/metrics';
+import { fonts } from '@/theme/typography';
+import { useTheme } from '@/theme/useTheme';
+
+import { collectScreens } from './routes';
+import { renderScreens, Stack, useStackOptions } from './stack';
+import { CLINICIAN_TABS } from './tabs';
+
+const TAB_BAR_HEIGHT = 58;
+
+const Tabs = createBottomTabNavigator();
+
+export function TabNavigator(): ReactNode {
+  const { colors } = useTheme();
+  const { haptics } = useServices();
+  const { bottom } = useSafeAreaInsets();
+  const stackOptions = useStackOptions('slide_from_right');
+
+  return (
+    <Tabs.Navigator
+      screenListeners={{ tabPress: haptics.playTap }}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.secondaryText,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontFamily: fonts.semibold, fontWeight: 'normal', fontSize: 11 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: spacing.xs / 2 },
+      }}
+    >
+      {CLINICIAN_TABS.map(({ label, firstScreen, icon, selectedIcon }) => (
+        <Tabs.Screen
+          key={firstScreen}
+          name={`${firstScreen}Tab`}
+          options={{
+            title: label,
+            tabBarAccessibilityLabel: `${label} tab`,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={focused ? selectedIcon : icon} color={focused ? 'primary' : 'secondaryText'} size={25} />
+            ),
+          }}
+        >
+          {() => (
+            <Stack.Navigator initialRouteName={firstScreen} screenOptions={stackOptions}>
+              {renderScreens(collectScreens('lists'))}
+            </Stack.Navigator>
+          )}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+}

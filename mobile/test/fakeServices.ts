@@ -1,0 +1,45 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+
+import type { Services } from '@/services/services';
+
+import { NOW } from './factories';
+import type { InMemoryServer } from './server/InMemoryServer';
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+export function createFakeServices(server: InMemoryServer) {
+  const secrets = new Map<string, string>();
+  return {
+    apiUrl: 'https://capnora.example',
+    clock: { getCurrentTime: jest.fn(() => new Date(NOW)) },
+    datePicker: { presentation: 'dialog', openDialog: jest.fn() },
+    fetch: jest.fn(server.fetch),
+    filePicker: {
+      requestCameraPermission: jest.fn().mockResolvedValue(true),
+      takePhoto: jest.fn().mockResolvedValue([]),
+      pickPhotos: jest.fn().mockResolvedValue([]),
+      pickFiles: jest.fn().mockResolvedValue([]),
+    },
+    files: {
+      createTemporaryFile: (name, mimeType) => ({
+        write: jest.fn(),
+        close: () => ({ uri: `file:///${name}`, name, mimeType }),
+      }),
+      deleteTemporaryFiles: jest.fn(),
+      async uploadFile({ url, fields }) {
+        const response = await server.fetch(url, { method: 'POST', body: JSON.stringify(fields) });
+        return { status: response.status, body: await response.text() };
+      },
+    },
+    haptics: { playTap: jest.fn() },
+    printing: { printFile: jest.fn() },
+    random: { generateBytes: randomBytes, generateId: () => randomUUID() },
+    secureStore: {
+      getItem: jest.fn(async (key) => secrets.get(key) ?? null),
+      setItem: jest.fn(async (key, value) => void secrets.set(key, value)),
+      deleteItem: jest.fn(async (key) => void secrets.delete(key)),
+    },
+    sharing: { shareFile: jest.fn(), shareText: jest.fn(), copyText: jest.fn() },
+    systemSettings: { openAppSettings: jest.fn() },
+  } satisfies Services;
+}

@@ -1,0 +1,10 @@
+import { buildCredential } from '../../factories';
+import { addCollectionRoutes } from '../collectionRoutes';
+import type { InMemoryServer } from '../InMemoryServer';
+import catalog from '../../../../server/internal/feature/catalog/catalog.json';
+
+export function addRoutes(server: InMemoryServer) {
+  addCollectionRoutes(server, '/credentials', buildCredential);
+  server.setRoute('get', '/credentials/{id}/versions', () => ({ items: server.listRecords('/credential-versions') }));
+  server.setRoute('get', '/catalog', () => Response.json({ items: catalog }));
+}
