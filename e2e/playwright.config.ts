@@ -53,7 +53,8 @@ export default defineConfig({
   projects: [{ name: 'tests', testDir: 'tests' }, ...screenshotProjects],
   webServer: [
     {
-      command: 'go -C server run ./dev -temporary',
+      // Tests create their own data. Only screenshots use the sample accounts.
+      command: `go -C server run ./dev -temporary -seed=${process.argv.some((argument) => argument.includes('screenshots'))}`,
       cwd: ROOT_DIRECTORY,
       env: { LISTEN_ADDRESS: `127.0.0.1:${API_PORT}` },
       url: `${API_URL}/readyz`,

@@ -1,10 +1,9 @@
+import { App } from '@/App';
+import { createNativeServices } from '@/services/nativeServices';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
-
-import { App } from '@/App';
-import { createNativeServices } from '@/services/nativeServices';
 
 import { createBrowserServices } from './browser/browserServices';
 

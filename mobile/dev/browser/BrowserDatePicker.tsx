@@ -1,8 +1,7 @@
+import type { InlinePickerProps } from '@/services/datePicker';
 import { format } from 'date-fns/format';
 import { parse } from 'date-fns/parse';
 import type { ReactNode } from 'react';
-
-import type { InlinePickerProps } from '@/services/datePicker';
 
 const INPUT_FORMATS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 

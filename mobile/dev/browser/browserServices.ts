@@ -1,16 +1,20 @@
-import { TextInput } from 'react-native';
-
 import type { Services } from '@/services/services';
+import { TextInput } from 'react-native';
 
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles, browserSharing } from './browserFiles';
+
+// Inputs draw their own focus border, and a phone's switch keeps its thumb color when it is on.
+const PHONE_LIKE_STYLES = `<style>
+  input, textarea { outline: none; }
+  div:has(+ input[role='switch']) { background-color: white !important; }
+</style>`;
 
 /** Replaces the capabilities that a browser lacks. The other native adapters work there as they are. */
 export function createBrowserServices(nativeServices: Services): Services {
   // The bottom sheet's text input calls a method that react-native-web does not have.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
-  // Inputs draw their own focus border.
-  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none; }</style>');
+  document.head.insertAdjacentHTML('beforeend', PHONE_LIKE_STYLES);
 
   return {
     ...nativeServices,

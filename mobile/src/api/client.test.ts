@@ -1,8 +1,7 @@
+import { createSessionStore } from '@/store/sessionStore';
 import { buildSession } from '@test/factories';
 import { createFakeServices } from '@test/fakeServices';
 import { buildProblem, InMemoryServer } from '@test/server/InMemoryServer';
-
-import { createSessionStore } from '@/store/sessionStore';
 
 import { createApi, readBody } from './client';
 import { ConnectionError } from './errors';

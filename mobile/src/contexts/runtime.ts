@@ -38,5 +38,6 @@ export function startRuntime({ services, sessionStore, queryClient }: Runtime): 
   return () => {
     appStateSubscription.remove();
     unsubscribeFromSession();
+    queryClient.clear();
   };
 }

@@ -24,6 +24,10 @@ export function formatDate(dateOrInstant: string): string {
   return format(parseISO(dateOrInstant), 'MMM d, yyyy');
 }
 
+export function formatMonthAndDay(dateOrInstant: string): string {
+  return format(parseISO(dateOrInstant), 'MMM d');
+}
+
 export function formatDateTime(instant: string): string {
   return format(parseISO(instant), "MMM d, yyyy 'at' h:mm a");
 }

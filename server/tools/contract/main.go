@@ -80,6 +80,9 @@ func generatePackages(ctx context.Context, specPaths []string) error {
 				return err
 			}
 			directory := getPackageDirectory(specPath)
+			if err := os.MkdirAll(directory, 0o750); err != nil {
+				return err
+			}
 			output, err := exec.CommandContext(ctx, "go", "tool", "-modfile=tools/generate.mod", "oapi-codegen",
 				"-config", "tools/oapi-codegen.yaml", "-import-mapping", strings.Join(importMappings, ","),
 				"-package", path.Base(directory), "-o", path.Join(directory, "api.gen.go"), specPath).CombinedOutput()

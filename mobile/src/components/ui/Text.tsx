@@ -16,7 +16,7 @@ export function Text({ variant = 'body', color = 'text', align, style, ...props 
   return (
     <NativeText
       maxFontSizeMultiplier={2}
-      style={[textStyles[variant], { color: colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[textStyles[variant], { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0 }, style]}
       {...props}
     />
   );

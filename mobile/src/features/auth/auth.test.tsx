@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+
 import { fillField, pressControl, renderApp } from '@test/renderApp';
 import { buildProblem } from '@test/server/InMemoryServer';
 

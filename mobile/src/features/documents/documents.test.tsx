@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { buildDocument, buildLocalFile } from '@test/factories';
 import { fillField, openTab, pressControl, renderApp } from '@test/renderApp';
 

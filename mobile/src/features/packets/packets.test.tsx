@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+
 import { buildCredential, buildDocument, buildPacket } from '@test/factories';
 import { fillField, openTab, pressControl, renderApp } from '@test/renderApp';
 

@@ -1,7 +1,7 @@
 import type { Credential, CredentialCategory, CredentialStatus, CreditType } from '@/api/schema.gen';
 import type { IconName } from '@/components/ui/Icon';
 import type { StatusPillProps } from '@/components/ui/StatusPill';
-import { type CalendarDate, countDaysBetween, formatDate } from '@/utils/dates';
+import { type CalendarDate, countDaysBetween, formatDate, formatMonthAndDay } from '@/utils/dates';
 import { formatCount, joinDetails } from '@/utils/text';
 
 /** In display order. */
@@ -58,7 +58,9 @@ export function describeExpiry({ expiresOn, issuedOn, ceuHours, status }: Creden
   const dayCount = countDaysBetween(today, expiresOn);
   if (dayCount < -1) return `Expired ${formatDate(expiresOn)}`;
   if (dayCount <= 1) return describeTimeLeft(dayCount);
-  return status === 'expiring' ? `In ${dayCount} days · ${formatDate(expiresOn)}` : `Expires ${formatDate(expiresOn)}`;
+  return status === 'expiring'
+    ? `In ${dayCount} days · ${formatMonthAndDay(expiresOn)}`
+    : `Expires ${formatDate(expiresOn)}`;
 }
 
 export function describeTimeLeft(dayCount: number): string {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+
 import { buildCredential, buildDocument, buildLocalFile } from '@test/factories';
 import { fillField, pickDate, pressControl, renderApp } from '@test/renderApp';
 import { buildProblem, InMemoryServer } from '@test/server/InMemoryServer';

@@ -1,7 +1,7 @@
+import catalog from '../../../../server/internal/feature/catalog/catalog.json';
 import { buildCredential } from '../../factories';
 import { addCollectionRoutes } from '../collectionRoutes';
 import type { InMemoryServer } from '../InMemoryServer';
-import catalog from '../../../../server/internal/feature/catalog/catalog.json';
 
 export function addRoutes(server: InMemoryServer) {
   addCollectionRoutes(server, '/credentials', buildCredential);

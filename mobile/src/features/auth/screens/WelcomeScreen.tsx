@@ -9,7 +9,6 @@ import { Logo } from '@/components/ui/Logo';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/config/routes';
-
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { radii, readableWidth, sizes, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
@@ -18,7 +17,7 @@ const VALID = { label: 'Valid', icon: 'checkmark-circle', tone: 'success' } as c
 const EXPIRING = { label: 'Expiring', icon: 'time', tone: 'warning' } as const;
 
 const ILLUSTRATION_CARDS = [
-  { icon: 'ribbon', title: 'NBCRNA certification', subtitle: 'Expires in 3 years', pill: VALID, rotate: '-3deg' },
+  { icon: 'shield-checkmark', title: 'DEA registration', subtitle: 'Expires in 2 years', pill: VALID, rotate: '-3deg' },
   { icon: 'heart', title: 'ACLS', subtitle: 'In 45 days', pill: EXPIRING, rotate: '2deg' },
   { icon: 'id-card', title: 'Texas APRN license', subtitle: 'Renewed last month', pill: VALID, rotate: '-1deg' },
 ] as const;

@@ -5,8 +5,8 @@ import { PendingContent } from '@/components/feedback/LoadedContent';
 import { RowGroup } from '@/components/ui/Card';
 import { selectByIds } from '@/utils/collections';
 
-import { useDocuments } from '../hooks/useDocuments';
 import { DocumentRow } from './DocumentRow';
+import { useDocuments } from '../hooks/useDocuments';
 
 /** The user's documents with the given ids. Each opens its preview. */
 export function AttachmentList({ documentIds }: { documentIds: string[] }): ReactNode {

@@ -9,8 +9,8 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
 
-import type { Upload } from '../hooks/useUploads';
 import { Thumbnail } from './Thumbnail';
+import type { Upload } from '../hooks/useUploads';
 
 interface UploadRowProps {
   upload: Upload;

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
@@ -21,7 +22,6 @@ import { groupByCategory, searchCredentials } from '@/features/wallet/walletGrou
 import { useToday } from '@/hooks/useToday';
 import { toggleItem } from '@/utils/collections';
 import { combineLoadables } from '@/utils/loadable';
-import { useNavigation } from '@react-navigation/native';
 
 import { countItems } from '../packetRules';
 
