@@ -8,6 +8,7 @@ import (
 	"capnora.app/server/internal/feature/credential"
 	"capnora.app/server/internal/feature/document"
 	"capnora.app/server/internal/feature/health"
+	"capnora.app/server/internal/feature/notification"
 	"capnora.app/server/internal/feature/packet"
 	"capnora.app/server/internal/feature/sharelink"
 )
@@ -21,6 +22,7 @@ func registerFeatures(registry *feature.Registry, dependencies feature.Dependenc
 	credential.Register(registry, dependencies)
 	document.Register(registry, dependencies)
 	health.Register(registry, dependencies)
+	notification.Register(registry, dependencies)
 	packet.Register(registry, dependencies, packetBuilder)
 	sharelink.Register(registry, dependencies, packetBuilder)
 }

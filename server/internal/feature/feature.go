@@ -10,6 +10,7 @@ import (
 	"github.com/riverqueue/river"
 
 	"capnora.app/server/internal/db"
+	"capnora.app/server/internal/personaldata"
 	"capnora.app/server/internal/platform/clock"
 	"capnora.app/server/internal/platform/config"
 	"capnora.app/server/internal/platform/converter"
@@ -37,6 +38,7 @@ type Registry struct {
 	Router       chi.Router
 	Workers      *river.Workers
 	PeriodicJobs []PeriodicJob
+	PersonalData personaldata.Registry
 }
 
 // PeriodicJob runs at startup and then at every Interval. Its schedule restarts with the leader,
