@@ -21,6 +21,7 @@ import (
 
 func main() {
 	converter.ServeIfChild()
+	configureGarbageCollector()
 	if err := run(); err != nil {
 		fmt.Fprintln(os.Stderr, "capnora:", err)
 		os.Exit(1)

@@ -41,7 +41,7 @@ func DecodeUpright(content []byte, mimeType string) (image.Image, error) {
 
 // Downscale returns an opaque picture whose longer side is at most maxSide pixels. Transparency becomes white.
 func Downscale(picture image.Image, maxSide int) image.Image {
-	scaled := imaging.Fit(picture, maxSide, maxSide, imaging.CatmullRom)
+	scaled := imaging.Fit(picture, maxSide, maxSide, imaging.Hermite)
 	if imaging.IsOpaque(scaled) {
 		return scaled
 	}
