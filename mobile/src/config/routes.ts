@@ -25,6 +25,9 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<ParamLi
 
 export type ScreenMap = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
 
+/** Path patterns by screen, such as `CredentialDetail: 'credentials/:credentialId'`. */
+export type LinkMap = { [Name in RouteName]?: string };
+
 export interface FeatureRoutes {
   /** Shown above the tab bar, as a tab's first screen or pushed on its stack. */
   lists?: ScreenMap;
@@ -32,4 +35,6 @@ export interface FeatureRoutes {
   details?: ScreenMap;
   /** Slide up and cover the tabs. */
   forms?: ScreenMap;
+  /** The screens that a notification or a capnora:// URL can open. */
+  links?: LinkMap;
 }

@@ -2,12 +2,14 @@ import { PortalProvider } from '@gorhom/portal';
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { LinksContext } from '@/contexts/LinksContext';
 import { useSession } from '@/contexts/RuntimeContext';
 import { UserContext } from '@/contexts/UserContext';
 import { signedOutScreens } from '@/features/auth/routes';
 import type { Theme } from '@/theme/colors';
 import { useTheme } from '@/theme/useTheme';
 
+import { featureLinks } from './routes';
 import { SignedInNavigator } from './SignedInNavigator';
 import { renderScreens, Stack, useStackOptions } from './stack';
 
@@ -19,13 +21,15 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer key={user?.id} theme={buildNavigationTheme(useTheme())} documentTitle={{ enabled: false }}>
       <UserContext value={user}>
-        <PortalProvider>
-          {user ? (
-            <SignedInNavigator />
-          ) : (
-            <Stack.Navigator screenOptions={stackOptions}>{renderScreens(signedOutScreens)}</Stack.Navigator>
-          )}
-        </PortalProvider>
+        <LinksContext value={featureLinks}>
+          <PortalProvider>
+            {user ? (
+              <SignedInNavigator />
+            ) : (
+              <Stack.Navigator screenOptions={stackOptions}>{renderScreens(signedOutScreens)}</Stack.Navigator>
+            )}
+          </PortalProvider>
+        </LinksContext>
       </UserContext>
     </NavigationContainer>
   );

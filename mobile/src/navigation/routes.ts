@@ -1,4 +1,4 @@
-import type { FeatureRoutes, ScreenMap } from '@/config/routes';
+import type { FeatureRoutes, LinkMap, ScreenMap } from '@/config/routes';
 import { accountRoutes } from '@/features/account/routes';
 import { documentRoutes } from '@/features/documents/routes';
 import { moreRoutes } from '@/features/more/routes';
@@ -7,6 +7,8 @@ import { walletRoutes } from '@/features/wallet/routes';
 
 const featureRoutes: FeatureRoutes[] = [accountRoutes, documentRoutes, moreRoutes, packetRoutes, walletRoutes];
 
-export function collectScreens(kind: keyof FeatureRoutes): ScreenMap {
+export const featureLinks = featureRoutes.reduce<LinkMap>((links, routes) => ({ ...links, ...routes.links }), {});
+
+export function collectScreens(kind: 'lists' | 'details' | 'forms'): ScreenMap {
   return featureRoutes.reduce<ScreenMap>((screens, routes) => ({ ...screens, ...routes[kind] }), {});
 }

@@ -22,4 +22,5 @@ export const packetRoutes: FeatureRoutes = {
   lists: { Packets: PacketsScreen },
   details: { PacketDetail: PacketDetailScreen, PacketPreview: PacketPreviewScreen, ShareLink: ShareLinkScreen },
   forms: { AddPacket: AddPacketScreen, EditPacket: EditPacketScreen },
+  links: { PacketDetail: 'packets/:packetId' },
 };

@@ -26,4 +26,5 @@ export const walletRoutes: FeatureRoutes = {
     EditCredential: EditCredentialScreen,
     RenewCredential: RenewCredentialScreen,
   },
+  links: { CredentialDetail: 'credentials/:credentialId' },
 };
