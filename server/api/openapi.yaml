@@ -20,6 +20,15 @@ paths:
   /auth/refresh: { $ref: 'auth.yaml#/paths/~1auth~1refresh' }
   /auth/logout: { $ref: 'auth.yaml#/paths/~1auth~1logout' }
   /me/password: { $ref: 'auth.yaml#/paths/~1me~1password' }
+  /resumes: { $ref: 'career.yaml#/paths/~1resumes' }
+  /resumes/{id}: { $ref: 'career.yaml#/paths/~1resumes~1{id}' }
+  /work-history: { $ref: 'career.yaml#/paths/~1work-history' }
+  /work-history/{id}: { $ref: 'career.yaml#/paths/~1work-history~1{id}' }
+  /education: { $ref: 'career.yaml#/paths/~1education' }
+  /education/{id}: { $ref: 'career.yaml#/paths/~1education~1{id}' }
+  /case-logs: { $ref: 'caselog.yaml#/paths/~1case-logs' }
+  /case-logs/{id}: { $ref: 'caselog.yaml#/paths/~1case-logs~1{id}' }
+  /case-totals: { $ref: 'caselog.yaml#/paths/~1case-totals' }
   /catalog: { $ref: 'catalog.yaml#/paths/~1catalog' }
   /credentials: { $ref: 'credential.yaml#/paths/~1credentials' }
   /credentials/{id}: { $ref: 'credential.yaml#/paths/~1credentials~1{id}' }
@@ -30,8 +39,12 @@ paths:
   /files/{id}/thumbnail: { $ref: 'document.yaml#/paths/~1files~1{id}~1thumbnail' }
   /files/{id}/pages/{pageNumber}: { $ref: 'document.yaml#/paths/~1files~1{id}~1pages~1{pageNumber}' }
   /files/{id}/unlock: { $ref: 'document.yaml#/paths/~1files~1{id}~1unlock' }
+  /expenses: { $ref: 'expense.yaml#/paths/~1expenses' }
+  /expenses/{id}: { $ref: 'expense.yaml#/paths/~1expenses~1{id}' }
   /healthz: { $ref: 'health.yaml#/paths/~1healthz' }
   /readyz: { $ref: 'health.yaml#/paths/~1readyz' }
+  /milestones: { $ref: 'milestone.yaml#/paths/~1milestones' }
+  /milestones/{id}: { $ref: 'milestone.yaml#/paths/~1milestones~1{id}' }
   /packets: { $ref: 'packet.yaml#/paths/~1packets' }
   /packets/{id}: { $ref: 'packet.yaml#/paths/~1packets~1{id}' }
   /packets/{id}/contents: { $ref: 'packet.yaml#/paths/~1packets~1{id}~1contents' }
@@ -45,3 +58,5 @@ paths:
   /share/{token}/packet.zip: { $ref: 'sharelink.yaml#/paths/~1share~1{token}~1packet.zip' }
   /share/{token}/items/{id}: { $ref: 'sharelink.yaml#/paths/~1share~1{token}~1items~1{id}' }
   /fonts/{name}: { $ref: 'sharelink.yaml#/paths/~1fonts~1{name}' }
+  /target-sets: { $ref: 'target.yaml#/paths/~1target-sets' }
+  /target-sets/{id}: { $ref: 'target.yaml#/paths/~1target-sets~1{id}' }

@@ -97,6 +97,7 @@ components:
         name: { type: string }
         credentialIds: { type: array, items: { type: string, format: uuid } }
         documentIds: { type: array, items: { type: string, format: uuid } }
+        sections: { type: array, items: { $ref: '#/components/schemas/PacketSection' } }
         activeLinkCount: { type: integer }
         viewCount: { type: integer, description: Views through all of the packet's links. }
         createdAt: { type: string, format: date-time }
@@ -109,8 +110,13 @@ components:
         name: { $ref: 'common.yaml#/components/schemas/Name' }
         credentialIds: { type: array, maxItems: 200, uniqueItems: true, items: { type: string, format: uuid } }
         documentIds: { type: array, maxItems: 200, uniqueItems: true, items: { type: string, format: uuid } }
+        sections: { type: array, uniqueItems: true, items: { $ref: '#/components/schemas/PacketSection' } }
         updatedAt: { type: string, format: date-time }
         baseUpdatedAt: { type: string, format: date-time }
+    PacketSection:
+      type: string
+      description: A part of the professional record, printed after the index from the stored records.
+      enum: [summary, work_history, education, case_totals]
     PacketContents:
       type: object
       required: [items, pageCount, sizeBytes, hasPendingFiles]

@@ -4,13 +4,18 @@ import (
 	"capnora.app/server/internal/feature"
 	"capnora.app/server/internal/feature/account"
 	"capnora.app/server/internal/feature/auth"
+	"capnora.app/server/internal/feature/career"
+	"capnora.app/server/internal/feature/caselog"
 	"capnora.app/server/internal/feature/catalog"
 	"capnora.app/server/internal/feature/credential"
 	"capnora.app/server/internal/feature/document"
+	"capnora.app/server/internal/feature/expense"
 	"capnora.app/server/internal/feature/health"
+	"capnora.app/server/internal/feature/milestone"
 	"capnora.app/server/internal/feature/notification"
 	"capnora.app/server/internal/feature/packet"
 	"capnora.app/server/internal/feature/sharelink"
+	"capnora.app/server/internal/feature/target"
 )
 
 func registerFeatures(registry *feature.Registry, dependencies feature.Dependencies) {
@@ -18,11 +23,16 @@ func registerFeatures(registry *feature.Registry, dependencies feature.Dependenc
 
 	account.Register(registry, dependencies)
 	auth.Register(registry, dependencies)
+	career.Register(registry, dependencies)
+	caselog.Register(registry, dependencies)
 	catalog.Register(registry)
 	credential.Register(registry, dependencies)
 	document.Register(registry, dependencies)
+	expense.Register(registry, dependencies)
 	health.Register(registry, dependencies)
+	milestone.Register(registry, dependencies)
 	notification.Register(registry, dependencies)
 	packet.Register(registry, dependencies, packetBuilder)
 	sharelink.Register(registry, dependencies, packetBuilder)
+	target.Register(registry, dependencies)
 }

@@ -5,6 +5,11 @@ export const MAX_FILE_BYTES = 20 * 1024 ** 2;
 export const QUOTA_BYTES = 2 * 1024 ** 3;
 export const ACCEPTED_MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png', 'image/heic', 'image/heif'];
 
+const REFERENCE_PREFIXES: Partial<Record<DocumentReference['kind'], string>> = {
+  earlier_version: 'an earlier version of ',
+  expense: 'your expense for ',
+};
+
 export function describeDocument({ pageCount, sizeBytes }: Document): string {
   return joinDetails(pageCount > 0 && formatCount(pageCount, 'page'), formatFileSize(sizeBytes));
 }
@@ -22,9 +27,7 @@ export function filterDocuments(documents: Document[], query: string, tags: stri
 }
 
 export function describeDeletion(references: DocumentReference[]): string {
-  const names = references.map(({ kind, name }) =>
-    kind === 'earlier_version' ? `an earlier version of ${name}` : name,
-  );
+  const names = references.map(({ kind, name }) => (REFERENCE_PREFIXES[kind] ?? '') + name);
   const usage = names.length > 0 ? `It will also be removed from: ${names.join(', ')}. ` : '';
   return `${usage}This can’t be undone.`;
 }

@@ -11,8 +11,8 @@ WHERE p.packet_id = $1
 ORDER BY p.position;
 
 -- name: UpsertPacket :exec
-INSERT INTO packets (id, owner_id, name, created_at, updated_at) VALUES ($1, $2, $3, $4, $5)
-ON CONFLICT (id) DO UPDATE SET name = excluded.name, updated_at = excluded.updated_at;
+INSERT INTO packets (id, owner_id, name, sections, created_at, updated_at) VALUES ($1, $2, $3, $4, $5, $6)
+ON CONFLICT (id) DO UPDATE SET name = excluded.name, sections = excluded.sections, updated_at = excluded.updated_at;
 
 -- name: DeletePacketCredentials :exec
 DELETE FROM packet_credentials WHERE packet_id = $1;

@@ -12,7 +12,6 @@ import (
 	"capnora.app/server/internal/platform/problem"
 )
 
-
 type handler struct {
 	feature.Dependencies
 }
@@ -20,6 +19,7 @@ type handler struct {
 // Register adds the feature's routes.
 func Register(registry *feature.Registry, dependencies feature.Dependencies) {
 	mountRoutes(registry.Router, &handler{dependencies})
+	registry.PersonalData.AddOwnedTables("resumes", "work_history_entries", "education_entries")
 }
 
 // LoadCareer returns everything that ownerID's resume is made from. The caller authorizes.

@@ -14,15 +14,15 @@ import (
 
 var caseLogs = record.Resource[db.CaseLog, db.ListCaseLogsParams, CaseLog]{
 	Collection: record.Collection[db.CaseLog]{
-		Name: "case_log",
-		GetRow: (*db.Queries).GetCaseLog,
+		Name:      "case_log",
+		GetRow:    (*db.Queries).GetCaseLog,
 		DeleteRow: (*db.Queries).DeleteCaseLog,
 		GetMetadata: func(row db.CaseLog) record.Metadata {
 			return record.Metadata{OwnerID: row.OwnerID, UpdatedAt: row.UpdatedAt}
 		},
 	},
-	ListRows: (*db.Queries).ListCaseLogs,
-	GetID: func(row db.CaseLog) uuid.UUID { return row.ID },
+	ListRows:   (*db.Queries).ListCaseLogs,
+	GetID:      func(row db.CaseLog) uuid.UUID { return row.ID },
 	ConvertRow: convertCaseLog,
 }
 
@@ -33,6 +33,7 @@ type handler struct {
 // Register adds the feature's routes.
 func Register(registry *feature.Registry, dependencies feature.Dependencies) {
 	mountRoutes(registry.Router, &handler{dependencies})
+	registry.PersonalData.AddOwnedTables("case_logs")
 }
 
 func (h *handler) ListCaseLogs(ctx context.Context, request ListCaseLogsRequestObject) (ListCaseLogsResponseObject, error) {

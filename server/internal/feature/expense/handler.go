@@ -13,15 +13,15 @@ import (
 
 var entries = record.Resource[db.ExpenseEntry, db.ListExpenseEntriesParams, ExpenseEntry]{
 	Collection: record.Collection[db.ExpenseEntry]{
-		Name: "expense",
-		GetRow: (*db.Queries).GetExpenseEntry,
+		Name:      "expense",
+		GetRow:    (*db.Queries).GetExpenseEntry,
 		DeleteRow: (*db.Queries).DeleteExpenseEntry,
 		GetMetadata: func(row db.ExpenseEntry) record.Metadata {
 			return record.Metadata{OwnerID: row.OwnerID, UpdatedAt: row.UpdatedAt}
 		},
 	},
-	ListRows: (*db.Queries).ListExpenseEntries,
-	GetID: func(row db.ExpenseEntry) uuid.UUID { return row.ID },
+	ListRows:   (*db.Queries).ListExpenseEntries,
+	GetID:      func(row db.ExpenseEntry) uuid.UUID { return row.ID },
 	ConvertRow: convertExpenseEntry,
 }
 
@@ -32,6 +32,7 @@ type handler struct {
 // Register adds the feature's routes.
 func Register(registry *feature.Registry, dependencies feature.Dependencies) {
 	mountRoutes(registry.Router, &handler{dependencies})
+	registry.PersonalData.AddOwnedTables("expense_entries")
 }
 
 func (h *handler) ListExpenseEntries(ctx context.Context, request ListExpenseEntriesRequestObject) (ListExpenseEntriesResponseObject, error) {

@@ -14,15 +14,15 @@ import (
 
 var milestones = record.Resource[db.Milestone, db.ListMilestonesParams, Milestone]{
 	Collection: record.Collection[db.Milestone]{
-		Name: "milestone",
-		GetRow: (*db.Queries).GetMilestone,
+		Name:      "milestone",
+		GetRow:    (*db.Queries).GetMilestone,
 		DeleteRow: (*db.Queries).DeleteMilestone,
 		GetMetadata: func(row db.Milestone) record.Metadata {
 			return record.Metadata{OwnerID: row.OwnerID, UpdatedAt: row.UpdatedAt}
 		},
 	},
-	ListRows: (*db.Queries).ListMilestones,
-	GetID: func(row db.Milestone) uuid.UUID { return row.ID },
+	ListRows:   (*db.Queries).ListMilestones,
+	GetID:      func(row db.Milestone) uuid.UUID { return row.ID },
 	ConvertRow: convertMilestone,
 }
 
@@ -33,6 +33,7 @@ type handler struct {
 // Register adds the feature's routes.
 func Register(registry *feature.Registry, dependencies feature.Dependencies) {
 	mountRoutes(registry.Router, &handler{dependencies})
+	registry.PersonalData.AddOwnedTables("milestones")
 }
 
 func (h *handler) ListMilestones(ctx context.Context, request ListMilestonesRequestObject) (ListMilestonesResponseObject, error) {

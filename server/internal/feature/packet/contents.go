@@ -34,8 +34,9 @@ type Contents struct {
 	Location *time.Location
 	Today    calendar.Date
 	// UpdatedAt is the time of the latest change to the selection or to an item.
-	UpdatedAt time.Time
-	Items     []Item
+	UpdatedAt      time.Time
+	Items          []Item
+	RecordSections []RecordSection
 }
 
 // Item is a credential with its attachments, or a single document.
@@ -93,6 +94,9 @@ func readContents(ctx context.Context, queries *db.Queries, packetID uuid.UUID, 
 		return Contents{}, err
 	}
 	contents := Contents{Name: packet.Name, Owner: owner, Location: location, Today: calendar.GetDate(now, location), UpdatedAt: packet.UpdatedAt}
+	if err := contents.addRecordSections(ctx, queries, convertStrings[PacketSection](packet.Sections)); err != nil {
+		return Contents{}, err
+	}
 	credentialRows, err := queries.ListPacketCredentials(ctx, packetID)
 	if err != nil {
 		return Contents{}, err

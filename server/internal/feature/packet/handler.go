@@ -111,6 +111,7 @@ func (h *handler) convertPacket(row db.PacketRecord) Packet {
 	now := h.Clock.Now()
 	return Packet{
 		ID: row.ID, OwnerID: row.OwnerID, Name: row.Name, CredentialIds: row.CredentialIds, DocumentIds: row.DocumentIds,
+		Sections:        convertStrings[PacketSection](row.Sections),
 		ActiveLinkCount: lo.CountBy(row.LinkExpiries, func(expiresAt time.Time) bool { return expiresAt.After(now) }),
 		ViewCount:       row.ViewCount, CreatedAt: row.CreatedAt, UpdatedAt: row.UpdatedAt,
 	}

@@ -27,6 +27,7 @@ type section struct {
 // ComputeLayout lays out the cover and index, whose length decides where the attachments start.
 func ComputeLayout(contents Contents) Layout {
 	cover, indexRows := drawCover(contents)
+	drawRecordSections(cover, contents.RecordSections)
 	layout := Layout{contents: contents, cover: cover, PageCount: cover.CountPages()}
 	for _, item := range contents.Items {
 		layout.appendItem(item)

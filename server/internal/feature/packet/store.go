@@ -21,7 +21,8 @@ func storePacket(ctx context.Context, tx *db.Tx, id uuid.UUID, input PacketInput
 		return err
 	}
 	err = tx.UpsertPacket(ctx, db.UpsertPacketParams{
-		ID: id, OwnerID: metadata.OwnerID, Name: strings.TrimSpace(input.Name), CreatedAt: tx.Now, UpdatedAt: metadata.UpdatedAt,
+		ID: id, OwnerID: metadata.OwnerID, Name: strings.TrimSpace(input.Name), Sections: convertStrings[string](input.Sections),
+		CreatedAt: tx.Now, UpdatedAt: metadata.UpdatedAt,
 	})
 	if err != nil {
 		return err

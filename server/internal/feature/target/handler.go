@@ -16,15 +16,15 @@ import (
 
 var targetSets = record.Resource[db.TargetSet, db.ListTargetSetsParams, TargetSet]{
 	Collection: record.Collection[db.TargetSet]{
-		Name: "target_set",
-		GetRow: (*db.Queries).GetTargetSet,
+		Name:      "target_set",
+		GetRow:    (*db.Queries).GetTargetSet,
 		DeleteRow: (*db.Queries).DeleteTargetSet,
 		GetMetadata: func(row db.TargetSet) record.Metadata {
 			return record.Metadata{OwnerID: row.OwnerID, UpdatedAt: row.UpdatedAt}
 		},
 	},
-	ListRows: (*db.Queries).ListTargetSets,
-	GetID: func(row db.TargetSet) uuid.UUID { return row.ID },
+	ListRows:   (*db.Queries).ListTargetSets,
+	GetID:      func(row db.TargetSet) uuid.UUID { return row.ID },
 	ConvertRow: convertTargetSet,
 }
 
@@ -35,6 +35,7 @@ type handler struct {
 // Register adds the feature's routes.
 func Register(registry *feature.Registry, dependencies feature.Dependencies) {
 	mountRoutes(registry.Router, &handler{dependencies})
+	registry.PersonalData.AddOwnedTables("target_sets")
 }
 
 func (h *handler) ListTargetSets(ctx context.Context, request ListTargetSetsRequestObject) (ListTargetSetsResponseObject, error) {

@@ -49,6 +49,11 @@ tbody tr { border-top: 1px solid var(--divider); }
 .expired { --tint: #fee2e2; color: #b91c1c; }
 td.file { padding: 0; text-align: right; }
 .file > * { display: inline-block; padding: 11px 6px; }
+.record { display: flex; flex-wrap: wrap; gap: 2px 16px; padding: 14px 0; }
+.record + .record { border-top: 1px solid var(--divider); }
+.record > div { flex: 1 1 400px; }
+.record h3 { font: inherit; font-weight: 600; }
+.record > span { font-size: 14px; }
 .empty { padding: 20px 0; text-align: center; }
 .notice { display: grid; gap: 12px; max-width: 440px; margin: 0 auto 40px; padding: 32px 24px 28px; text-align: center; }
 .notice h1 { font-size: 22px; line-height: 28px; letter-spacing: -0.2px; }
