@@ -30,6 +30,7 @@ paths:
   /case-logs/{id}: { $ref: 'caselog.yaml#/paths/~1case-logs~1{id}' }
   /case-totals: { $ref: 'caselog.yaml#/paths/~1case-totals' }
   /catalog: { $ref: 'catalog.yaml#/paths/~1catalog' }
+  /files/{id}/suggestion: { $ref: 'certificate.yaml#/paths/~1files~1{id}~1suggestion' }
   /credentials: { $ref: 'credential.yaml#/paths/~1credentials' }
   /credentials/{id}: { $ref: 'credential.yaml#/paths/~1credentials~1{id}' }
   /credentials/{id}/versions: { $ref: 'credential.yaml#/paths/~1credentials~1{id}~1versions' }

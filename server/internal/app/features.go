@@ -7,6 +7,7 @@ import (
 	"capnora.app/server/internal/feature/career"
 	"capnora.app/server/internal/feature/caselog"
 	"capnora.app/server/internal/feature/catalog"
+	"capnora.app/server/internal/feature/certificate"
 	"capnora.app/server/internal/feature/credential"
 	"capnora.app/server/internal/feature/document"
 	"capnora.app/server/internal/feature/expense"
@@ -26,6 +27,7 @@ func registerFeatures(registry *feature.Registry, dependencies feature.Dependenc
 	career.Register(registry, dependencies)
 	caselog.Register(registry, dependencies)
 	catalog.Register(registry)
+	certificate.Register(registry, dependencies)
 	credential.Register(registry, dependencies)
 	document.Register(registry, dependencies)
 	expense.Register(registry, dependencies)

@@ -1,0 +1,91 @@
+package spreadsheet
+
+import (
+	"bytes"
+	"errors"
+	"slices"
+	"strconv"
+	"strings"
+	"time"
+
+	"github.com/samber/lo"
+	"github.com/xuri/excelize/v2"
+
+	"capnora.app/server/internal/platform/text"
+)
+
+const maxUnzippedBytes = 400 << 20
+
+func readWorkbook(content []byte, sheetName string) (Table, error) {
+	table, err := readSelectedSheet(content, sheetName)
+	if _, isReadError := errors.AsType[*ReadError](err); err != nil && !isReadError {
+		return Table{}, errors.Join(&ReadError{Cause: CauseUnknownFormat}, err)
+	}
+	return table, err
+}
+
+func readSelectedSheet(content []byte, sheetName string) (table Table, err error) {
+	// Equal limits keep excelize from writing a large sheet to a plaintext temporary file.
+	workbook, err := excelize.OpenReader(bytes.NewReader(content), excelize.Options{UnzipSizeLimit: maxUnzippedBytes, UnzipXMLSizeLimit: maxUnzippedBytes})
+	if err != nil {
+		return Table{}, err
+	}
+	defer func() { err = errors.Join(err, workbook.Close()) }()
+	visibleNames := lo.Filter(workbook.GetSheetList(), func(name string, _ int) bool {
+		isVisible, err := workbook.GetSheetVisible(name)
+		return err == nil && isVisible
+	})
+	for _, name := range lo.Ternary(slices.Contains(visibleNames, sheetName), []string{sheetName}, visibleNames) {
+		if table, err = readSheet(workbook, name); err != nil {
+			return Table{}, err
+		}
+		if len(table.Rows) > 1 {
+			break
+		}
+	}
+	table.SheetNames = visibleNames
+	return table, nil
+}
+
+// readSheet iterates twice in step, because only the displayed text has leading zeros and only the stored number
+// identifies a date.
+func readSheet(workbook *excelize.File, name string) (Table, error) {
+	properties, propertiesErr := workbook.GetWorkbookProps()
+	displayedRows, displayedErr := workbook.Rows(name)
+	storedRows, storedErr := workbook.Rows(name)
+	if err := errors.Join(propertiesErr, displayedErr, storedErr); err != nil {
+		return Table{}, err
+	}
+	table := Table{SheetName: name}
+	for rowNumber := 1; displayedRows.Next() && storedRows.Next(); rowNumber++ {
+		displayed, displayedErr := displayedRows.Columns()
+		stored, storedErr := storedRows.Columns(excelize.Options{RawCellValue: true})
+		cells := lo.ZipBy2(displayed, stored, func(displayed, stored string) TableCell {
+			return convertWorkbookCell(displayed, stored, lo.FromPtr(properties.Date1904))
+		})
+		if err := errors.Join(displayedErr, storedErr, table.appendRow(rowNumber, cells)); err != nil {
+			return Table{}, err
+		}
+	}
+	return table, errors.Join(displayedRows.Error(), displayedRows.Close(), storedRows.Close())
+}
+
+func convertWorkbookCell(displayed, stored string, uses1904Epoch bool) TableCell {
+	cell := TableCell{Text: text.CleanLine(displayed)}
+	if displayed == stored {
+		return cell
+	}
+	number, err := strconv.ParseFloat(stored, 64)
+	if err != nil {
+		return cell
+	}
+	// Scientific notation hides the last digits of a long card number.
+	if strings.Contains(displayed, "E+") {
+		return TableCell{Text: strconv.FormatFloat(number, 'f', -1, 64)}
+	}
+	isDisplayedAsNumber := strings.Trim(displayed, "0123456789,$% ") == "" || strings.Count(displayed, ".") == 1 && !strings.Contains(displayed, " ")
+	if instant, err := excelize.ExcelDateToTime(number, uses1904Epoch); err == nil && !isDisplayedAsNumber {
+		cell.ISODate = instant.Format(time.DateOnly)
+	}
+	return cell
+}
