@@ -18,6 +18,8 @@ import { createRuntime, startRuntime } from '@/contexts/runtime';
 import { RuntimeContext } from '@/contexts/RuntimeContext';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/services';
+import { SyncProvider } from '@/sync/SyncProvider';
+import { SYNCED_RESOURCES } from '@/syncedResources';
 import { useTheme } from '@/theme/useTheme';
 
 void SplashScreen.preventAutoHideAsync();
@@ -42,9 +44,11 @@ export function App({ services }: { services: Services }): ReactNode {
             <QueryClientProvider client={runtime.queryClient}>
               <StatusBar style="light" />
               <SystemBars style={{ navigationBar: isDark ? 'light' : 'dark' }} />
-              <ToastProvider>
-                <DialogProvider>{isReady && <RootNavigator />}</DialogProvider>
-              </ToastProvider>
+              <SyncProvider resources={SYNCED_RESOURCES}>
+                <ToastProvider>
+                  <DialogProvider>{isReady && <RootNavigator />}</DialogProvider>
+                </ToastProvider>
+              </SyncProvider>
             </QueryClientProvider>
           </RuntimeContext>
         </KeyboardProvider>

@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import type { Services } from '@/services/services';
 
 import { NOW } from './factories';
+import { createInMemoryBlobStore, createInMemoryKeyValueStore, fakeCipher } from './fakeStorage';
 import type { InMemoryServer } from './server/InMemoryServer';
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
@@ -11,8 +12,14 @@ export function createFakeServices(server: InMemoryServer) {
   const secrets = new Map<string, string>();
   return {
     apiUrl: 'https://capnora.example',
+    blobStore: createInMemoryBlobStore(),
+    cipher: fakeCipher,
     clock: { getCurrentTime: jest.fn(() => new Date(NOW)) },
     datePicker: { presentation: 'dialog', openDialog: jest.fn() },
+    deviceAuthentication: {
+      isEnrolled: jest.fn().mockResolvedValue(true),
+      authenticateUser: jest.fn().mockResolvedValue(true),
+    },
     fetch: jest.fn(server.fetch),
     filePicker: {
       requestCameraPermission: jest.fn().mockResolvedValue(true),
@@ -25,6 +32,8 @@ export function createFakeServices(server: InMemoryServer) {
         write: jest.fn(),
         close: () => ({ uri: `file:///${name}`, name, mimeType }),
       }),
+      readFile: jest.fn(async ({ sizeBytes = 2048 }): Promise<Uint8Array> => new Uint8Array(sizeBytes)),
+      deleteFile: jest.fn(),
       deleteTemporaryFiles: jest.fn(),
       async uploadFile({ url, fields }) {
         const response = await server.fetch(url, { method: 'POST', body: JSON.stringify(fields) });
@@ -32,6 +41,8 @@ export function createFakeServices(server: InMemoryServer) {
       },
     },
     haptics: { playTap: jest.fn() },
+    keyValueStore: createInMemoryKeyValueStore(),
+    network: { subscribe: jest.fn((_listener: (isReachable: boolean) => void) => jest.fn()) },
     printing: { printFile: jest.fn() },
     random: { generateBytes: randomBytes, generateId: () => randomUUID() },
     secureStore: {

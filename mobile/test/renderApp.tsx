@@ -29,6 +29,22 @@ export async function renderApp({
   return { server, services };
 }
 
+/** Ends the app's process and starts it again on the same device. */
+export async function restartApp(services: FakeServices) {
+  screen.unmount();
+  render(<App services={services} />);
+  await screen.findAllByRole('heading');
+}
+
+/** Turns airplane mode off or on. */
+export async function setConnection(
+  { server, services }: { server: InMemoryServer; services: FakeServices },
+  isOnline: boolean,
+) {
+  server.isReachable = isOnline;
+  await act(async () => services.network.subscribe.mock.lastCall?.[0](isOnline));
+}
+
 /** Presses the topmost control with this name, so a sheet or a dialog wins over the screen under it. */
 export async function pressControl(name: string | RegExp, role = 'button') {
   const controls = await screen.findAllByRole(role, { name });

@@ -14,6 +14,10 @@ export const browserFiles: Files = {
     };
   },
 
+  readFile: async ({ uri }) => new Uint8Array(await (await fetch(uri)).arrayBuffer()),
+
+  deleteFile: ({ uri }) => URL.revokeObjectURL(uri),
+
   deleteTemporaryFiles: () => undefined,
 
   async uploadFile({ url, file, fields, headers, signal, onProgress }) {

@@ -1,6 +1,7 @@
 import type { Services } from '@/services/services';
 import { TextInput } from 'react-native';
 
+import { browserBlobStore } from './browserBlobStore';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles, browserSharing } from './browserFiles';
 
@@ -18,7 +19,12 @@ export function createBrowserServices(nativeServices: Services): Services {
 
   return {
     ...nativeServices,
+    blobStore: browserBlobStore,
     datePicker: { presentation: 'inline', Picker: BrowserDatePicker },
+    deviceAuthentication: {
+      isEnrolled: async () => true,
+      authenticateUser: async (promptMessage) => window.confirm(promptMessage),
+    },
     files: browserFiles,
     haptics: { playTap: () => undefined },
     printing: { printFile: async (file) => void window.open(file.uri) },

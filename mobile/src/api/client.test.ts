@@ -11,7 +11,7 @@ const buildUnauthenticated = () => buildProblem(401, 'unauthenticated', 'Sign in
 async function createSignedInApi() {
   const server = new InMemoryServer();
   const services = createFakeServices(server);
-  const sessionStore = createSessionStore(services.secureStore);
+  const sessionStore = createSessionStore(services);
   await sessionStore.getState().setSession(buildSession(server.user));
   return { server, services, sessionStore, api: createApi(services, sessionStore) };
 }

@@ -3,16 +3,45 @@ import createClient, { type Client } from 'openapi-fetch';
 import type { Services } from '@/services/services';
 import type { SessionStore } from '@/store/sessionStore';
 
-import { createAuthorizer } from './authorization';
+import { type Authorize, createAuthorizer } from './authorization';
+import { Connectivity } from './connectivity';
 import type { paths } from './schema.gen';
+import { ServerClock } from './serverClock';
 import { createTransfers, type Transfers } from './transfers';
 import { sendJsonRequest } from './transport';
 
 /** Every method rejects with an HttpError or a ConnectionError. */
 export type Api = Client<paths> & Transfers;
 
-export function createApi(services: Services, sessionStore: SessionStore): Api {
-  const authorize = createAuthorizer(services, sessionStore);
+export interface SessionApi extends Api {
+  /** Returns a client that rejects every request unless `userId` is the signed-in user. */
+  restrictToUser: (userId: string) => Api;
+}
+
+export function createApi(
+  services: Services,
+  sessionStore: SessionStore,
+  connectivity = new Connectivity(services),
+  serverClock = new ServerClock(services),
+): SessionApi {
+  const authorizeSession = createAuthorizer(services, sessionStore);
+  const authorize: Authorize = (send) => connectivity.observeRequest(authorizeSession(send));
+  return {
+    ...createAuthorizedApi(services, serverClock, authorize),
+    restrictToUser: (userId) =>
+      createAuthorizedApi(services, serverClock, async (send) => {
+        if (sessionStore.getState().session?.user.id !== userId) throw new Error(`userId ${userId} is not signed in`);
+        return authorize(send);
+      }),
+  };
+}
+
+function createAuthorizedApi(services: Services, serverClock: ServerClock, authorize: Authorize): Api {
+  const fetchAndMeasureClock: Services['fetch'] = async (url, options) => {
+    const response = await services.fetch(url, options);
+    serverClock.measureOffset(response);
+    return response;
+  };
   const client = createClient<paths>({
     baseUrl: services.apiUrl,
     async fetch(request) {
@@ -20,7 +49,7 @@ export function createApi(services: Services, sessionStore: SessionStore): Api {
       const body = (await request.text()) || undefined;
       return authorize((authorization) => {
         const headers = { ...Object.fromEntries(request.headers), ...authorization };
-        return sendJsonRequest(services.fetch, { url, method, headers, body });
+        return sendJsonRequest(fetchAndMeasureClock, { url, method, headers, body });
       });
     },
   });

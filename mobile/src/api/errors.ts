@@ -32,7 +32,11 @@ export class HttpError extends UserFacingError {
 /** The request timed out or the connection failed. The server may or may not have received it. */
 export class ConnectionError extends UserFacingError {
   constructor(cause?: unknown) {
-    super('request did not complete', 'We couldn’t reach Capnora. Check your connection and try again.', { cause });
+    super(
+      'request did not complete',
+      'This needs a connection, and we couldn’t reach Capnora. Try again when you’re online.',
+      { cause },
+    );
   }
 }
 

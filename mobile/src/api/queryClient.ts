@@ -10,16 +10,17 @@ const STALE_TIME_MS = 30_000;
 export function createQueryClient(): QueryClient {
   const queryClient: QueryClient = new QueryClient({
     defaultOptions: {
-      queries: { staleTime: STALE_TIME_MS, retry: false, networkMode: 'always', refetchOnReconnect: true },
+      queries: { staleTime: STALE_TIME_MS, retry: false, networkMode: 'always' },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
     mutationCache: new MutationCache({ onSuccess: () => void invalidateDerivedQueries(queryClient) }),
   });
+  queryClient.setQueryDefaults([RECORDS_KEY], { gcTime: Infinity });
   return queryClient;
 }
 
 /** Any write can change what the server derives, so no mutation has to list the queries that it affects. */
-function invalidateDerivedQueries(queryClient: QueryClient): Promise<void> {
+export function invalidateDerivedQueries(queryClient: QueryClient): Promise<void> {
   return queryClient.invalidateQueries({
     predicate: ({ queryKey: [root] }) => root !== RECORDS_KEY && root !== IMAGES_KEY,
   });

@@ -1,7 +1,6 @@
-import { fromByteArray } from 'base64-js';
-
 import type { LocalFile } from '@/services/files';
 import type { Services } from '@/services/services';
+import { formatDataUri } from '@/utils/dataUri';
 import { buildFileName } from '@/utils/fileNames';
 
 import type { Authorize } from './authorization';
@@ -11,7 +10,7 @@ import { type RequestHeaders, runWithTimeout } from './transport';
 /** Longer than the server waits for a packet's pending files. */
 const STALL_TIMEOUT_MS = 40_000;
 
-interface UploadOptions {
+export interface UploadOptions {
   fields?: Record<string, string>;
   signal?: AbortSignal;
   onProgress?: (fraction: number) => void;
@@ -29,6 +28,7 @@ export interface Transfers {
   uploadFile: <Reply>(path: string, file: LocalFile, options?: UploadOptions) => Promise<Reply>;
   /** Streams the response into a temporary file. */
   downloadFile: (path: string, options: DownloadOptions) => Promise<LocalFile>;
+  downloadBytes: (path: string) => Promise<{ mimeType: string; content: Uint8Array }>;
   /** Resolves to a data URI, so that the image is never written to disk as plaintext. */
   downloadImage: (path: string) => Promise<string>;
 }
@@ -49,7 +49,18 @@ export function createTransfers({ apiUrl, fetch, files }: Services, authorize: A
     );
   }
 
+  const downloadBytes: Transfers['downloadBytes'] = (path) =>
+    runTransfer(undefined, async (headers, signal) => {
+      const response = await startDownload(path, headers, signal);
+      return {
+        mimeType: response.headers.get('Content-Type') ?? '',
+        content: new Uint8Array(await response.arrayBuffer()),
+      };
+    });
+
   return {
+    downloadBytes,
+
     uploadFile: <Reply>(path: string, file: LocalFile, options: UploadOptions = {}) =>
       runTransfer(options.signal, async (headers, signal, resetTimeout) => {
         const { status, body } = await files.uploadFile({
@@ -89,11 +100,9 @@ export function createTransfers({ apiUrl, fetch, files }: Services, authorize: A
         return writer.close();
       }),
 
-    downloadImage: (path) =>
-      runTransfer(undefined, async (headers, signal) => {
-        const response = await startDownload(path, headers, signal);
-        const content = fromByteArray(new Uint8Array(await response.arrayBuffer()));
-        return `data:${response.headers.get('Content-Type')};base64,${content}`;
-      }),
+    async downloadImage(path) {
+      const { mimeType, content } = await downloadBytes(path);
+      return formatDataUri(mimeType, content);
+    },
   };
 }

@@ -27,12 +27,13 @@ export async function runWithTimeout<Result>(
   let timer = setTimeout(abort, timeoutMs);
   cancellation?.addEventListener('abort', abort);
   try {
+    if (cancellation?.aborted) throw new Error('request was canceled before it started');
     return await operation(controller.signal, () => {
       clearTimeout(timer);
       timer = setTimeout(abort, timeoutMs);
     });
   } catch (error) {
-    throw error instanceof HttpError ? error : new ConnectionError(error);
+    throw error instanceof HttpError || cancellation?.aborted ? error : new ConnectionError(error);
   } finally {
     clearTimeout(timer);
     cancellation?.removeEventListener('abort', abort);

@@ -10,7 +10,7 @@ import { useRequiredContext } from './useRequiredContext';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
-function useRuntime(): Runtime {
+export function useRuntime(): Runtime {
   return useRequiredContext(RuntimeContext, 'RuntimeContext');
 }
 

@@ -1,8 +1,10 @@
 import { focusManager, type QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-import { type Api, createApi } from '@/api/client';
+import { createApi, type SessionApi } from '@/api/client';
+import { Connectivity } from '@/api/connectivity';
 import { createQueryClient } from '@/api/queryClient';
+import { ServerClock } from '@/api/serverClock';
 import type { Services } from '@/services/services';
 import { createSessionStore, type SessionStore } from '@/store/sessionStore';
 
@@ -10,23 +12,45 @@ import { createSessionStore, type SessionStore } from '@/store/sessionStore';
 export interface Runtime {
   services: Services;
   sessionStore: SessionStore;
-  api: Api;
+  api: SessionApi;
   queryClient: QueryClient;
+  connectivity: Connectivity;
+  serverClock: ServerClock;
+  /** Called when the app reconnects or returns to the foreground. */
+  resumeListeners: Set<() => void>;
 }
 
 export function createRuntime(services: Services): Runtime {
-  const sessionStore = createSessionStore(services.secureStore);
-  return { services, sessionStore, api: createApi(services, sessionStore), queryClient: createQueryClient() };
+  const sessionStore = createSessionStore(services);
+  const connectivity = new Connectivity(services);
+  const serverClock = new ServerClock(services);
+  const api = createApi(services, sessionStore, connectivity, serverClock);
+  return {
+    services,
+    sessionStore,
+    api,
+    queryClient: createQueryClient(),
+    connectivity,
+    serverClock,
+    resumeListeners: new Set(),
+  };
 }
 
 /** Restores the session and follows the app's lifecycle. Returns the function that stops doing so. */
-export function startRuntime({ services, sessionStore, queryClient }: Runtime): () => void {
+export function startRuntime(runtime: Runtime): () => void {
+  const { services, sessionStore, queryClient, connectivity, resumeListeners } = runtime;
   services.files.deleteTemporaryFiles();
   void sessionStore.getState().synchronizeStorage();
 
   const appStateSubscription = AppState.addEventListener('change', (appState) => {
     focusManager.setFocused(appState === 'active');
-    if (appState === 'active') void sessionStore.getState().synchronizeStorage();
+    if (appState !== 'active') return;
+    void sessionStore.getState().synchronizeStorage();
+    resumeListeners.forEach((listener) => listener());
+  });
+  const stopMonitoring = connectivity.startMonitoring(() => {
+    resumeListeners.forEach((listener) => listener());
+    void queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false });
   });
   const unsubscribeFromSession = sessionStore.subscribe((state, previous) => {
     if (previous.session && state.session?.user.id !== previous.session.user.id) {
@@ -37,6 +61,7 @@ export function startRuntime({ services, sessionStore, queryClient }: Runtime): 
 
   return () => {
     appStateSubscription.remove();
+    stopMonitoring();
     unsubscribeFromSession();
     queryClient.clear();
   };

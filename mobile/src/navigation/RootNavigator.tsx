@@ -6,6 +6,7 @@ import { LinksContext } from '@/contexts/LinksContext';
 import { useSession } from '@/contexts/RuntimeContext';
 import { UserContext } from '@/contexts/UserContext';
 import { signedOutScreens } from '@/features/auth/routes';
+import { OfflineDownloader } from '@/features/offline/components/OfflineDownloader';
 import type { Theme } from '@/theme/colors';
 import { useTheme } from '@/theme/useTheme';
 
@@ -22,6 +23,7 @@ export function RootNavigator(): ReactNode {
     <NavigationContainer key={user?.id} theme={buildNavigationTheme(useTheme())} documentTitle={{ enabled: false }}>
       <UserContext value={user}>
         <LinksContext value={featureLinks}>
+          {user && <OfflineDownloader />}
           <PortalProvider>
             {user ? (
               <SignedInNavigator />

@@ -2,10 +2,18 @@ import type { FeatureRoutes, LinkMap, ScreenMap } from '@/config/routes';
 import { accountRoutes } from '@/features/account/routes';
 import { documentRoutes } from '@/features/documents/routes';
 import { moreRoutes } from '@/features/more/routes';
+import { offlineRoutes } from '@/features/offline/routes';
 import { packetRoutes } from '@/features/packets/routes';
 import { walletRoutes } from '@/features/wallet/routes';
 
-const featureRoutes: FeatureRoutes[] = [accountRoutes, documentRoutes, moreRoutes, packetRoutes, walletRoutes];
+const featureRoutes: FeatureRoutes[] = [
+  accountRoutes,
+  documentRoutes,
+  moreRoutes,
+  offlineRoutes,
+  packetRoutes,
+  walletRoutes,
+];
 
 export const featureLinks = featureRoutes.reduce<LinkMap>((links, routes) => ({ ...links, ...routes.links }), {});
 

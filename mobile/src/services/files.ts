@@ -27,6 +27,8 @@ interface FileUpload {
 export interface Files {
   /** Creates a plaintext file for another app to read. `name` must be a valid file name. */
   createTemporaryFile: (name: string, mimeType: string) => FileWriter;
+  readFile: (file: LocalFile) => Promise<Uint8Array>;
+  deleteFile: (file: LocalFile) => void;
   /** Deletes temporary files and the copies that pickers made. */
   deleteTemporaryFiles: () => void;
   /** Sends a multipart request and resolves for any HTTP status. */
@@ -48,6 +50,13 @@ export const nativeFiles: Files = {
         return { uri: file.uri, name, mimeType, sizeBytes: file.size };
       },
     };
+  },
+
+  readFile: ({ uri }) => new File(uri).bytes(),
+
+  deleteFile({ uri }) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
   },
 
   deleteTemporaryFiles() {

@@ -2,6 +2,9 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { Session, User } from '@/api/schema.gen';
 import type { SecureStore } from '@/services/secureStore';
+import type { Services } from '@/services/services';
+
+import { deleteSecretAfterReinstall } from './installation';
 
 export const SESSION_STORAGE_KEY = 'capnora.session.v1';
 
@@ -16,7 +19,7 @@ export interface SessionState {
 
 export type SessionStore = StoreApi<SessionState>;
 
-export function createSessionStore(secureStore: SecureStore): SessionStore {
+export function createSessionStore(services: Services): SessionStore {
   let pendingOperation: 'read' | 'write' | null = 'read';
 
   return createStore<SessionState>((set, get) => ({
@@ -27,8 +30,8 @@ export function createSessionStore(secureStore: SecureStore): SessionStore {
       const operation = pendingOperation;
       pendingOperation = null;
       try {
-        if (operation === 'write') await writeSession(secureStore, get().session);
-        if (operation === 'read') set({ session: await readSession(secureStore) });
+        if (operation === 'write') await writeSession(services.secureStore, get().session);
+        if (operation === 'read') set({ session: await readSession(services) });
       } catch {
         // The secure store rejects while the phone is locked, so the next activation repeats the operation.
         pendingOperation ??= operation;
@@ -49,8 +52,9 @@ export function createSessionStore(secureStore: SecureStore): SessionStore {
   }));
 }
 
-async function readSession(secureStore: SecureStore): Promise<Session | null> {
-  const stored = await secureStore.getItem(SESSION_STORAGE_KEY);
+async function readSession(services: Services): Promise<Session | null> {
+  await deleteSecretAfterReinstall(services, SESSION_STORAGE_KEY);
+  const stored = await services.secureStore.getItem(SESSION_STORAGE_KEY);
   return stored === null ? null : (JSON.parse(stored) as Session);
 }
 

@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
 import type { Api } from '@/api/client';
-import type { PageQuery, PageRequest } from '@/api/paging';
+import { fetchAllPages, type PageQuery, type PageRequest } from '@/api/paging';
 import { RECORDS_KEY } from '@/api/queryClient';
 
 export interface StoredRecord {
@@ -23,10 +23,36 @@ export interface Resource<Item extends StoredRecord> {
   name: string;
   requestPage: (api: Api, query: PageQuery) => PageRequest<Item>;
   requestDelete: (api: Api, id: string) => Promise<unknown>;
+  /** Names a record on the Sync screen. The default is its `title` or `name`, or else the resource's name. */
+  getTitle?(record: Item): string;
+  /** Adds the fields that the server derives to `draft`, a queued write as `{id, ...values, updatedAt}`. */
+  completeDraft?(draft: Item, previous: Item | undefined): Item;
 }
 
 export interface WritableResource<Item extends StoredRecord, Values> extends Resource<Item> {
   requestPut: (api: Api, id: string, body: Values & WriteTimes) => Promise<{ data?: Item }>;
+  /** Adjusts the values of a conflict before they are written over `current`, or as a new record without it. */
+  prepareReapply?(values: Values, current: Item | undefined, generateId: () => string): Values;
+}
+
+/** Any resource, as the write queue uses it. Method syntax lets a resource of specific types be assigned to it. */
+export interface SyncedResource extends Resource<StoredRecord> {
+  requestPut?(
+    api: Api,
+    id: string,
+    body: WriteTimes,
+  ): Promise<{ data?: StoredRecord & { overwrittenRecord?: StoredRecord } }>;
+  prepareReapply?(values: object, current: StoredRecord | undefined, generateId: () => string): object;
+}
+
+export function buildRecordsQuery<Item extends StoredRecord>(
+  api: Api,
+  resource: Resource<Item>,
+): { queryKey: readonly string[]; queryFn: () => Promise<Item[]> } {
+  return {
+    queryKey: getRecordsKey(resource),
+    queryFn: () => fetchAllPages((query) => resource.requestPage(api, query)),
+  };
 }
 
 export function getRecordsKey(resource: { name: string }): readonly string[] {

@@ -18,8 +18,8 @@ interface RouteRequest<Body> {
 
 type RouteHandler<Operation> = (request: RouteRequest<RequestOf<Operation>>) => ReplyOf<Operation> | Response | undefined;
 
-/** A refusal to send, or "disconnect" to fail before the request arrives. */
-type Failure = Response | 'disconnect';
+/** A refusal to send, "disconnect" to fail before the request arrives, or "loseReply" to fail after it is applied. */
+type Failure = Response | 'disconnect' | 'loseReply';
 
 export function buildProblem(status: number, code: string, detail: string, fieldErrors?: Record<string, string>) {
   return Response.json({ status, code, title: code, detail, fieldErrors }, { status });
@@ -76,7 +76,8 @@ export class InMemoryServer {
     if (!this.isReachable || failure === 'disconnect') throw new TypeError('Network request failed');
     const request = { params, query: searchParams, body: body && JSON.parse(body as string) };
     this.requests.push({ route, body: request.body });
-    const reply = failure ?? handler(request as RouteRequest<never>);
+    const reply = failure instanceof Response ? failure : handler(request as RouteRequest<never>);
+    if (failure === 'loseReply') throw new TypeError('Network request failed');
     if (reply instanceof Response) return reply;
     return reply === undefined ? new Response(null, { status: 204 }) : Response.json(reply);
   };

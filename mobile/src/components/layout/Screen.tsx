@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { SyncBanner } from '@/components/feedback/SyncBanner';
 import { createThemedStyles } from '@/theme/useTheme';
 
 /** The frame of every screen. The header stays in place in every state of the body. */
@@ -8,6 +9,7 @@ export function Screen({ header, children }: { header: ReactNode; children: Reac
   return (
     <View style={useStyles().screen}>
       {header}
+      <SyncBanner />
       {children}
     </View>
   );

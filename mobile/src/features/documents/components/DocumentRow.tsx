@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { Document, ProcessingState } from '@/api/schema.gen';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { StatusPill, type StatusPillProps } from '@/components/ui/StatusPill';
+import { useSyncPill } from '@/sync/useSyncPill';
 
 import { describeDocument } from '../documentRules';
 import { Thumbnail } from './Thumbnail';
@@ -22,12 +23,13 @@ interface DocumentRowProps extends Partial<ListRowProps> {
 
 export function DocumentRow({ document, collectionPath = '/files', ...rowProps }: DocumentRowProps): ReactNode {
   const state = document.processingState;
+  const pill = useSyncPill(document.id) ?? (state === 'ready' ? undefined : PROCESSING_PILLS[state]);
   return (
     <ListRow
       leading={<Thumbnail path={state === 'ready' ? `${collectionPath}/${document.id}/thumbnail` : undefined} />}
       title={document.name}
       subtitle={describeDocument(document)}
-      trailing={state === 'ready' ? undefined : <StatusPill {...PROCESSING_PILLS[state]} />}
+      trailing={pill && <StatusPill {...pill} />}
       {...rowProps}
     />
   );

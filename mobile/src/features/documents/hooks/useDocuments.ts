@@ -13,6 +13,18 @@ export const documentResource: Resource<Document> = {
   name: 'documents',
   requestPage: (api, query) => api.GET('/files', { params: { query } }),
   requestDelete: (api, id) => api.DELETE('/files/{id}', { params: { path: { id } } }),
+  completeDraft(draft) {
+    // A queued photo is its own preview. Only the server can render a PDF.
+    const isImage = draft.mimeType.startsWith('image/');
+    return {
+      ...draft,
+      tags: [],
+      uploadedAt: draft.updatedAt,
+      pageCount: isImage ? 1 : 0,
+      processingState: isImage ? 'ready' : 'pending',
+      processingMessage: 'This file is saved on your phone. The preview will appear once it has synced.',
+    };
+  },
 };
 
 interface DocumentOperations {

@@ -1,17 +1,20 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { UserFacingError } from '@/api/errors';
-import type { Document } from '@/api/schema.gen';
-import { useApi, useServices } from '@/contexts/RuntimeContext';
+import { useServices } from '@/contexts/RuntimeContext';
 import type { LocalFile } from '@/services/files';
-import { updateCachedRecord } from '@/sync/resource';
+import { useSyncEngine } from '@/sync/SyncProvider';
+import { cancelWrite, submitUpload } from '@/sync/writeCommands';
+import { createMutex } from '@/utils/mutex';
 import { formatFileSize } from '@/utils/text';
 
 import { MAX_FILE_BYTES } from '../documentRules';
 import { documentResource } from './useDocuments';
 
-/** A file that is being sent or that failed. Once stored, it leaves this list and is a Document with the same id. */
+/**
+ * A file that is being sent or that was refused.
+ * Once stored or left in the write queue, it leaves this list and is a Document with the same id.
+ */
 export interface Upload {
   id: string;
   file: LocalFile;
@@ -25,36 +28,54 @@ export interface Uploader {
   startUploads: (files: LocalFile[]) => string[];
   retryUpload: (upload: Upload) => void;
   cancelUpload: (id: string) => void;
-  /** Rejects unless every upload has been stored or canceled. */
+  /** Rejects unless every upload has been stored, queued or canceled. */
   waitForUploads: () => Promise<void>;
 }
 
+interface Attempt {
+  /** Stops waiting for the server's answer, and leaves the upload to the queue. */
+  controller: AbortController;
+  isAccepted: Promise<boolean>;
+}
+
+/** Keeps one picked file in memory at a time. */
+const runCopyExclusive = createMutex();
+
 export function useUploads(): Uploader {
-  const api = useApi();
-  const { random } = useServices();
-  const queryClient = useQueryClient();
+  const engine = useSyncEngine();
+  const { files: fileSystem, random } = useServices();
   const [uploads, setUploads] = useState<Upload[]>([]);
-  const [attempts] = useState(() => new Map<string, { controller: AbortController; isStored: Promise<boolean> }>());
+  const [attempts] = useState(() => new Map<string, Attempt>());
+
+  useEffect(() => () => attempts.forEach(({ controller }) => controller.abort()), [attempts]);
 
   function updateUpload(id: string, changes: Partial<Upload>): void {
     setUploads((current) => current.map((upload) => (upload.id === id ? { ...upload, ...changes } : upload)));
   }
 
   function removeUpload(id: string): void {
-    attempts.delete(id);
     setUploads((current) => current.filter((upload) => upload.id !== id));
   }
 
-  async function sendFile({ id, file }: Upload, signal: AbortSignal): Promise<boolean> {
+  /** The picked file is in a cache directory that the system may clear. Resolves to its size in bytes. */
+  async function copyToQueue({ id, file }: Upload): Promise<number> {
+    checkFileSize(file.sizeBytes ?? 0);
+    const content = await fileSystem.readFile(file);
+    checkFileSize(content.length);
+    await engine.queue.writeUploadContent(id, content);
+    return content.length;
+  }
+
+  async function sendFile(upload: Upload, signal: AbortSignal): Promise<boolean> {
+    const { id, file } = upload;
     try {
-      checkFileSize(file);
-      const onProgress = (progress: number): void => updateUpload(id, { progress });
-      const document = await api.uploadFile<Document>('/files', file, {
-        fields: { id, name: file.name },
-        signal,
-        onProgress,
-      });
-      await updateCachedRecord(queryClient, documentResource, id, document);
+      const sizeBytes = await runCopyExclusive(() => copyToQueue(upload));
+      await submitUpload(
+        engine,
+        { resourceName: documentResource.name, recordId: id },
+        { name: file.name, mimeType: file.mimeType, sizeBytes },
+        { signal, onProgress: (progress) => updateUpload(id, { progress }) },
+      );
       removeUpload(id);
       return true;
     } catch (error) {
@@ -66,7 +87,7 @@ export function useUploads(): Uploader {
   function startAttempt(upload: Upload): void {
     const controller = new AbortController();
     updateUpload(upload.id, { progress: 0, error: undefined });
-    attempts.set(upload.id, { controller, isStored: sendFile(upload, controller.signal) });
+    attempts.set(upload.id, { controller, isAccepted: sendFile(upload, controller.signal) });
   }
 
   return {
@@ -79,11 +100,14 @@ export function useUploads(): Uploader {
       return added.map(({ id }) => id);
     },
     cancelUpload(id) {
-      attempts.get(id)?.controller.abort();
+      const attempt = attempts.get(id);
+      attempts.delete(id);
       removeUpload(id);
+      attempt?.controller.abort();
+      void attempt?.isAccepted.then(() => cancelWrite(engine, id));
     },
     async waitForUploads() {
-      const results = await Promise.all([...attempts.values()].map(({ isStored }) => isStored));
+      const results = await Promise.all([...attempts.values()].map(({ isAccepted }) => isAccepted));
       if (results.includes(false)) {
         throw new UserFacingError('an upload failed', 'A file didn’t upload. Retry it or remove it, then save.');
       }
@@ -91,7 +115,7 @@ export function useUploads(): Uploader {
   };
 }
 
-function checkFileSize({ sizeBytes = 0 }: LocalFile): void {
+function checkFileSize(sizeBytes: number): void {
   if (sizeBytes > MAX_FILE_BYTES) {
     throw new UserFacingError(
       `sizeBytes ${sizeBytes} exceeds MAX_FILE_BYTES`,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { Credential } from '@/api/schema.gen';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { StatusPill } from '@/components/ui/StatusPill';
+import { useSyncPill } from '@/sync/useSyncPill';
 import type { CalendarDate } from '@/utils/dates';
 
 import { describeExpiry, formatCredentialTitle, getCredentialIcon, getStatusPill } from '../presentation';
@@ -14,13 +15,14 @@ interface CredentialRowProps extends Partial<ListRowProps> {
 
 export function CredentialRow({ credential, today, ...rowProps }: CredentialRowProps): ReactNode {
   const pill = getStatusPill(credential);
+  const syncPill = useSyncPill(credential.id);
   return (
     <ListRow
       icon={getCredentialIcon(credential)}
       tone={pill.tone === 'success' ? 'primary' : pill.tone}
       title={formatCredentialTitle(credential)}
       subtitle={describeExpiry(credential, today)}
-      trailing={<StatusPill {...pill} />}
+      trailing={<StatusPill {...(syncPill ?? pill)} />}
       {...rowProps}
     />
   );

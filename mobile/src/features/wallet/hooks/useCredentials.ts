@@ -11,12 +11,23 @@ import { useRecords } from '@/sync/useRecords';
 import type { Loadable } from '@/utils/loadable';
 
 import { computeCredentialStatus } from '../credentialStatus';
+import { formatCredentialTitle } from '../presentation';
 
 export const credentialResource: WritableResource<Credential, ValuesOf<CredentialInput>> = {
   name: 'credentials',
   requestPage: (api, query) => api.GET('/credentials', { params: { query } }),
   requestPut: (api, id, body) => api.PUT('/credentials/{id}', { params: { path: { id } }, body }),
   requestDelete: (api, id) => api.DELETE('/credentials/{id}', { params: { path: { id } } }),
+  getTitle: formatCredentialTitle,
+  completeDraft(draft, previous) {
+    const versionId = draft.versionId ?? previous?.versionId;
+    const isNewVersion = !previous || versionId !== previous.versionId;
+    const versionNumber = (previous?.versionNumber ?? 0) + (isNewVersion ? 1 : 0);
+    return { ...draft, versionId, versionNumber, fileIds: draft.fileIds ?? [], archived: draft.archived ?? false };
+  },
+  // Values of another term become a renewal, which keeps the current term as an earlier version.
+  prepareReapply: (values, current, generateId) =>
+    values.versionId === current?.versionId ? values : { ...values, versionId: generateId() },
 };
 
 /** Returns the user's credentials, with each status computed for the device's date. */
