@@ -55,6 +55,7 @@ paths:
               properties:
                 challengeId: { type: string, format: uuid }
                 code: { type: string, pattern: '^[0-9]{6}$' }
+                deviceName: { $ref: 'common.yaml#/components/schemas/Name' }
       responses:
         '200':
           description: A new session.
@@ -74,6 +75,7 @@ paths:
               properties:
                 email: { $ref: 'common.yaml#/components/schemas/EmailAddress' }
                 password: { type: string }
+                deviceName: { $ref: 'common.yaml#/components/schemas/Name' }
       responses:
         '200':
           description: A new session.
@@ -118,10 +120,85 @@ paths:
               properties:
                 newPassword: { type: string }
                 currentPassword: { type: string, description: Optional within 15 minutes of a code sign-in. }
+                challengeId: { type: string, format: uuid, description: From POST /me/identity-code. }
+                code: { type: string, pattern: '^[0-9]{6}$', description: Replaces currentPassword. }
       responses:
         '200':
           description: The new session.
           content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
+  /me/identity-code:
+    post:
+      operationId: requestIdentityCode
+      summary: Emails a code that replaces the password in one change to the account.
+      responses:
+        '202':
+          description: The challenge that the code answers.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Challenge' } } }
+        default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
+  /me/email/request:
+    post:
+      operationId: requestEmailChange
+      summary: Emails a code to the new address.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [newEmail, proof]
+              properties:
+                newEmail: { $ref: 'common.yaml#/components/schemas/EmailAddress' }
+                proof: { $ref: 'account.yaml#/components/schemas/IdentityProof' }
+      responses:
+        '202':
+          description: The same reply whether or not the new address is registered.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Challenge' } } }
+        default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
+  /me/email/verify:
+    post:
+      operationId: confirmEmailChange
+      summary: Changes the address and tells the previous one.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [challengeId, code]
+              properties:
+                challengeId: { type: string, format: uuid }
+                code: { type: string, pattern: '^[0-9]{6}$' }
+      responses:
+        '200':
+          description: The updated user.
+          content: { application/json: { schema: { $ref: 'account.yaml#/components/schemas/User' } } }
+        default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
+  /me/sessions:
+    get:
+      operationId: listDeviceSessions
+      parameters:
+        - $ref: 'common.yaml#/components/parameters/PageCursor'
+        - $ref: 'common.yaml#/components/parameters/PageLimit'
+      responses:
+        '200':
+          description: One page of the caller's signed-in devices.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/DeviceSession' } }
+                  nextCursor: { type: string }
+        default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
+  /me/sessions/{id}:
+    parameters:
+      - $ref: 'common.yaml#/components/parameters/RecordId'
+    delete:
+      operationId: endDeviceSession
+      responses:
+        '204': { description: The device is signed out. }
         default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
 components:
   schemas:
@@ -137,3 +214,12 @@ components:
         accessToken: { type: string, description: A JWT that is valid for 15 minutes. }
         refreshToken: { type: string, description: Valid for 90 days. }
         user: { $ref: 'account.yaml#/components/schemas/User' }
+    DeviceSession:
+      type: object
+      required: [id, isCurrent, createdAt, lastActiveAt]
+      properties:
+        id: { type: string, format: uuid }
+        deviceName: { type: string }
+        isCurrent: { type: boolean }
+        createdAt: { type: string, format: date-time }
+        lastActiveAt: { type: string, format: date-time, description: Accurate to 15 minutes. }

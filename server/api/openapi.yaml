@@ -13,6 +13,9 @@ components:
 # `go generate` rewrites the index below from the feature files in this directory.
 paths:
   /me: { $ref: 'account.yaml#/paths/~1me' }
+  /me/graduation: { $ref: 'account.yaml#/paths/~1me~1graduation' }
+  /me/export: { $ref: 'account.yaml#/paths/~1me~1export' }
+  /me/export/summary: { $ref: 'account.yaml#/paths/~1me~1export~1summary' }
   /auth/signup: { $ref: 'auth.yaml#/paths/~1auth~1signup' }
   /auth/code/request: { $ref: 'auth.yaml#/paths/~1auth~1code~1request' }
   /auth/code/verify: { $ref: 'auth.yaml#/paths/~1auth~1code~1verify' }
@@ -20,6 +23,11 @@ paths:
   /auth/refresh: { $ref: 'auth.yaml#/paths/~1auth~1refresh' }
   /auth/logout: { $ref: 'auth.yaml#/paths/~1auth~1logout' }
   /me/password: { $ref: 'auth.yaml#/paths/~1me~1password' }
+  /me/identity-code: { $ref: 'auth.yaml#/paths/~1me~1identity-code' }
+  /me/email/request: { $ref: 'auth.yaml#/paths/~1me~1email~1request' }
+  /me/email/verify: { $ref: 'auth.yaml#/paths/~1me~1email~1verify' }
+  /me/sessions: { $ref: 'auth.yaml#/paths/~1me~1sessions' }
+  /me/sessions/{id}: { $ref: 'auth.yaml#/paths/~1me~1sessions~1{id}' }
   /resumes: { $ref: 'career.yaml#/paths/~1resumes' }
   /resumes/{id}: { $ref: 'career.yaml#/paths/~1resumes~1{id}' }
   /work-history: { $ref: 'career.yaml#/paths/~1work-history' }
@@ -46,11 +54,19 @@ paths:
   /readyz: { $ref: 'health.yaml#/paths/~1readyz' }
   /milestones: { $ref: 'milestone.yaml#/paths/~1milestones' }
   /milestones/{id}: { $ref: 'milestone.yaml#/paths/~1milestones~1{id}' }
+  /notifications: { $ref: 'notification.yaml#/paths/~1notifications' }
+  /notifications/unread-count: { $ref: 'notification.yaml#/paths/~1notifications~1unread-count' }
+  /notifications/read: { $ref: 'notification.yaml#/paths/~1notifications~1read' }
+  /notifications/{id}/read: { $ref: 'notification.yaml#/paths/~1notifications~1{id}~1read' }
+  /me/notification-settings: { $ref: 'notification.yaml#/paths/~1me~1notification-settings' }
+  /me/push-device: { $ref: 'notification.yaml#/paths/~1me~1push-device' }
   /packets: { $ref: 'packet.yaml#/paths/~1packets' }
   /packets/{id}: { $ref: 'packet.yaml#/paths/~1packets~1{id}' }
   /packets/{id}/contents: { $ref: 'packet.yaml#/paths/~1packets~1{id}~1contents' }
   /packets/{id}/pages/{pageNumber}: { $ref: 'packet.yaml#/paths/~1packets~1{id}~1pages~1{pageNumber}' }
   /packets/{id}/pdf: { $ref: 'packet.yaml#/paths/~1packets~1{id}~1pdf' }
+  /reminders: { $ref: 'reminder.yaml#/paths/~1reminders' }
+  /me/reminder-settings: { $ref: 'reminder.yaml#/paths/~1me~1reminder-settings' }
   /packets/{id}/share-links: { $ref: 'sharelink.yaml#/paths/~1packets~1{id}~1share-links' }
   /share-links/{id}: { $ref: 'sharelink.yaml#/paths/~1share-links~1{id}' }
   /share-links/{id}/events: { $ref: 'sharelink.yaml#/paths/~1share-links~1{id}~1events' }

@@ -18,6 +18,7 @@ import (
 	"capnora.app/server/internal/platform/filestore"
 	"capnora.app/server/internal/platform/httpserver"
 	"capnora.app/server/internal/platform/mail"
+	"capnora.app/server/internal/platform/push"
 	"capnora.app/server/internal/storedfile"
 )
 
@@ -67,8 +68,12 @@ func createDependencies(options Options) (feature.Dependencies, error) {
 	if err != nil {
 		return feature.Dependencies{}, err
 	}
+	pushSenders, err := push.NewSenders(options.Config, options.Clock)
+	if err != nil {
+		return feature.Dependencies{}, err
+	}
 	return feature.Dependencies{
-		Config: options.Config, Logger: options.Logger, Clock: options.Clock, Mailer: options.Mailer,
+		Config: options.Config, Logger: options.Logger, Clock: options.Clock, Mailer: options.Mailer, PushSenders: pushSenders,
 		Database: database, Files: storedfile.NewStore(disk, database, options.Clock), Converter: options.Converter,
 	}, nil
 }

@@ -15,6 +15,7 @@ import (
 	"capnora.app/server/internal/feature/milestone"
 	"capnora.app/server/internal/feature/notification"
 	"capnora.app/server/internal/feature/packet"
+	"capnora.app/server/internal/feature/reminder"
 	"capnora.app/server/internal/feature/sharelink"
 	"capnora.app/server/internal/feature/target"
 )
@@ -22,7 +23,7 @@ import (
 func registerFeatures(registry *feature.Registry, dependencies feature.Dependencies) {
 	packetBuilder := packet.NewBuilder(dependencies)
 
-	account.Register(registry, dependencies)
+	account.Register(registry, dependencies, auth.NewIdentityVerifier(dependencies))
 	auth.Register(registry, dependencies)
 	career.Register(registry, dependencies)
 	caselog.Register(registry, dependencies)
@@ -35,6 +36,7 @@ func registerFeatures(registry *feature.Registry, dependencies feature.Dependenc
 	milestone.Register(registry, dependencies)
 	notification.Register(registry, dependencies)
 	packet.Register(registry, dependencies, packetBuilder)
+	reminder.Register(registry, dependencies)
 	sharelink.Register(registry, dependencies, packetBuilder)
 	target.Register(registry, dependencies)
 }

@@ -15,6 +15,7 @@ import (
 	"capnora.app/server/internal/platform/config"
 	"capnora.app/server/internal/platform/converter"
 	"capnora.app/server/internal/platform/mail"
+	"capnora.app/server/internal/platform/push"
 	"capnora.app/server/internal/storedfile"
 )
 
@@ -30,6 +31,8 @@ type Dependencies struct {
 	Files     *storedfile.Store
 	Converter *converter.Pool
 	Mailer    mail.Sender
+	// PushSenders has an entry for each platform that the operator has configured.
+	PushSenders map[string]push.Sender
 }
 
 // Registry collects a feature's routes and jobs.

@@ -20,3 +20,16 @@ SET name           = coalesce(sqlc.narg(name), name),
     lead_time_days = coalesce(sqlc.narg(lead_time_days), lead_time_days)
 WHERE id = @id
 RETURNING *;
+
+-- name: GraduateUser :one
+UPDATE users SET account_type = 'provider' WHERE id = $1 AND account_type <> 'admin' RETURNING *;
+
+-- name: MarkUserDeleted :exec
+-- Replacing the address ends every way to sign in, and frees it for a new account.
+UPDATE users SET deleted_at = @now::timestamptz, email = id || '@deleted.invalid', password_hash = NULL WHERE id = @id;
+
+-- name: ListUsersDeletedBefore :many
+SELECT id FROM users WHERE deleted_at <= @deleted_before::timestamptz;
+
+-- name: PurgeUser :exec
+DELETE FROM users WHERE id = $1;

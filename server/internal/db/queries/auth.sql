@@ -2,8 +2,8 @@
 UPDATE users SET password_hash = $2 WHERE id = $1;
 
 -- name: CreateSession :one
-INSERT INTO sessions (id, user_id, sign_in_method, refresh_token_hash, created_at, refreshed_at)
-VALUES (@id, @user_id, @sign_in_method, @refresh_token_hash, @now, @now)
+INSERT INTO sessions (id, user_id, sign_in_method, device_name, refresh_token_hash, created_at, refreshed_at)
+VALUES (@id, @user_id, @sign_in_method, @device_name, @refresh_token_hash, @now, @now)
 RETURNING *;
 
 -- name: GetSession :one
@@ -13,7 +13,7 @@ SELECT * FROM sessions WHERE id = $1;
 SELECT s.user_id, s.rotation_count, (s.previous_refresh_token_hash IS NOT NULL)::boolean AS has_previous_token,
        u.time_zone, u.lead_time_days
 FROM sessions s JOIN users u ON u.id = s.user_id
-WHERE s.id = $1;
+WHERE s.id = $1 AND u.deleted_at IS NULL;
 
 -- name: RotateRefreshToken :one
 UPDATE sessions
@@ -36,7 +36,7 @@ DELETE FROM sessions WHERE user_id = $1;
 DELETE FROM sessions WHERE refreshed_at <= $1;
 
 -- name: CreateChallenge :exec
-INSERT INTO code_challenges (id, email, account_type, password_hash, expires_at) VALUES ($1, $2, $3, $4, $5);
+INSERT INTO code_challenges (id, purpose, user_id, email, account_type, password_hash, expires_at) VALUES ($1, $2, $3, $4, $5, $6, $7);
 
 -- name: GetChallengeForUpdate :one
 SELECT * FROM code_challenges WHERE id = @id AND expires_at > @now FOR UPDATE;
@@ -64,3 +64,20 @@ DELETE FROM auth_attempts WHERE id = $1;
 
 -- name: DeleteAttemptsBefore :exec
 DELETE FROM auth_attempts WHERE occurred_at < $1;
+
+-- name: ListUserSessions :many
+SELECT * FROM sessions
+WHERE user_id = @user_id AND refreshed_at > @refreshed_after AND id > @after_id
+ORDER BY id LIMIT @row_limit::integer;
+
+-- name: CreateEmailChange :exec
+INSERT INTO email_changes (id, user_id, previous_email, new_email, changed_at)
+SELECT @id, u.id, u.email, @new_email, @now FROM users u WHERE u.id = @user_id;
+
+-- name: GetEmailChange :one
+SELECT * FROM email_changes WHERE id = $1;
+
+-- name: SetEmailIfUnregistered :one
+UPDATE users SET email = @email
+WHERE users.id = @id AND NOT EXISTS (SELECT FROM users other WHERE other.email = @email)
+RETURNING *;

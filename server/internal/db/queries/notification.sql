@@ -12,10 +12,52 @@ SELECT u.id, coalesce(n.email_enabled, true)::boolean AS email_enabled, coalesce
              WHERE s.user_id = u.id AND d.token IS NOT NULL)::uuid[] AS push_session_ids
 FROM users u
 LEFT JOIN notification_settings n ON n.user_id = u.id
-WHERE u.id = ANY (@user_ids::uuid[]);
+WHERE u.id = ANY (@user_ids::uuid[]) AND u.deleted_at IS NULL;
 
 -- name: ListNotificationsForEmail :many
 SELECT n.kind, n.title, n.body, u.email
 FROM notifications n JOIN users u ON u.id = n.user_id
-WHERE n.id = ANY (@ids::uuid[])
+WHERE n.id = ANY (@ids::uuid[]) AND u.deleted_at IS NULL
 ORDER BY n.sequence_number;
+
+-- name: ListSimultaneousNotificationIDs :many
+SELECT id FROM notifications WHERE user_id = $1 AND kind = $2 AND created_at = $3;
+
+-- name: ListNotifications :many
+SELECT * FROM notifications
+WHERE user_id = @user_id AND organization_id IS NOT DISTINCT FROM sqlc.narg(organization_id)
+  AND (read_at IS NULL OR NOT @unread_only::boolean) AND sequence_number < @before_sequence_number
+ORDER BY sequence_number DESC LIMIT @row_limit::integer;
+
+-- name: CountUnreadNotifications :one
+SELECT count(*) FROM notifications
+WHERE user_id = @user_id AND organization_id IS NOT DISTINCT FROM sqlc.narg(organization_id) AND read_at IS NULL;
+
+-- name: MarkNotificationRead :one
+UPDATE notifications SET read_at = coalesce(read_at, @now::timestamptz) WHERE id = @id AND user_id = @user_id RETURNING id;
+
+-- name: MarkAllNotificationsRead :exec
+UPDATE notifications SET read_at = @now::timestamptz
+WHERE user_id = @user_id AND organization_id IS NOT DISTINCT FROM sqlc.narg(organization_id) AND read_at IS NULL;
+
+-- name: UpsertNotificationSettings :exec
+INSERT INTO notification_settings (user_id, email_enabled, push_enabled) VALUES ($1, $2, $3)
+ON CONFLICT (user_id) DO UPDATE SET email_enabled = excluded.email_enabled, push_enabled = excluded.push_enabled;
+
+-- name: GetPushDevice :one
+SELECT * FROM push_devices WHERE session_id = $1;
+
+-- name: UpsertPushDevice :exec
+INSERT INTO push_devices (session_id, platform, token) VALUES ($1, $2, $3)
+ON CONFLICT (session_id) DO UPDATE SET platform = excluded.platform, token = excluded.token;
+
+-- name: DeletePushDevice :exec
+DELETE FROM push_devices WHERE session_id = $1;
+
+-- name: DeletePushDeviceByToken :exec
+DELETE FROM push_devices WHERE token = $1;
+
+-- name: GetPushDelivery :one
+SELECT sqlc.embed(n), d.platform, d.token
+FROM notifications n, push_devices d
+WHERE n.id = @notification_id AND n.created_at > @created_after AND d.session_id = @session_id AND d.token IS NOT NULL;

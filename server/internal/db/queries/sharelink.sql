@@ -30,3 +30,7 @@ INSERT INTO share_link_events (share_link_id, kind, item_title, occurred_at) VAL
 SELECT * FROM share_link_events
 WHERE share_link_id = @share_link_id AND id < @before_id
 ORDER BY id DESC LIMIT @row_limit::integer;
+
+-- name: RevokeOwnerShareLinks :exec
+UPDATE share_links SET revoked_at = @now::timestamptz
+WHERE revoked_at IS NULL AND packet_id IN (SELECT id FROM packets WHERE owner_id = @owner_id);

@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"capnora.app/server/internal/db"
 	"capnora.app/server/internal/feature/account"
@@ -19,6 +20,21 @@ const (
 	maxCodeFailures = 5
 )
 
+// The purposes of a challenge. Its code serves no other.
+const (
+	purposeSignIn      = "sign_in"
+	purposeIdentity    = "identity"
+	purposeEmailChange = "email_change"
+)
+
+// codeAnswer is an attempt at a challenge. userID is the caller, or zero for a sign-in.
+type codeAnswer struct {
+	purpose     string
+	userID      uuid.UUID
+	challengeID uuid.UUID
+	code        string
+}
+
 var (
 	errWrongCode   = problem.New(http.StatusUnprocessableEntity, "wrong_code", "That code isn’t right. Check it and try again.")
 	errCodeExpired = problem.New(http.StatusUnprocessableEntity, "code_expired", "That code has expired. Ask for a new one.")
@@ -26,7 +42,7 @@ var (
 )
 
 func (h *handler) SignUp(ctx context.Context, request SignUpRequestObject) (SignUpResponseObject, error) {
-	params := db.CreateChallengeParams{Email: request.Body.Email, AccountType: new(string(request.Body.AccountType))}
+	params := db.CreateChallengeParams{Purpose: purposeSignIn, Email: request.Body.Email, AccountType: new(string(request.Body.AccountType))}
 	if request.Body.Password != nil {
 		var err error
 		if params.PasswordHash, err = secret.HashPassword(*request.Body.Password, "password", minPasswordLength); err != nil {
@@ -38,18 +54,19 @@ func (h *handler) SignUp(ctx context.Context, request SignUpRequestObject) (Sign
 }
 
 func (h *handler) RequestCode(ctx context.Context, request RequestCodeRequestObject) (RequestCodeResponseObject, error) {
-	challenge, err := h.createChallenge(ctx, db.CreateChallengeParams{Email: request.Body.Email})
+	challenge, err := h.createChallenge(ctx, db.CreateChallengeParams{Purpose: purposeSignIn, Email: request.Body.Email})
 	return RequestCode202JSONResponse(challenge), err
 }
 
 func (h *handler) VerifyCode(ctx context.Context, request VerifyCodeRequestObject) (VerifyCodeResponseObject, error) {
 	var session Session
-	err := h.consumeCode(ctx, request.Body.ChallengeID, request.Body.Code, func(tx *db.Tx, challenge db.CodeChallenge) error {
+	answer := codeAnswer{purpose: purposeSignIn, challengeID: request.Body.ChallengeID, code: request.Body.Code}
+	err := h.consumeCode(ctx, answer, func(tx *db.Tx, challenge db.CodeChallenge) error {
 		user, err := findOrCreateUser(ctx, tx, challenge)
 		if err != nil {
 			return err
 		}
-		session, err = h.startSession(ctx, tx, user, signInByCode)
+		session, err = h.startSession(ctx, tx, user, signInByCode, request.Body.DeviceName)
 		return err
 	})
 	return VerifyCode200JSONResponse(session), err
@@ -73,15 +90,17 @@ func (h *handler) createChallenge(ctx context.Context, params db.CreateChallenge
 }
 
 // consumeCode runs onVerified in the transaction that ends the challenge. A wrong code commits the failure count.
-func (h *handler) consumeCode(ctx context.Context, challengeID uuid.UUID, code string, onVerified func(*db.Tx, db.CodeChallenge) error) error {
+func (h *handler) consumeCode(ctx context.Context, answer codeAnswer, onVerified func(*db.Tx, db.CodeChallenge) error) error {
 	isCorrect := false
 	err := h.Database.Transact(ctx, func(tx *db.Tx) error {
-		challenge, err := tx.GetChallengeForUpdate(ctx, db.GetChallengeForUpdateParams{ID: challengeID, Now: tx.Now})
+		challenge, err := tx.GetChallengeForUpdate(ctx, db.GetChallengeForUpdateParams{ID: answer.challengeID, Now: tx.Now})
 		switch {
 		case db.IsNoRows(err):
 			return errCodeExpired
 		case err != nil:
 			return err
+		case challenge.Purpose != answer.purpose || lo.FromPtr(challenge.UserID) != answer.userID:
+			return errCodeExpired
 		case challenge.FailureCount >= maxCodeFailures:
 			return errCodeLocked
 		}
@@ -89,13 +108,13 @@ func (h *handler) consumeCode(ctx context.Context, challengeID uuid.UUID, code s
 		if err != nil {
 			return err
 		}
-		if isCorrect = hmac.Equal(challenge.CodeHash, h.hashCode(challengeID, code)); !isCorrect {
-			return tx.IncrementChallengeFailures(ctx, challengeID)
+		if isCorrect = hmac.Equal(challenge.CodeHash, h.hashCode(challenge.ID, answer.code)); !isCorrect {
+			return tx.IncrementChallengeFailures(ctx, challenge.ID)
 		}
 		if err := tx.DeleteAttempt(ctx, attemptID); err != nil {
 			return err
 		}
-		if err := tx.DeleteChallenge(ctx, challengeID); err != nil {
+		if err := tx.DeleteChallenge(ctx, challenge.ID); err != nil {
 			return err
 		}
 		return onVerified(tx, challenge)

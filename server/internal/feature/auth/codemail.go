@@ -14,6 +14,12 @@ import (
 
 const unrequestedFootnote = "If you didn’t ask for this, you can ignore this email."
 
+var codeInstructions = map[string]string{
+	purposeSignIn:      "Enter this code in the Capnora app.",
+	purposeIdentity:    "Enter this code in the Capnora app to confirm that you are changing or deleting your account.",
+	purposeEmailChange: "Enter this code in the Capnora app to make this your account’s email address.",
+}
+
 type sendCodeArgs struct {
 	ChallengeID uuid.UUID `json:"challengeId"`
 }
@@ -34,8 +40,11 @@ func (h *handler) sendCode(ctx context.Context, args sendCodeArgs) error {
 		return err
 	}
 	isRegistered, isSignUp := err == nil, challenge.AccountType != nil
-	if !isRegistered && !isSignUp {
+	if challenge.Purpose == purposeSignIn && !isRegistered && !isSignUp {
 		return h.Mailer.Send(ctx, buildNoAccountMessage(challenge.Email))
+	}
+	if challenge.Purpose == purposeEmailChange && isRegistered {
+		return h.Mailer.Send(ctx, buildAddressInUseMessage(challenge.Email))
 	}
 	number, err := rand.Int(rand.Reader, big.NewInt(1_000_000))
 	if err != nil {
@@ -45,16 +54,24 @@ func (h *handler) sendCode(ctx context.Context, args sendCodeArgs) error {
 	if err := h.Database.SetChallengeCodeHash(ctx, db.SetChallengeCodeHashParams{ID: challenge.ID, CodeHash: h.hashCode(challenge.ID, code)}); err != nil {
 		return err
 	}
-	return h.Mailer.Send(ctx, buildCodeMessage(challenge.Email, code, isRegistered && isSignUp))
+	return h.Mailer.Send(ctx, buildCodeMessage(challenge, code, isRegistered && isSignUp))
 }
 
-func buildCodeMessage(email, code string, isRepeatedSignUp bool) mail.Message {
-	paragraphs := []string{"Enter this code in the Capnora app. It works for 10 minutes."}
+func buildCodeMessage(challenge db.CodeChallenge, code string, isRepeatedSignUp bool) mail.Message {
+	paragraphs := []string{codeInstructions[challenge.Purpose] + " It works for 10 minutes."}
 	if isRepeatedSignUp {
 		paragraphs = append(paragraphs, "You already have an account, so this code signs you in to it. Your password hasn’t changed.")
 	}
 	return mail.Message{
-		To: email, Subject: "Your Capnora code", Heading: "Here’s your code", Paragraphs: paragraphs, Code: code, Footnote: unrequestedFootnote,
+		To: challenge.Email, Subject: "Your Capnora code", Heading: "Here’s your code", Paragraphs: paragraphs, Code: code, Footnote: unrequestedFootnote,
+	}
+}
+
+func buildAddressInUseMessage(email string) mail.Message {
+	return mail.Message{
+		To: email, Subject: "Changing your Capnora email address", Heading: "This address already has an account",
+		Paragraphs: []string{"Two Capnora accounts can’t share an address. Choose another one, or sign in with this one instead."},
+		Footnote:   unrequestedFootnote,
 	}
 }
 

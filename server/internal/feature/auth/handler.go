@@ -25,7 +25,9 @@ func Register(registry *feature.Registry, dependencies feature.Dependencies) {
 	h := &handler{dependencies}
 	mountRoutes(registry.Router, h)
 	feature.AddJob(registry, h.sendCode)
+	feature.AddJob(registry, h.sendEmailChangeNotice)
 	feature.AddPeriodicJob(registry, time.Hour, h.deleteExpiredRows)
+	declarePersonalData(&registry.PersonalData)
 }
 
 func (h *handler) deleteExpiredRows(ctx context.Context, _ deleteExpiredRowsArgs) error {

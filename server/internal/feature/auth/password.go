@@ -3,7 +3,6 @@ package auth
 import (
 	"bytes"
 	"context"
-	"errors"
 	"net/http"
 	"sync"
 	"time"
@@ -47,7 +46,7 @@ func (h *handler) LogIn(ctx context.Context, request LogInRequestObject) (LogInR
 		if !bytes.Equal(user.PasswordHash, verified.PasswordHash) {
 			return errWrongPassword
 		}
-		session, err = h.startSession(ctx, tx, user, signInByPassword)
+		session, err = h.startSession(ctx, tx, user, signInByPassword, request.Body.DeviceName)
 		return err
 	})
 	return LogIn200JSONResponse(session), err
@@ -58,7 +57,11 @@ func (h *handler) SetPassword(ctx context.Context, request SetPasswordRequestObj
 	if err != nil {
 		return nil, err
 	}
-	if err := h.authorizePasswordChange(ctx, user.Email, request.Body.CurrentPassword); err != nil {
+	currentSession, err := h.Database.GetSession(ctx, authorization.GetPrincipal(ctx).SessionID)
+	if err != nil {
+		return nil, err
+	}
+	if err := h.authorizePasswordChange(ctx, currentSession, *request.Body); err != nil {
 		return nil, err
 	}
 	if user.PasswordHash, err = secret.HashPassword(request.Body.NewPassword, "newPassword", minPasswordLength); err != nil {
@@ -72,7 +75,7 @@ func (h *handler) SetPassword(ctx context.Context, request SetPasswordRequestObj
 		if err := tx.DeleteUserSessions(ctx, user.ID); err != nil {
 			return err
 		}
-		if session, err = h.startSession(ctx, tx, user, signInByPassword); err != nil {
+		if session, err = h.startSession(ctx, tx, user, signInByPassword, currentSession.DeviceName); err != nil {
 			return err
 		}
 		return audit.RecordOwnAction(ctx, tx, user.ID, "password.changed", user.ID)
@@ -80,22 +83,14 @@ func (h *handler) SetPassword(ctx context.Context, request SetPasswordRequestObj
 	return SetPassword200JSONResponse(session), err
 }
 
-func (h *handler) authorizePasswordChange(ctx context.Context, email string, currentPassword *string) error {
-	if currentPassword != nil {
-		_, err := h.verifyPassword(ctx, email, *currentPassword)
-		if errors.Is(err, errWrongPassword) {
-			return problem.NewFieldError("currentPassword", "That isn’t your current password.")
-		}
-		return err
+func (h *handler) authorizePasswordChange(ctx context.Context, session db.Session, body SetPasswordJSONRequestBody) error {
+	if body.CurrentPassword != nil {
+		return h.verifyOwnPassword(ctx, *body.CurrentPassword, "currentPassword")
 	}
-	session, err := h.Database.GetSession(ctx, authorization.GetPrincipal(ctx).SessionID)
-	if err != nil {
-		return err
+	if body.Code == nil && session.SignInMethod == signInByCode && h.Clock.Now().Sub(session.CreatedAt) <= passwordResetWindow {
+		return nil
 	}
-	if session.SignInMethod != signInByCode || h.Clock.Now().Sub(session.CreatedAt) > passwordResetWindow {
-		return problem.New(http.StatusForbidden, "reauthentication_required", "Enter your current password, or sign in again with an emailed code.")
-	}
-	return nil
+	return h.verifyIdentity(ctx, account.IdentityProof{ChallengeID: body.ChallengeID, Code: body.Code})
 }
 
 // verifyPassword compares outside any transaction, so that bcrypt holds no database connection.

@@ -25,7 +25,7 @@ const (
 func IssueSession(ctx context.Context, dependencies feature.Dependencies, user db.User) (session Session, err error) {
 	h := handler{dependencies}
 	err = h.Database.Transact(ctx, func(tx *db.Tx) error {
-		session, err = h.startSession(ctx, tx, user, signInByPassword)
+		session, err = h.startSession(ctx, tx, user, signInByPassword, nil)
 		return err
 	})
 	return session, err
@@ -55,10 +55,10 @@ func (h *handler) LogOut(ctx context.Context, _ LogOutRequestObject) (LogOutResp
 	return LogOut204Response{}, h.Database.DeleteSession(ctx, authorization.GetPrincipal(ctx).SessionID)
 }
 
-func (h *handler) startSession(ctx context.Context, tx *db.Tx, user db.User, signInMethod string) (Session, error) {
+func (h *handler) startSession(ctx context.Context, tx *db.Tx, user db.User, signInMethod string, deviceName *string) (Session, error) {
 	refreshToken := secret.GenerateToken()
 	row, err := tx.CreateSession(ctx, db.CreateSessionParams{
-		ID: uuid.New(), UserID: user.ID, SignInMethod: signInMethod, RefreshTokenHash: secret.HashToken(refreshToken), Now: tx.Now,
+		ID: uuid.New(), UserID: user.ID, SignInMethod: signInMethod, DeviceName: deviceName, RefreshTokenHash: secret.HashToken(refreshToken), Now: tx.Now,
 	})
 	if err != nil {
 		return Session{}, err

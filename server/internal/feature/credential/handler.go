@@ -30,6 +30,7 @@ type handler struct {
 // Register adds the feature's routes.
 func Register(registry *feature.Registry, dependencies feature.Dependencies) {
 	mountRoutes(registry.Router, &handler{dependencies})
+	declarePersonalData(&registry.PersonalData)
 }
 
 func (h *handler) ListCredentials(ctx context.Context, request ListCredentialsRequestObject) (ListCredentialsResponseObject, error) {

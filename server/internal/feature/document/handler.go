@@ -39,6 +39,7 @@ func (discardFilesArgs) Kind() string { return "discard_unreferenced_files" }
 func Register(registry *feature.Registry, dependencies feature.Dependencies) {
 	h := &handler{dependencies}
 	mountRoutes(registry.Router, h)
+	declarePersonalData(&registry.PersonalData)
 	registry.Router.Get("/files/{id}", httpserver.HandleErrors(h.downloadOriginal))
 	registry.Router.Get("/files/{id}/thumbnail", httpserver.HandleErrors(h.downloadThumbnail))
 	registry.Router.Get("/files/{id}/pages/{pageNumber}", httpserver.HandleErrors(h.downloadPageImage))

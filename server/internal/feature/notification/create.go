@@ -70,12 +70,16 @@ func insertEntries(ctx context.Context, tx *db.Tx, entries []storedEntry) error 
 }
 
 func planDelivery(recipient db.ListNotificationRecipientsRow, entries []storedEntry) (jobs []river.JobArgs) {
-	isReachableByPhone := recipient.PushEnabled && recipient.HasDevice
 	var emailedIDs []uuid.UUID
 	for _, entry := range entries {
-		requiresEmail := entry.Kind == KindReminder && !isReachableByPhone
-		if !entry.SkipEmail && (recipient.EmailEnabled || requiresEmail) {
+		channels := selectChannels(recipient, entry.Kind)
+		if channels.Email && !entry.SkipEmail {
 			emailedIDs = append(emailedIDs, entry.id)
+		}
+		if channels.Push {
+			for _, sessionID := range recipient.PushSessionIds {
+				jobs = append(jobs, sendPushArgs{NotificationID: entry.id, SessionID: sessionID})
+			}
 		}
 	}
 	if len(emailedIDs) > 0 {

@@ -34,6 +34,7 @@ type handler struct {
 func Register(registry *feature.Registry, dependencies feature.Dependencies, builder *Builder) {
 	h := &handler{Dependencies: dependencies, builder: builder}
 	mountRoutes(registry.Router, h)
+	declarePersonalData(&registry.PersonalData)
 	registry.Router.Get("/packets/{id}/pdf", httpserver.HandleErrors(h.downloadPDF))
 	registry.Router.Get("/packets/{id}/pages/{pageNumber}", httpserver.HandleErrors(h.downloadPageImage))
 }

@@ -36,6 +36,7 @@ type handler struct {
 func Register(registry *feature.Registry, dependencies feature.Dependencies, builder *packet.Builder) {
 	h := &handler{Dependencies: dependencies, builder: builder}
 	mountRoutes(registry.Router, h)
+	declarePersonalData(&registry.PersonalData)
 	registry.Router.Get("/share/{token}", handlePageErrors(h.showPage))
 	registry.Router.Post("/share/{token}", handlePageErrors(h.submitPasscode))
 	registry.Router.Get("/share/{token}/packet.pdf", handlePageErrors(h.downloadPDF))

@@ -28,6 +28,8 @@ type Config struct {
 	TrustedProxies   []netip.Prefix `env:"TRUSTED_PROXIES"`
 	LogLevel         slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
 	SMTP             SMTP           `envPrefix:"SMTP_"`
+	APNs             APNs           `envPrefix:"APNS_"`
+	FCM              FCM            `envPrefix:"FCM_"`
 
 	ConverterProcesses      int32  `env:"CONVERTER_PROCESSES" envDefault:"2"`
 	ConverterCacheDirectory string `env:"CONVERTER_CACHE_DIRECTORY"`

@@ -1,43 +1,23 @@
 package mail_test
 
 import (
-	"io"
-	"net"
 	"strings"
 	"testing"
 
-	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"capnora.app/server/internal/platform/config"
 	"capnora.app/server/internal/platform/mail"
+	"capnora.app/server/internal/platform/mail/mailtest"
 )
 
-type fakeSMTPSession struct {
-	received chan string
-}
-
-func (fakeSMTPSession) Reset()                               {}
-func (fakeSMTPSession) Logout() error                        { return nil }
-func (fakeSMTPSession) Mail(string, *smtp.MailOptions) error { return nil }
-func (fakeSMTPSession) Rcpt(string, *smtp.RcptOptions) error { return nil }
-
-func (s fakeSMTPSession) Data(reader io.Reader) error {
-	content, err := io.ReadAll(reader)
-	s.received <- string(content)
-	return err
-}
-
 func startSMTPServer(t *testing.T, security string) (mail.SMTPSender, <-chan string) {
-	session := fakeSMTPSession{received: make(chan string, 1)}
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return session, nil }))
-	listener, err := new(net.ListenConfig).Listen(t.Context(), "tcp", "127.0.0.1:0")
+	received := make(chan string, 1)
+	server, err := mailtest.StartSMTPServer(t.Context(), func(content string) { received <- content })
 	require.NoError(t, err)
-	go func() { _ = server.Serve(listener) }()
 	t.Cleanup(func() { assert.NoError(t, server.Close()) })
-	settings := config.SMTP{Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, Security: security, From: "hello@capnora.example"}
-	return mail.SMTPSender{Settings: settings}, session.received
+	server.Settings.Security = security
+	return mail.SMTPSender{Settings: server.Settings}, received
 }
 
 func TestSend_DeliversTextAndHTMLParts(t *testing.T) {

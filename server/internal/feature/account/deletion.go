@@ -1,0 +1,57 @@
+package account
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"capnora.app/server/internal/audit"
+	"capnora.app/server/internal/authorization"
+	"capnora.app/server/internal/db"
+)
+
+// purgeDelay gives admins a pay period to export payroll, which loses the name at the purge.
+// It leaves the rest of the promised 30 days for backups to expire.
+const purgeDelay = 14 * 24 * time.Hour
+
+// IdentityVerifier returns a refusal unless proof shows that the caller is the account's owner.
+type IdentityVerifier func(ctx context.Context, proof IdentityProof) error
+
+type purgeAccountsArgs struct{}
+
+func (purgeAccountsArgs) Kind() string { return "purge_deleted_accounts" }
+
+func (h *handler) DeleteCurrentUser(ctx context.Context, request DeleteCurrentUserRequestObject) (DeleteCurrentUserResponseObject, error) {
+	if err := h.verifyIdentity(ctx, *request.Body); err != nil {
+		return nil, err
+	}
+	return DeleteCurrentUser204Response{}, h.Database.Transact(ctx, func(tx *db.Tx) error {
+		user, err := tx.GetUserForUpdate(ctx, authorization.GetUserID(ctx))
+		if err != nil {
+			return err
+		}
+		for _, runHook := range h.personalData.DeletionHooks {
+			if err := runHook(ctx, tx, user); err != nil {
+				return err
+			}
+		}
+		if err := tx.MarkUserDeleted(ctx, db.MarkUserDeletedParams{ID: user.ID, Now: tx.Now}); err != nil {
+			return err
+		}
+		return audit.RecordOwnAction(ctx, tx, user.ID, "account.deleted", user.ID)
+	})
+}
+
+// purgeAccounts relies on foreign keys to remove each user's rows, and on their triggers to release the files.
+func (h *handler) purgeAccounts(ctx context.Context, _ purgeAccountsArgs) error {
+	userIDs, err := h.Database.ListUsersDeletedBefore(ctx, h.Clock.Now().Add(-purgeDelay))
+	if err != nil {
+		return err
+	}
+	for _, userID := range userIDs {
+		if err := h.Database.PurgeUser(ctx, userID); err != nil {
+			return fmt.Errorf("purge user %s: %w", userID, err)
+		}
+	}
+	return h.Files.DiscardUnreferenced(ctx)
+}
