@@ -16,6 +16,8 @@ paths:
   /me/graduation: { $ref: 'account.yaml#/paths/~1me~1graduation' }
   /me/export: { $ref: 'account.yaml#/paths/~1me~1export' }
   /me/export/summary: { $ref: 'account.yaml#/paths/~1me~1export~1summary' }
+  /applications: { $ref: 'application.yaml#/paths/~1applications' }
+  /files/{id}/application: { $ref: 'application.yaml#/paths/~1files~1{id}~1application' }
   /auth/signup: { $ref: 'auth.yaml#/paths/~1auth~1signup' }
   /auth/code/request: { $ref: 'auth.yaml#/paths/~1auth~1code~1request' }
   /auth/code/verify: { $ref: 'auth.yaml#/paths/~1auth~1code~1verify' }

@@ -3,6 +3,7 @@ package app
 import (
 	"capnora.app/server/internal/feature"
 	"capnora.app/server/internal/feature/account"
+	"capnora.app/server/internal/feature/application"
 	"capnora.app/server/internal/feature/auth"
 	"capnora.app/server/internal/feature/career"
 	"capnora.app/server/internal/feature/caselog"
@@ -24,6 +25,7 @@ func registerFeatures(registry *feature.Registry, dependencies feature.Dependenc
 	packetBuilder := packet.NewBuilder(dependencies)
 
 	account.Register(registry, dependencies, auth.NewIdentityVerifier(dependencies))
+	application.Register(registry, dependencies)
 	auth.Register(registry, dependencies)
 	career.Register(registry, dependencies)
 	caselog.Register(registry, dependencies)

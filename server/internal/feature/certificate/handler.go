@@ -7,8 +7,8 @@ import (
 
 	"github.com/samber/lo"
 
-	"capnora.app/server/internal/authorization"
 	"capnora.app/server/internal/feature"
+	"capnora.app/server/internal/feature/document"
 	"capnora.app/server/internal/platform/converter"
 	"capnora.app/server/internal/platform/pdf"
 )
@@ -23,18 +23,15 @@ func Register(registry *feature.Registry, dependencies feature.Dependencies) {
 }
 
 func (h *handler) GetCredentialSuggestion(ctx context.Context, request GetCredentialSuggestionRequestObject) (GetCredentialSuggestionResponseObject, error) {
-	document, err := h.Database.GetDocument(ctx, request.ID)
+	row, err := document.GetOwnedDocument(ctx, h.Database.Queries, request.ID)
 	if err != nil {
 		return nil, err
 	}
-	if err := authorization.RequireOwner(ctx, document.OwnerID); err != nil {
-		return nil, err
-	}
-	if document.MimeType != pdf.MIMEType || document.Rejection != nil {
+	if row.MimeType != pdf.MIMEType || row.Rejection != nil {
 		return GetCredentialSuggestion200JSONResponse{}, nil
 	}
 	// The rendition, once it exists, needs no password and has form values in its text.
-	content, err := h.Files.ReadAll(lo.FromPtrOr(document.PdfKey, document.StorageKey))
+	content, err := h.Files.ReadAll(lo.FromPtrOr(row.PdfKey, row.StorageKey))
 	if err != nil {
 		return nil, err
 	}

@@ -23,8 +23,15 @@ var headlessFormCallbacks = structs.FPDF_FORMFILLINFO{
 	FFI_ExecuteNamedAction: func(string) {},
 }
 
+// formPage is a page that is loaded in a form-fill environment.
+type formPage struct {
+	requests.Page
+	form  references.FPDF_FORMHANDLE
+	index int
+}
+
 // visitFormPages loads each page in the form-fill environment, which generates the appearance of filled values.
-func (d openDocument) visitFormPages(pageCount int, visit func(page requests.Page) error) error {
+func (d openDocument) visitFormPages(pageCount int, visit func(page formPage) error) error {
 	form, err := d.pdfium.FPDFDOC_InitFormFillEnvironment(&requests.FPDFDOC_InitFormFillEnvironment{
 		Document: d.handle, FormFillInfo: headlessFormCallbacks,
 	})
@@ -40,7 +47,7 @@ func (d openDocument) visitFormPages(pageCount int, visit func(page requests.Pag
 	return errors.Join(err, exitErr)
 }
 
-func (d openDocument) visitFormPage(form references.FPDF_FORMHANDLE, pageIndex int, visit func(page requests.Page) error) error {
+func (d openDocument) visitFormPage(form references.FPDF_FORMHANDLE, pageIndex int, visit func(page formPage) error) error {
 	loaded, err := d.pdfium.FPDF_LoadPage(&requests.FPDF_LoadPage{Document: d.handle, Index: pageIndex})
 	if err != nil {
 		return err
@@ -49,7 +56,7 @@ func (d openDocument) visitFormPage(form references.FPDF_FORMHANDLE, pageIndex i
 	if _, err := d.pdfium.FORM_OnAfterLoadPage(&requests.FORM_OnAfterLoadPage{Page: page, FormHandle: form}); err != nil {
 		return err
 	}
-	visitErr := visit(page)
+	visitErr := visit(formPage{Page: page, form: form, index: pageIndex})
 	_, detachErr := d.pdfium.FORM_OnBeforeClosePage(&requests.FORM_OnBeforeClosePage{Page: page, FormHandle: form})
 	_, closeErr := d.pdfium.FPDF_ClosePage(&requests.FPDF_ClosePage{Page: loaded.Page})
 	return errors.Join(visitErr, detachErr, closeErr)

@@ -37,8 +37,8 @@ func (e *Engine) Normalize(content []byte, password string) (result Normalized, 
 		if result.PageCount, err = document.countSupportedPages(); err != nil {
 			return err
 		}
-		err = document.visitFormPages(result.PageCount, func(page requests.Page) error {
-			removedFileCount, err := document.normalizePage(page)
+		err = document.visitFormPages(result.PageCount, func(page formPage) error {
+			removedFileCount, err := document.normalizePage(page.Page)
 			result.HadEmbeddedFiles = result.HadEmbeddedFiles || removedFileCount > 0
 			return err
 		})
