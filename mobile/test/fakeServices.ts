@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 
 import type { Services } from '@/services/services';
 
-import { NOW } from './factories';
+import { buildLocalFile, NOW } from './factories';
 import { createInMemoryBlobStore, createInMemoryKeyValueStore, fakeCipher } from './fakeStorage';
 import type { InMemoryServer } from './server/InMemoryServer';
 
@@ -43,7 +43,10 @@ export function createFakeServices(server: InMemoryServer) {
     haptics: { playTap: jest.fn() },
     keyValueStore: createInMemoryKeyValueStore(),
     network: { subscribe: jest.fn((_listener: (isReachable: boolean) => void) => jest.fn()) },
-    printing: { printFile: jest.fn() },
+    printing: {
+      printFile: jest.fn(),
+      renderPdf: jest.fn(async (_html: string, name: string) => buildLocalFile({ name })),
+    },
     random: { generateBytes: randomBytes, generateId: () => randomUUID() },
     secureStore: {
       getItem: jest.fn(async (key) => secrets.get(key) ?? null),

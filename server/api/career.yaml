@@ -1,6 +1,15 @@
 openapi: 3.0.3
 info: { title: Career, version: 1.0.0 }
 paths:
+  /career:
+    get:
+      operationId: getCareer
+      summary: The caller's career, as a packet or an organization shows it.
+      responses:
+        '200':
+          description: The current resume, work history and education.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Career' } } }
+        default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
   /resumes:
     get:
       operationId: listResumes

@@ -30,6 +30,7 @@ paths:
   /me/email/verify: { $ref: 'auth.yaml#/paths/~1me~1email~1verify' }
   /me/sessions: { $ref: 'auth.yaml#/paths/~1me~1sessions' }
   /me/sessions/{id}: { $ref: 'auth.yaml#/paths/~1me~1sessions~1{id}' }
+  /career: { $ref: 'career.yaml#/paths/~1career' }
   /resumes: { $ref: 'career.yaml#/paths/~1resumes' }
   /resumes/{id}: { $ref: 'career.yaml#/paths/~1resumes~1{id}' }
   /work-history: { $ref: 'career.yaml#/paths/~1work-history' }

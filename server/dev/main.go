@@ -45,6 +45,7 @@ func run(isTemporary, shouldSeed bool) (err error) {
 		}
 	}
 	mountMailbox(instance)
+	instance.Router.Post("/dev/print", servePrintedPDF)
 	fmt.Printf("API      %[1]s\nMailbox  %[1]s/dev/mail\nLogins   server/dev/README.md\n", instance.Config.PublicURL)
 	return instance.Serve(ctx)
 }

@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 import { browserBlobStore } from './browserBlobStore';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles, browserSharing } from './browserFiles';
+import { createBrowserPrinting } from './browserPrinting';
 
 // Inputs draw their own focus border, and a phone's switch keeps its thumb color when it is on.
 const PHONE_LIKE_STYLES = `<style>
@@ -27,7 +28,7 @@ export function createBrowserServices(nativeServices: Services): Services {
     },
     files: browserFiles,
     haptics: { playTap: () => undefined },
-    printing: { printFile: async (file) => void window.open(file.uri) },
+    printing: createBrowserPrinting(nativeServices.apiUrl),
     secureStore: {
       getItem: async (key) => localStorage.getItem(key),
       setItem: async (key, value) => localStorage.setItem(key, value),

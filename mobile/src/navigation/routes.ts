@@ -1,17 +1,27 @@
 import type { FeatureRoutes, LinkMap, ScreenMap } from '@/config/routes';
 import { accountRoutes } from '@/features/account/routes';
+import { careerRoutes } from '@/features/career/routes';
+import { caseLogRoutes } from '@/features/caselog/routes';
+import { creditRoutes } from '@/features/credits/routes';
 import { documentRoutes } from '@/features/documents/routes';
+import { expenseRoutes } from '@/features/expenses/routes';
 import { moreRoutes } from '@/features/more/routes';
 import { offlineRoutes } from '@/features/offline/routes';
 import { packetRoutes } from '@/features/packets/routes';
+import { progressRoutes } from '@/features/progress/routes';
 import { walletRoutes } from '@/features/wallet/routes';
 
 const featureRoutes: FeatureRoutes[] = [
   accountRoutes,
+  careerRoutes,
+  caseLogRoutes,
+  creditRoutes,
   documentRoutes,
+  expenseRoutes,
   moreRoutes,
   offlineRoutes,
   packetRoutes,
+  progressRoutes,
   walletRoutes,
 ];
 

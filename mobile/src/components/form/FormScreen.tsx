@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, type RefObject, useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
@@ -23,6 +23,8 @@ interface FormScreenProps<Values extends FieldValues> extends SubmissionOptions<
   isStep?: boolean;
   /** The children scroll by themselves, as a GroupedList does. */
   hasOwnScrolling?: boolean;
+  /** While it holds true, the screen closes without asking, as after its record was deleted. */
+  canDiscardRef?: RefObject<boolean>;
   headerActions?: ReactNode;
   /** A secondary Button before the submit button. */
   secondaryAction?: ReactNode;
@@ -44,7 +46,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
       return props.onSubmit(values).finally(() => (isSaving.current = false));
     },
   });
-  useDiscardGuard(!isStep && form.formState.isDirty, isSaving);
+  useDiscardGuard(!isStep && form.formState.isDirty, () => isSaving.current || props.canDiscardRef?.current === true);
 
   return (
     <Screen header={<Header title={title} isModal={!isStep} actions={props.headerActions} />}>
@@ -63,7 +65,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
       </SubmitContext>
       <KeyboardStickyView offset={{ opened: bottomInset }}>
         <Footer notice={submission.errorMessage && <Banner tone="danger" message={submission.errorMessage} />}>
-          {props.secondaryAction}
+          <SubmitContext value={submission.submit}>{props.secondaryAction}</SubmitContext>
           <Button
             isFlexible
             label={submission.buttonLabel}

@@ -19,6 +19,7 @@ const INPUT_KINDS = {
   verbatim: VERBATIM,
   integer: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },
+  phone: { inputMode: 'tel', autoComplete: 'tel' },
   email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
   password: { ...VERBATIM, autoComplete: 'current-password' },
   newPassword: { ...VERBATIM, autoComplete: 'new-password' },

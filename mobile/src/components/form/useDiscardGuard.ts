@@ -1,5 +1,4 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import type { RefObject } from 'react';
 
 import { useConfirm } from '@/components/feedback/DialogProvider';
 
@@ -17,10 +16,10 @@ export function useConfirmDiscard(): () => Promise<boolean> {
 }
 
 /** Asks before a screen with edits closes by any route: its button, a swipe or Android's back button. */
-export function useDiscardGuard(hasEdits: boolean, isSaving: RefObject<boolean>): void {
+export function useDiscardGuard(hasEdits: boolean, canLeave: () => boolean): void {
   const navigation = useNavigation();
   const confirmDiscard = useConfirmDiscard();
   usePreventRemove(hasEdits, async ({ data }) => {
-    if (isSaving.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (canLeave() || (await confirmDiscard())) navigation.dispatch(data.action);
   });
 }

@@ -7,8 +7,9 @@ import { formatCount, joinDetails } from '@/utils/text';
 /** Without 0, 1, I and O, which are misread. Its length divides 256, so every character is equally likely. */
 const PASSCODE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 
-export function countItems({ credentialIds, documentIds }: Pick<Packet, 'credentialIds' | 'documentIds'>): number {
-  return credentialIds.length + documentIds.length;
+export function countItems(selection: Pick<Packet, 'credentialIds' | 'documentIds' | 'sections'>): number {
+  const { credentialIds, documentIds, sections = [] } = selection;
+  return credentialIds.length + documentIds.length + sections.length;
 }
 
 /** Returns what the sender should know before sending. None of it blocks sending. */

@@ -38,7 +38,7 @@ export const credentialSchema = z
 
 export type CredentialFormValues = z.infer<typeof credentialSchema>;
 
-export type CredentialPrefill = Partial<Pick<Credential, 'category' | 'title' | 'state' | 'fileIds'>>;
+export type CredentialPrefill = Partial<Pick<Credential, 'category' | 'title' | 'state' | 'issuedOn' | 'fileIds'>>;
 
 export function toFormValues(credential: Partial<Credential>): CredentialFormValues {
   return {

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"capnora.app/server/internal/authorization"
 	"capnora.app/server/internal/db"
 	"capnora.app/server/internal/feature"
 	"capnora.app/server/internal/platform/calendar"
@@ -20,6 +21,11 @@ type handler struct {
 func Register(registry *feature.Registry, dependencies feature.Dependencies) {
 	mountRoutes(registry.Router, &handler{dependencies})
 	registry.PersonalData.AddOwnedTables("resumes", "work_history_entries", "education_entries")
+}
+
+func (h *handler) GetCareer(ctx context.Context, _ GetCareerRequestObject) (GetCareerResponseObject, error) {
+	career, err := LoadCareer(ctx, h.Database.Queries, authorization.GetUserID(ctx))
+	return GetCareer200JSONResponse(career), err
 }
 
 // LoadCareer returns everything that ownerID's resume is made from. The caller authorizes.

@@ -18,6 +18,7 @@ import { combineLoadables } from '@/utils/loadable';
 import { formatCount, joinDetails } from '@/utils/text';
 
 import { countItems, listPacketWarnings } from '../packetRules';
+import { PACKET_SECTIONS } from '../packetSections';
 
 export function IncludedItems({
   packet,
@@ -47,6 +48,15 @@ export function IncludedItems({
       ))}
       <SectionHeader title="Included" action={{ label: 'Add or remove', onPress: openBuilder }} />
       <RowGroup>
+        {PACKET_SECTIONS.filter(({ value }) => packet.sections?.includes(value)).map(({ label, icon, screen }) => (
+          <ListRow
+            key={label}
+            icon={icon}
+            title={label}
+            subtitle="On the opening pages"
+            onPress={() => navigation.navigate(screen)}
+          />
+        ))}
         {credentials.map((credential) => (
           <CredentialRow
             key={credential.id}

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
-import type { Credential, Document } from '@/api/schema.gen';
+import type { Credential, Document, PacketSection } from '@/api/schema.gen';
 import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
 import { LoadedContent } from '@/components/feedback/LoadedContent';
 import { FieldMessage } from '@/components/form/Field';
@@ -24,12 +24,14 @@ import { toggleItem } from '@/utils/collections';
 import { combineLoadables } from '@/utils/loadable';
 
 import { countItems } from '../packetRules';
+import { SectionsField } from './SectionsField';
 
 const schema = z
   .object({
     name: z.string().trim().min(1, 'Give the packet a name.'),
     credentialIds: z.array(z.string()),
     documentIds: z.array(z.string()),
+    sections: z.array(z.custom<PacketSection>()),
   })
   .refine((values) => countItems(values) > 0, { path: ['credentialIds'], message: 'Choose at least one item.' });
 
@@ -48,11 +50,13 @@ export function PacketForm({ title, initialValues = {}, onSubmit }: PacketFormPr
   const query = combineLoadables(useCredentials(), useDocuments());
   const [credentials, documents] = query.data ?? [[], []];
   const [searchText, setSearchText] = useState('');
-  const { name = '', credentialIds = [], documentIds = [] } = initialValues;
-  const form = useZodForm(schema, { name, credentialIds, documentIds });
+  const { name = '', credentialIds = [], documentIds = [], sections = [] } = initialValues;
+  const form = useZodForm(schema, { name, credentialIds, documentIds, sections });
   const credentialSelection = useController({ control: form.control, name: 'credentialIds' });
   const documentSelection = useController({ control: form.control, name: 'documentIds' });
-  const selectedCount = credentialSelection.field.value.length + documentSelection.field.value.length;
+  const sectionSelection = useController({ control: form.control, name: 'sections' });
+  const selectedCount =
+    credentialSelection.field.value.length + documentSelection.field.value.length + sectionSelection.field.value.length;
 
   const groups: ListGroup<Credential | Document>[] = [
     ...groupByCategory(searchCredentials(credentials, searchText)),
@@ -87,6 +91,7 @@ export function PacketForm({ title, initialValues = {}, onSubmit }: PacketFormPr
             header={
               <>
                 <TextField form={form} name="name" kind="name" label="Packet name" hint="Recipients see this name." />
+                <SectionsField value={sectionSelection.field.value} onChange={sectionSelection.field.onChange} />
                 <SectionHeader
                   title={`${selectedCount} selected`}
                   action={{ label: 'Select all current', onPress: selectCurrentCredentials }}

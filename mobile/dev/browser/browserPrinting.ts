@@ -1,0 +1,16 @@
+import type { Printing } from '@/services/printing';
+
+/** A page cannot print itself to a file, so the development server does it with Chromium. */
+export function createBrowserPrinting(apiUrl: string): Printing {
+  return {
+    printFile: async (file) => void window.open(file.uri),
+
+    async renderPdf(html, name) {
+      const response = await fetch(`${apiUrl}/dev/print`, { method: 'POST', body: html });
+      if (!response.ok)
+        throw new Error(`POST /dev/print failed with status ${response.status}: ${await response.text()}`);
+      const blob = await response.blob();
+      return { uri: URL.createObjectURL(blob), name, mimeType: blob.type, sizeBytes: blob.size };
+    },
+  };
+}

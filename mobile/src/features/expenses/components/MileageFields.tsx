@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { type UseFormReturn, useWatch } from 'react-hook-form';
+
+import { Banner } from '@/components/feedback/Banner';
+import { FieldRow } from '@/components/form/Field';
+import { TextField } from '@/components/form/TextField';
+import { RowGroup } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { formatCents } from '@/utils/numbers';
+
+import { type ExpenseFormValues, parseMileage } from '../expenseForm';
+
+interface MileageFieldsProps {
+  form: UseFormReturn<ExpenseFormValues>;
+  /** The rate of the user's latest trip. It is offered, never filled in, because rates change. */
+  lastRate: number | undefined;
+}
+
+export function MileageFields({ form, lastRate }: MileageFieldsProps): ReactNode {
+  const [milesText, rateText] = useWatch({ control: form.control, name: ['miles', 'ratePerMileCents'] });
+  const { ratePerMileCents, amountCents } = parseMileage(milesText, rateText);
+  const looksLikeDollars = ratePerMileCents > 0 && ratePerMileCents < 1;
+
+  return (
+    <>
+      <FieldRow>
+        <TextField form={form} name="miles" kind="decimal" label="Miles" maxLength={9} nextField="ratePerMileCents" />
+        <TextField
+          form={form}
+          name="ratePerMileCents"
+          kind="decimal"
+          label="Cents per mile"
+          maxLength={7}
+          nextField="destination"
+          warning={looksLikeDollars ? 'That is less than one cent a mile.' : undefined}
+        />
+      </FieldRow>
+      {rateText === '' && lastRate !== undefined && (
+        <Banner
+          tone="primary"
+          icon="time"
+          message={`Your last rate was ${lastRate}¢ a mile.`}
+          action={{
+            label: `Use ${lastRate}¢`,
+            onPress: () =>
+              form.setValue('ratePerMileCents', String(lastRate), { shouldDirty: true, shouldValidate: true }),
+          }}
+        />
+      )}
+      {amountCents > 0 && (
+        <RowGroup>
+          <DetailRow label="Amount" value={formatCents(amountCents)} />
+        </RowGroup>
+      )}
+      <TextField form={form} name="destination" kind="name" label="Destination" maxLength={200} nextField="purpose" />
+    </>
+  );
+}
