@@ -16,6 +16,8 @@ sql:
         emit_pointers_for_null_types: true
         initialisms: [id, ip, url]
         overrides:
+          # An organization's document has no owner, which reads as the nil UUID and so equals no user's id.
+          - { column: documents.owner_id, go_type: github.com/google/uuid.UUID }
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
           - { db_type: uuid, nullable: true, go_type: { import: github.com/google/uuid, type: UUID, pointer: true } }
           - { db_type: pg_catalog.int4, go_type: int }

@@ -1,0 +1,74 @@
+import { type ReactNode, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+
+import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
+import { LoadedContent } from '@/components/feedback/LoadedContent';
+import { FieldMessage, type FieldProps } from '@/components/form/Field';
+import { GroupedList } from '@/components/layout/GroupedList';
+import { SearchBar } from '@/components/ui/SearchBar';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { toggleItem } from '@/utils/collections';
+import { combineLoadables } from '@/utils/loadable';
+
+import { MemberRow } from './MemberRow';
+import { useMembers } from '../hooks/useMembers';
+import { searchMembers } from '../memberRules';
+
+interface MemberSelectionListProps<Values extends FieldValues> extends Pick<FieldProps<Values>, 'form' | 'name'> {
+  includesInvited?: boolean;
+  /** The form's other fields, which scroll above the list. */
+  children?: ReactNode;
+}
+
+/** The body of a FormScreen with `hasOwnScrolling`. The field's value is a list of member ids. */
+export function MemberSelectionList<Values extends FieldValues>({
+  form,
+  name,
+  includesInvited,
+  children,
+}: MemberSelectionListProps<Values>): ReactNode {
+  const query = combineLoadables(useMembers('active'), useMembers('invited'));
+  const [searchText, setSearchText] = useState('');
+  const { field, fieldState } = useController({ control: form.control, name });
+  const selectedIds: string[] = field.value;
+  const [active, invited] = query.data ?? [[], []];
+  const members = [...active, ...(includesInvited ? invited : [])].filter(({ isClinical }) => isClinical);
+  const matches = searchMembers(members, searchText);
+  const withAllMatches = [...new Set([...selectedIds, ...matches.map(({ id }) => id)])];
+  const bulkAction =
+    withAllMatches.length > selectedIds.length
+      ? { label: 'Select all', onPress: () => field.onChange(withAllMatches) }
+      : { label: 'Select none', onPress: () => field.onChange([]) };
+
+  return (
+    <LoadedContent query={query}>
+      {() => (
+        <GroupedList
+          header={
+            <>
+              {children}
+              <SectionHeader title={`${selectedIds.length} selected`} action={bulkAction} />
+              <FieldMessage error={fieldState.error?.message} />
+              <SearchBar label="Search people" value={searchText} onChange={setSearchText} />
+            </>
+          }
+          groups={[{ items: matches }]}
+          renderRow={(member) => (
+            <MemberRow
+              member={member}
+              selection={{ role: 'checkbox', isSelected: selectedIds.includes(member.id) }}
+              onPress={() => field.onChange(toggleItem(selectedIds, member.id))}
+            />
+          )}
+          emptyState={
+            members.length > 0 ? (
+              <NoResults onClear={() => setSearchText('')} />
+            ) : (
+              <EmptyState icon="people" title="No members yet" message="Invite people from the roster first." />
+            )
+          }
+        />
+      )}
+    </LoadedContent>
+  );
+}
