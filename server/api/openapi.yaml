@@ -63,6 +63,17 @@ paths:
   /notifications/{id}/read: { $ref: 'notification.yaml#/paths/~1notifications~1{id}~1read' }
   /me/notification-settings: { $ref: 'notification.yaml#/paths/~1me~1notification-settings' }
   /me/push-device: { $ref: 'notification.yaml#/paths/~1me~1push-device' }
+  /memberships: { $ref: 'organization.yaml#/paths/~1memberships' }
+  /memberships/{id}: { $ref: 'organization.yaml#/paths/~1memberships~1{id}' }
+  /memberships/{id}/accept: { $ref: 'organization.yaml#/paths/~1memberships~1{id}~1accept' }
+  /organizations/{id}: { $ref: 'organization.yaml#/paths/~1organizations~1{id}' }
+  /organizations/{id}/owner: { $ref: 'organization.yaml#/paths/~1organizations~1{id}~1owner' }
+  /organizations/{id}/invitations: { $ref: 'organization.yaml#/paths/~1organizations~1{id}~1invitations' }
+  /organizations/{id}/members: { $ref: 'organization.yaml#/paths/~1organizations~1{id}~1members' }
+  /organizations/{id}/members/{memberId}: { $ref: 'organization.yaml#/paths/~1organizations~1{id}~1members~1{memberId}' }
+  /organizations/{id}/members/{memberId}/resend: { $ref: 'organization.yaml#/paths/~1organizations~1{id}~1members~1{memberId}~1resend' }
+  /organizations/{id}/facilities: { $ref: 'organization.yaml#/paths/~1organizations~1{id}~1facilities' }
+  /organizations/{id}/facilities/{facilityId}: { $ref: 'organization.yaml#/paths/~1organizations~1{id}~1facilities~1{facilityId}' }
   /packets: { $ref: 'packet.yaml#/paths/~1packets' }
   /packets/{id}: { $ref: 'packet.yaml#/paths/~1packets~1{id}' }
   /packets/{id}/contents: { $ref: 'packet.yaml#/paths/~1packets~1{id}~1contents' }
@@ -70,6 +81,13 @@ paths:
   /packets/{id}/pdf: { $ref: 'packet.yaml#/paths/~1packets~1{id}~1pdf' }
   /reminders: { $ref: 'reminder.yaml#/paths/~1reminders' }
   /me/reminder-settings: { $ref: 'reminder.yaml#/paths/~1me~1reminder-settings' }
+  /requirements: { $ref: 'requirement.yaml#/paths/~1requirements' }
+  /memberships/{id}/selections/{itemId}: { $ref: 'requirement.yaml#/paths/~1memberships~1{id}~1selections~1{itemId}' }
+  /organizations/{id}/requirement-sets: { $ref: 'requirement.yaml#/paths/~1organizations~1{id}~1requirement-sets' }
+  /organizations/{id}/requirement-sets/{setId}: { $ref: 'requirement.yaml#/paths/~1organizations~1{id}~1requirement-sets~1{setId}' }
+  /organizations/{id}/checklists: { $ref: 'requirement.yaml#/paths/~1organizations~1{id}~1checklists' }
+  /organizations/{id}/checklists/{checklistId}: { $ref: 'requirement.yaml#/paths/~1organizations~1{id}~1checklists~1{checklistId}' }
+  /organizations/{id}/members/{memberId}/waivers/{itemId}: { $ref: 'requirement.yaml#/paths/~1organizations~1{id}~1members~1{memberId}~1waivers~1{itemId}' }
   /packets/{id}/share-links: { $ref: 'sharelink.yaml#/paths/~1packets~1{id}~1share-links' }
   /share-links/{id}: { $ref: 'sharelink.yaml#/paths/~1share-links~1{id}' }
   /share-links/{id}/events: { $ref: 'sharelink.yaml#/paths/~1share-links~1{id}~1events' }

@@ -15,8 +15,10 @@ import (
 	"capnora.app/server/internal/feature/health"
 	"capnora.app/server/internal/feature/milestone"
 	"capnora.app/server/internal/feature/notification"
+	"capnora.app/server/internal/feature/organization"
 	"capnora.app/server/internal/feature/packet"
 	"capnora.app/server/internal/feature/reminder"
+	"capnora.app/server/internal/feature/requirement"
 	"capnora.app/server/internal/feature/sharelink"
 	"capnora.app/server/internal/feature/target"
 )
@@ -37,7 +39,9 @@ func registerFeatures(registry *feature.Registry, dependencies feature.Dependenc
 	health.Register(registry, dependencies)
 	milestone.Register(registry, dependencies)
 	notification.Register(registry, dependencies)
+	organization.Register(registry, dependencies)
 	packet.Register(registry, dependencies, packetBuilder)
+	requirement.Register(registry, dependencies)
 	reminder.Register(registry, dependencies)
 	sharelink.Register(registry, dependencies, packetBuilder)
 	target.Register(registry, dependencies)
