@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { LinksContext } from '@/contexts/LinksContext';
 import { useSession } from '@/contexts/RuntimeContext';
 import { UserContext } from '@/contexts/UserContext';
+import { WorkspaceProvider } from '@/contexts/WorkspaceContext';
 import { signedOutScreens } from '@/features/auth/routes';
 import { OfflineDownloader } from '@/features/offline/components/OfflineDownloader';
 import type { Theme } from '@/theme/colors';
@@ -24,13 +25,15 @@ export function RootNavigator(): ReactNode {
       <UserContext value={user}>
         <LinksContext value={featureLinks}>
           {user && <OfflineDownloader />}
-          <PortalProvider>
-            {user ? (
-              <SignedInNavigator />
-            ) : (
-              <Stack.Navigator screenOptions={stackOptions}>{renderScreens(signedOutScreens)}</Stack.Navigator>
-            )}
-          </PortalProvider>
+          <WorkspaceProvider>
+            <PortalProvider>
+              {user ? (
+                <SignedInNavigator />
+              ) : (
+                <Stack.Navigator screenOptions={stackOptions}>{renderScreens(signedOutScreens)}</Stack.Navigator>
+              )}
+            </PortalProvider>
+          </WorkspaceProvider>
         </LinksContext>
       </UserContext>
     </NavigationContainer>

@@ -4,13 +4,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { useServices } from '@/contexts/RuntimeContext';
+import { PendingWorkspace } from '@/features/workspace/components/PendingWorkspace';
+import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
 import { spacing } from '@/theme/metrics';
 import { fonts } from '@/theme/typography';
 import { useTheme } from '@/theme/useTheme';
 
 import { collectScreens } from './routes';
 import { renderScreens, Stack, useStackOptions } from './stack';
-import { CLINICIAN_TABS } from './tabs';
+import { WORKSPACE_TABS } from './tabs';
 
 const TAB_BAR_HEIGHT = 58;
 
@@ -21,6 +23,8 @@ export function TabNavigator(): ReactNode {
   const { haptics } = useServices();
   const { bottom } = useSafeAreaInsets();
   const stackOptions = useStackOptions('slide_from_right');
+  const { kind, organization, isResolved } = useWorkspace();
+  if (!isResolved) return <PendingWorkspace />;
 
   return (
     <Tabs.Navigator
@@ -33,9 +37,11 @@ export function TabNavigator(): ReactNode {
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: spacing.xs / 2 },
       }}
     >
-      {CLINICIAN_TABS.map(({ label, firstScreen, icon, selectedIcon }) => (
+      {WORKSPACE_TABS[kind].map(({ label, firstScreen, icon, selectedIcon }) => (
         <Tabs.Screen
           key={firstScreen}
+          // Discards the tab's stack when the workspace changes.
+          navigationKey={organization?.id ?? 'wallet'}
           name={`${firstScreen}Tab`}
           options={{
             title: label,

@@ -1,5 +1,6 @@
 import type { IconName } from '@/components/ui/Icon';
 import type { PlainRouteName } from '@/config/routes';
+import type { WorkspaceKind } from '@/features/workspace/hooks/useWorkspace';
 
 export interface TabDefinition {
   label: string;
@@ -8,8 +9,17 @@ export interface TabDefinition {
   selectedIcon: IconName;
 }
 
-export const CLINICIAN_TABS: TabDefinition[] = [
-  { label: 'Wallet', firstScreen: 'Wallet', icon: 'wallet-outline', selectedIcon: 'wallet' },
-  { label: 'Packets', firstScreen: 'Packets', icon: 'folder-open-outline', selectedIcon: 'folder-open' },
-  { label: 'More', firstScreen: 'More', icon: 'grid-outline', selectedIcon: 'grid' },
-];
+const TABS = {
+  wallet: { label: 'Wallet', firstScreen: 'Wallet', icon: 'wallet-outline', selectedIcon: 'wallet' },
+  packets: { label: 'Packets', firstScreen: 'Packets', icon: 'folder-open-outline', selectedIcon: 'folder-open' },
+  cases: { label: 'Cases', firstScreen: 'CaseLog', icon: 'pulse-outline', selectedIcon: 'pulse' },
+  progress: { label: 'Progress', firstScreen: 'Progress', icon: 'flag-outline', selectedIcon: 'flag' },
+  more: { label: 'More', firstScreen: 'More', icon: 'grid-outline', selectedIcon: 'grid' },
+} satisfies Record<string, TabDefinition>;
+
+export const WORKSPACE_TABS: Record<WorkspaceKind, TabDefinition[]> = {
+  provider: [TABS.wallet, TABS.packets, TABS.more],
+  trainee: [TABS.wallet, TABS.cases, TABS.progress, TABS.more],
+  organization: [TABS.more],
+  program: [TABS.more],
+};

@@ -11,24 +11,28 @@ import { STATE_NAMES } from '@/config/states';
 import { useCurrentUser } from '@/contexts/UserContext';
 import { PROFESSION_LABELS } from '@/features/account/professions';
 import { useSignOut } from '@/features/auth/hooks/useSignOut';
+import { WorkspaceSwitcher } from '@/features/workspace/components/WorkspaceSwitcher';
+import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
 import { joinDetails } from '@/utils/text';
 
-import { CLINICIAN_TILES } from '../tiles';
+import { listTiles } from '../tiles';
 
 export function MoreScreen(): ReactNode {
   const { name, email, profession, homeState } = useCurrentUser();
   const signOut = useSignOut();
+  const { kind, organization, organizations } = useWorkspace();
   const details = joinDetails(profession && PROFESSION_LABELS[profession], homeState && STATE_NAMES[homeState]);
   return (
     <Screen
       header={
         <HeaderSurface>
-          <PersonSummary name={name} details={details} />
+          {organizations.length > 0 && <WorkspaceSwitcher />}
+          <PersonSummary name={name} details={organization ? 'Admin' : details} />
         </HeaderSurface>
       }
     >
       <ScrollBody>
-        <TileGrid tiles={CLINICIAN_TILES} />
+        <TileGrid tiles={listTiles(kind)} />
         <RowGroup>
           <ListRow icon="log-out" tone="neutral" title="Sign out" subtitle={email} onPress={signOut.run} />
         </RowGroup>
