@@ -5,6 +5,7 @@ package record
 import (
 	"context"
 	"net/http"
+	"reflect"
 	"time"
 
 	"github.com/google/uuid"
@@ -75,8 +76,7 @@ func (c Collection[Row]) Put(ctx context.Context, store *db.Store, write Write[R
 			if editedAt.Before(previousUpdatedAt) {
 				return ErrStaleWrite
 			}
-			isReplay := editedAt.Equal(previousUpdatedAt)
-			if write.BaseUpdatedAt != nil && write.BaseUpdatedAt.Before(previousUpdatedAt) && !isReplay {
+			if write.BaseUpdatedAt != nil && write.BaseUpdatedAt.Before(previousUpdatedAt) {
 				overwritten = previous
 			}
 			updatedAt = lo.Latest(updatedAt, previousUpdatedAt)
@@ -86,6 +86,10 @@ func (c Collection[Row]) Put(ctx context.Context, store *db.Store, write Write[R
 		}
 		if stored, err = c.GetRow(tx.Queries, ctx, write.ID); err != nil {
 			return err
+		}
+		// A replay leaves the row as it was. Equal times alone do not identify one: two devices can send the same updatedAt.
+		if reflect.DeepEqual(overwritten, &stored) {
+			overwritten = nil
 		}
 		return audit.RecordOwnAction(ctx, tx, userID, c.Name+".saved", write.ID)
 	})
