@@ -66,13 +66,17 @@ export async function cancelWrite({ queue, replayer }: SyncEngine, writeId: stri
   void replayer.replayWrites();
 }
 
-/** Resolves once the server has every queued write of `recordIds`, and rejects when one cannot be sent. */
+/** Resolves once the server has every queued write of the records and resources, and rejects when one cannot be sent. */
 export async function waitForWrites(
   { queue, replayer, runtime }: SyncEngine,
   recordIds: readonly string[],
+  resourceNames: readonly string[] = [],
 ): Promise<void> {
   const findUnsentWrite = (): QueuedWrite | undefined =>
-    queue.writes.find((write) => recordIds.includes(write.recordId) && !isConflict(write));
+    queue.writes.find(
+      (write) =>
+        (recordIds.includes(write.recordId) || resourceNames.includes(write.resourceName)) && !isConflict(write),
+    );
   if (findUnsentWrite()) await replayer.replayWrites();
   const unsent = findUnsentWrite();
   if (!unsent) return;

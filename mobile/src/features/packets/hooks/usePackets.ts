@@ -9,6 +9,8 @@ import type { ValuesOf } from '@/sync/resource';
 import { computeEditTime, type RecordWrite } from '@/sync/useSaveRecord';
 import type { Loadable } from '@/utils/loadable';
 
+import { useWaitForItems } from './useWaitForItems';
+
 const LIST_KEY = ['packets', 'list'];
 const PENDING_POLL_INTERVAL_MS = 1000;
 
@@ -49,8 +51,10 @@ export function useSavePacket(): (write: RecordWrite<ValuesOf<PacketInput>>) => 
   const api = useApi();
   const { clock } = useServices();
   const queryClient = useQueryClient();
+  const waitForItems = useWaitForItems();
   return useMutation({
-    mutationFn({ id, values, baseUpdatedAt }: RecordWrite<ValuesOf<PacketInput>>) {
+    async mutationFn({ id, values, baseUpdatedAt }: RecordWrite<ValuesOf<PacketInput>>) {
+      await waitForItems(values);
       const body = { ...values, updatedAt: computeEditTime(clock.getCurrentTime(), baseUpdatedAt) };
       return readBody(api.PUT('/packets/{id}', { params: { path: { id } }, body }));
     },

@@ -9,6 +9,8 @@ import { type Action, useAction } from '@/hooks/useAction';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
 import type { Loadable } from '@/utils/loadable';
 
+import { useWaitForItems } from './useWaitForItems';
+
 export function useShareLinks(packetId: string): Loadable<ShareLink[]> {
   const api = useApi();
   return useQuery({
@@ -28,9 +30,13 @@ export function useShareLinkEvents(id: string): PagedQuery<ShareLinkEvent> {
 
 export function useCreateShareLink(packetId: string): (input: ShareLinkInput) => Promise<CreatedShareLink> {
   const api = useApi();
+  const waitForItems = useWaitForItems();
+  const params = { path: { id: packetId } };
   return useMutation({
-    mutationFn: (body: ShareLinkInput) =>
-      readBody(api.POST('/packets/{id}/share-links', { params: { path: { id: packetId } }, body })),
+    async mutationFn(body: ShareLinkInput) {
+      await waitForItems(await readBody(api.GET('/packets/{id}', { params })));
+      return readBody(api.POST('/packets/{id}/share-links', { params, body }));
+    },
   }).mutateAsync;
 }
 

@@ -24,6 +24,7 @@ import { LinkReadySheet, type ReadyLink } from '../components/LinkReadySheet';
 import { ShareLinkList } from '../components/ShareLinkList';
 import { useDeletePacket, usePacket, usePacketContents } from '../hooks/usePackets';
 import { useShareLinks } from '../hooks/useShareLinks';
+import { useWaitForItems } from '../hooks/useWaitForItems';
 import { countItems } from '../packetRules';
 
 export function PacketDetailScreen({ route }: ScreenProps<'PacketDetail'>): ReactNode {
@@ -41,6 +42,11 @@ function PacketDetail({ packet, onRefresh }: { packet: Packet; onRefresh: () => 
   const links = useShareLinks(packet.id);
   const linkSheet = useDisclosure();
   const [readyLink, setReadyLink] = useState<ReadyLink | null>(null);
+  const waitForItems = useWaitForItems();
+  const generation = useAction(async () => {
+    await waitForItems(packet);
+    navigation.navigate('PacketPreview', { packetId: packet.id });
+  });
   const summary = joinDetails(
     formatCount(countItems(packet), 'item'),
     contents.data?.hasPendingFiles === false && formatCount(contents.data.pageCount, 'page'),
@@ -61,7 +67,8 @@ function PacketDetail({ packet, onRefresh }: { packet: Packet; onRefresh: () => 
           label="Generate PDF"
           icon="document-text"
           variant="secondary"
-          onPress={() => navigation.navigate('PacketPreview', { packetId: packet.id })}
+          isLoading={generation.isRunning}
+          onPress={generation.run}
         />
         <Button isFlexible label="Create link" icon="link" onPress={linkSheet.open} />
       </Footer>
