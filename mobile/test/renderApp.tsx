@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
 import { App } from '@/App';
 import { SESSION_STORAGE_KEY } from '@/store/sessionStore';
@@ -43,6 +44,12 @@ export async function setConnection(
 ) {
   server.isReachable = isOnline;
   await act(async () => services.network.subscribe.mock.lastCall?.[0](isOnline));
+}
+
+export async function setAppState(appState: AppStateStatus) {
+  const { calls, results } = jest.mocked(AppState.addEventListener).mock;
+  const subscriptions = calls.filter((_call, index) => results[index].value.remove.mock.calls.length === 0);
+  await act(async () => subscriptions.forEach(([, listener]) => listener(appState)));
 }
 
 /** Presses the topmost control with this name, so a sheet or a dialog wins over the screen under it. */

@@ -48,6 +48,7 @@ export class Replayer {
     options.sessionSignal.addEventListener('abort', () => {
       clearTimeout(this.retryTimer);
       this.activeRequest?.controller.abort();
+      this.waiters.forEach(({ resolve }) => resolve());
     });
   }
 
