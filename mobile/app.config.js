@@ -1,5 +1,6 @@
 const APPLICATION_ID = 'app.capnora.mobile';
 const BRAND_COLOR = '#1F4F86';
+const FACE_ID_PERMISSION = 'Capnora uses Face ID to unlock your wallet.';
 
 // Absolute, so that the development config can extend this one from its own directory.
 function resolveAsset(name) {
@@ -21,13 +22,14 @@ module.exports = {
     package: APPLICATION_ID,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: resolveAsset('mark.png'), backgroundColor: BRAND_COLOR },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.READ_MEDIA_IMAGES'],
   },
   plugins: [
     'expo-font',
     'expo-image',
     '@react-native-community/datetimepicker',
-    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: FACE_ID_PERMISSION }],
+    ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
     ['expo-splash-screen', { image: resolveAsset('mark.png'), imageWidth: 200, backgroundColor: BRAND_COLOR }],
     [
       'expo-image-picker',

@@ -16,6 +16,7 @@ import { DialogProvider } from '@/components/feedback/DialogProvider';
 import { ToastProvider } from '@/components/feedback/ToastProvider';
 import { createRuntime, startRuntime } from '@/contexts/runtime';
 import { RuntimeContext } from '@/contexts/RuntimeContext';
+import { AppLockProvider } from '@/features/appLock/components/AppLockProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/services';
 import { SyncProvider } from '@/sync/SyncProvider';
@@ -45,9 +46,11 @@ export function App({ services }: { services: Services }): ReactNode {
               <StatusBar style="light" />
               <SystemBars style={{ navigationBar: isDark ? 'light' : 'dark' }} />
               <SyncProvider resources={SYNCED_RESOURCES}>
-                <ToastProvider>
-                  <DialogProvider>{isReady && <RootNavigator />}</DialogProvider>
-                </ToastProvider>
+                <AppLockProvider>
+                  <ToastProvider>
+                    <DialogProvider>{isReady && <RootNavigator />}</DialogProvider>
+                  </ToastProvider>
+                </AppLockProvider>
               </SyncProvider>
             </QueryClientProvider>
           </RuntimeContext>

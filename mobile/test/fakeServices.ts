@@ -48,6 +48,7 @@ export function createFakeServices(server: InMemoryServer) {
       renderPdf: jest.fn(async (_html: string, name: string) => buildLocalFile({ name })),
     },
     random: { generateBytes: randomBytes, generateId: () => randomUUID() },
+    screenPrivacy: { setCaptureBlocked: jest.fn() },
     secureStore: {
       getItem: jest.fn(async (key) => secrets.get(key) ?? null),
       setItem: jest.fn(async (key, value) => void secrets.set(key, value)),

@@ -1,5 +1,6 @@
 import type { FeatureRoutes, LinkMap, ScreenMap } from '@/config/routes';
 import { accountRoutes } from '@/features/account/routes';
+import { appLockRoutes } from '@/features/appLock/routes';
 import { careerRoutes } from '@/features/career/routes';
 import { caseLogRoutes } from '@/features/caselog/routes';
 import { creditRoutes } from '@/features/credits/routes';
@@ -13,6 +14,7 @@ import { walletRoutes } from '@/features/wallet/routes';
 
 const featureRoutes: FeatureRoutes[] = [
   accountRoutes,
+  appLockRoutes,
   careerRoutes,
   caseLogRoutes,
   creditRoutes,

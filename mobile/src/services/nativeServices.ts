@@ -11,6 +11,7 @@ import { nativeKeyValueStore } from './keyValueStore';
 import { createNativeNetwork } from './network';
 import { nativePrinting } from './printing';
 import { nativeRandom } from './random';
+import { nativeScreenPrivacy } from './screenPrivacy';
 import { nativeSecureStore } from './secureStore';
 import type { Services } from './services';
 import { nativeSharing } from './sharing';
@@ -32,6 +33,7 @@ export function createNativeServices(apiUrl: string): Services {
     network: createNativeNetwork(baseUrl),
     printing: nativePrinting,
     random: nativeRandom,
+    screenPrivacy: nativeScreenPrivacy,
     secureStore: nativeSecureStore,
     sharing: nativeSharing,
     systemSettings: { openAppSettings: openSettings },

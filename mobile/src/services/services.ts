@@ -9,6 +9,7 @@ import type { KeyValueStore } from './keyValueStore';
 import type { Network } from './network';
 import type { Printing } from './printing';
 import type { Random } from './random';
+import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStore } from './secureStore';
 import type { Sharing } from './sharing';
 
@@ -28,6 +29,7 @@ export interface Services {
   network: Network;
   printing: Printing;
   random: Random;
+  screenPrivacy: ScreenPrivacy;
   secureStore: SecureStore;
   sharing: Sharing;
   systemSettings: { openAppSettings: () => Promise<void> };
