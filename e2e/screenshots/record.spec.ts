@@ -1,0 +1,145 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import { type Page, test } from '@playwright/test';
+
+import { createAccount, logIn } from '../support/api';
+import { expectText, fillField, findRow, openApp, openTab, pressButton, readDownload } from '../support/app';
+import { createCase, openTile } from '../support/professionalRecord';
+import { saveScreenshot } from '../support/screenshots';
+
+/** Saves screenshots/<name>.pdf. It is the same in every theme and at every width. */
+async function saveSharedPdf(page: Page, name: string) {
+  const content = await readDownload(page, () => pressButton(page, 'Share PDF'));
+  await writeFile(path.join(__dirname, '../../screenshots', `${name}.pdf`), content);
+}
+
+test('case log', async ({ page }) => {
+  await openApp(page, await logIn('marcus@example.com'));
+  await openTab(page, 'Cases');
+  await expectText(page, 'Toward your targets');
+  await saveScreenshot(page, 'cases');
+  await pressButton(page, 'Repeat last');
+  await saveScreenshot(page, 'cases-form');
+  await findRow(page, 'Procedure: ').click();
+  await saveScreenshot(page, 'cases-procedures');
+  await pressButton(page, 'Close sheet');
+  await pressButton(page, 'Close');
+  await findRow(page, 'Totals').click();
+  await saveScreenshot(page, 'cases-totals');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'See all case targets');
+  await saveScreenshot(page, 'cases-targets');
+  await pressButton(page, 'Edit targets');
+  await saveScreenshot(page, 'cases-targets-form');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Export');
+  await saveScreenshot(page, 'cases-export');
+  await saveSharedPdf(page, 'case-log-long');
+  await pressButton(page, 'Close sheet');
+  await pressButton(page, 'Filter');
+  await page.getByRole('checkbox', { name: 'Neuraxial' }).click();
+  await saveScreenshot(page, 'cases-filter');
+  await pressButton(page, 'Apply');
+  await saveScreenshot(page, 'cases-filtered');
+});
+
+test('progress', async ({ page }) => {
+  await openApp(page, await logIn('marcus@example.com'));
+  await openTab(page, 'Progress');
+  await expectText(page, 'Next milestones');
+  await saveScreenshot(page, 'progress');
+  await pressButton(page, 'See all milestones');
+  await saveScreenshot(page, 'progress-milestones');
+  await findRow(page, 'Take the SEE').click();
+  await saveScreenshot(page, 'progress-milestone-form');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+  await findRow(page, 'Start a portfolio packet').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'progress-portfolio');
+  await findRow(page, 'Start a portfolio packet').click();
+  await saveScreenshot(page, 'progress-portfolio-packet');
+});
+
+test('continuing education', async ({ page }) => {
+  await openTile(page, await logIn('dana@example.com'), 'Continuing education');
+  await saveScreenshot(page, 'credits');
+  await pressButton(page, 'Edit targets');
+  await saveScreenshot(page, 'credits-targets-form');
+});
+
+test('career', async ({ page }) => {
+  await openTile(page, await logIn('dana@example.com'), 'Career');
+  await saveScreenshot(page, 'career');
+  for (const [row, name] of [
+    ['Resume details', 'details'],
+    ['Staff CRNA', 'position'],
+    ['day gap', 'gap'],
+    ['DNP', 'education'],
+  ]) {
+    await findRow(page, row).click();
+    await saveScreenshot(page, `career-${name}-form`);
+    await pressButton(page, 'Close');
+  }
+  await findRow(page, 'Your resume').click();
+  await saveScreenshot(page, 'career-resume');
+  await saveSharedPdf(page, 'resume-short');
+});
+
+test('expenses', async ({ page }) => {
+  await openTile(page, await logIn('dana@example.com'), 'Expenses');
+  await saveScreenshot(page, 'expenses');
+  await findRow(page, 'Tax summary').click();
+  await saveScreenshot(page, 'expenses-tax-summary');
+  await pressButton(page, 'Back');
+  await findRow(page, 'Hotel').click();
+  await saveScreenshot(page, 'expenses-form');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Log a trip or expense');
+  await fillField(page, 'Miles', '120');
+  await saveScreenshot(page, 'expenses-trip-form');
+});
+
+test('an empty record', async ({ page }) => {
+  const account = await createAccount();
+  for (const [tile, name] of [
+    ['Career', 'career'],
+    ['Continuing education', 'credits'],
+    ['Expenses', 'expenses'],
+    ['Case log', 'cases'],
+  ]) {
+    await openTile(page, account, tile);
+    await saveScreenshot(page, `${name}-empty`);
+  }
+  await pressButton(page, 'Log your first case');
+  await pressButton(page, 'Save');
+  await saveScreenshot(page, 'cases-form-errors');
+});
+
+test('long text', async ({ page }) => {
+  const account = await createAccount({ name: 'María Fernanda Nguyễn-Okonkwo' });
+  await createCase(account, {
+    procedureType: 'Robot-assisted laparoscopic pancreaticoduodenectomy with portal vein reconstruction',
+    ageBand: 'months_3_to_2_years',
+    emergency: true,
+  });
+  for (let year = 2004; year < 2026; year++) {
+    await account.putRecord('/work-history', {
+      title: 'Locum tenens nurse anesthetist, cardiothoracic and transplant services',
+      employer: 'Sisters of Charity Regional Medical Center & Children’s Hospital',
+      start: `${year}-01-01`,
+      end: `${year}-12-31`,
+      notes:
+        'Covered four operating rooms, the catheterization laboratory and overnight obstetric call for a Level II trauma center\nPrecepted students',
+    });
+  }
+  await openTile(page, account, 'Career');
+  await saveScreenshot(page, 'career-long-text');
+  await findRow(page, 'Your resume').click();
+  await saveSharedPdf(page, 'resume-long');
+  await openTile(page, account, 'Case log');
+  await saveScreenshot(page, 'cases-long-text');
+  await pressButton(page, 'Export');
+  await saveSharedPdf(page, 'case-log-short');
+});

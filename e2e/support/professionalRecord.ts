@@ -1,0 +1,24 @@
+import type { Page } from '@playwright/test';
+
+import { type Account, getDateFromToday } from './api';
+import { findRow, openApp, openTab } from './app';
+
+/** Opens the app at one of the tiles under More. */
+export async function openTile(page: Page, account: Account, title: string) {
+  await openApp(page, account);
+  await openTab(page, 'More');
+  await findRow(page, title).click();
+}
+
+export function createCase(account: Account, fields: object = {}) {
+  return account.putRecord('/case-logs', {
+    date: getDateFromToday(-1),
+    procedureType: 'Intra-abdominal',
+    anesthesiaType: 'general',
+    asaClass: 3,
+    ageBand: 'years_65_and_over',
+    role: 'Primary',
+    hours: 2.5,
+    ...fields,
+  });
+}

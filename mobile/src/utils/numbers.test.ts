@@ -1,0 +1,16 @@
+import { formatCents, parseCents } from './numbers';
+
+it.each([
+  ['$1,234.5', '$1,234.50'],
+  [' $ 12 ', '$12.00'],
+  ['.5', '$0.50'],
+  ['7.', '$7.00'],
+  ['1.15', '$1.15'],
+  ['19.990', '$19.99'],
+])('reads %p as %s', (text, expected) => {
+  expect(formatCents(parseCents(text))).toBe(expected);
+});
+
+it.each(['', '.', '1,5', '0,500', '12,34.00', '1.005', '-4', '1e3', '0x10', '12 dollars'])('refuses %p', (text) => {
+  expect(parseCents(text)).toBeNaN();
+});
