@@ -42,6 +42,17 @@ paths:
   /case-totals: { $ref: 'caselog.yaml#/paths/~1case-totals' }
   /catalog: { $ref: 'catalog.yaml#/paths/~1catalog' }
   /files/{id}/suggestion: { $ref: 'certificate.yaml#/paths/~1files~1{id}~1suggestion' }
+  /organizations/{id}/dashboard: { $ref: 'compliance.yaml#/paths/~1organizations~1{id}~1dashboard' }
+  /organizations/{id}/roster: { $ref: 'compliance.yaml#/paths/~1organizations~1{id}~1roster' }
+  /organizations/{id}/members/{memberId}/compliance: { $ref: 'compliance.yaml#/paths/~1organizations~1{id}~1members~1{memberId}~1compliance' }
+  /organizations/{id}/reviews: { $ref: 'compliance.yaml#/paths/~1organizations~1{id}~1reviews' }
+  /organizations/{id}/members/{memberId}/reviews/{credentialId}: { $ref: 'compliance.yaml#/paths/~1organizations~1{id}~1members~1{memberId}~1reviews~1{credentialId}' }
+  /organizations/{id}/members/{memberId}/packets: { $ref: 'compliance.yaml#/paths/~1organizations~1{id}~1members~1{memberId}~1packets' }
+  /organizations/{id}/packets: { $ref: 'compliance.yaml#/paths/~1organizations~1{id}~1packets' }
+  /organizations/{id}/packets/{packetId}: { $ref: 'compliance.yaml#/paths/~1organizations~1{id}~1packets~1{packetId}' }
+  /memberships/{id}/packets: { $ref: 'compliance.yaml#/paths/~1memberships~1{id}~1packets' }
+  /packets/{id}/requirements: { $ref: 'compliance.yaml#/paths/~1packets~1{id}~1requirements' }
+  /packets/{id}/fill: { $ref: 'compliance.yaml#/paths/~1packets~1{id}~1fill' }
   /credentials: { $ref: 'credential.yaml#/paths/~1credentials' }
   /credentials/{id}: { $ref: 'credential.yaml#/paths/~1credentials~1{id}' }
   /credentials/{id}/versions: { $ref: 'credential.yaml#/paths/~1credentials~1{id}~1versions' }
@@ -81,6 +92,12 @@ paths:
   /packets/{id}/pdf: { $ref: 'packet.yaml#/paths/~1packets~1{id}~1pdf' }
   /reminders: { $ref: 'reminder.yaml#/paths/~1reminders' }
   /me/reminder-settings: { $ref: 'reminder.yaml#/paths/~1me~1reminder-settings' }
+  /organizations/{id}/expirations: { $ref: 'report.yaml#/paths/~1organizations~1{id}~1expirations' }
+  /organizations/{id}/activity: { $ref: 'report.yaml#/paths/~1organizations~1{id}~1activity' }
+  /memberships/{id}/activity: { $ref: 'report.yaml#/paths/~1memberships~1{id}~1activity' }
+  /organizations/{id}/reports/compliance.csv: { $ref: 'report.yaml#/paths/~1organizations~1{id}~1reports~1compliance.csv' }
+  /organizations/{id}/reports/expirations.csv: { $ref: 'report.yaml#/paths/~1organizations~1{id}~1reports~1expirations.csv' }
+  /organizations/{id}/reports/activity.csv: { $ref: 'report.yaml#/paths/~1organizations~1{id}~1reports~1activity.csv' }
   /requirements: { $ref: 'requirement.yaml#/paths/~1requirements' }
   /memberships/{id}/selections/{itemId}: { $ref: 'requirement.yaml#/paths/~1memberships~1{id}~1selections~1{itemId}' }
   /organizations/{id}/requirement-sets: { $ref: 'requirement.yaml#/paths/~1organizations~1{id}~1requirement-sets' }
@@ -98,3 +115,9 @@ paths:
   /fonts/{name}: { $ref: 'sharelink.yaml#/paths/~1fonts~1{name}' }
   /target-sets: { $ref: 'target.yaml#/paths/~1target-sets' }
   /target-sets/{id}: { $ref: 'target.yaml#/paths/~1target-sets~1{id}' }
+  /organizations/{id}/files: { $ref: 'vault.yaml#/paths/~1organizations~1{id}~1files' }
+  /organizations/{id}/files/{fileId}: { $ref: 'vault.yaml#/paths/~1organizations~1{id}~1files~1{fileId}' }
+  /organizations/{id}/files/{fileId}/download: { $ref: 'vault.yaml#/paths/~1organizations~1{id}~1files~1{fileId}~1download' }
+  /organizations/{id}/files/{fileId}/thumbnail: { $ref: 'vault.yaml#/paths/~1organizations~1{id}~1files~1{fileId}~1thumbnail' }
+  /organizations/{id}/files/{fileId}/pages/{pageNumber}: { $ref: 'vault.yaml#/paths/~1organizations~1{id}~1files~1{fileId}~1pages~1{pageNumber}' }
+  /organizations/{id}/members/{memberId}/files: { $ref: 'vault.yaml#/paths/~1organizations~1{id}~1members~1{memberId}~1files' }

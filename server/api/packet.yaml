@@ -98,6 +98,8 @@ components:
         credentialIds: { type: array, items: { type: string, format: uuid } }
         documentIds: { type: array, items: { type: string, format: uuid } }
         sections: { type: array, items: { $ref: '#/components/schemas/PacketSection' } }
+        requirementSetId: { type: string, format: uuid, description: The set that the packet was filled from. }
+        organizationName: { type: string, description: Present when an organization made the packet. }
         activeLinkCount: { type: integer }
         viewCount: { type: integer, description: Views through all of the packet's links. }
         createdAt: { type: string, format: date-time }

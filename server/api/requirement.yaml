@@ -212,12 +212,16 @@ components:
         gapTitles: { type: array, items: { type: string } }
     OwnRequirements:
       type: object
-      required: [memberId, organizationName, shareConsent, checklists, sources, requiredCredentialIds]
+      required: [memberId, organizationName, shareConsent, checklists, rejections, sources, requiredCredentialIds]
       properties:
         memberId: { type: string, format: uuid }
         organizationName: { type: string }
         shareConsent: { type: boolean }
         checklists: { type: array, items: { $ref: '#/components/schemas/Checklist' } }
+        rejections:
+          type: array
+          description: Each rejected credential as an item of its own, whether or not a checklist asks for it.
+          items: { $ref: '#/components/schemas/RequirementStatus' }
         sources: { type: array, items: { $ref: '#/components/schemas/RequirementSource' } }
         requiredCredentialIds: { type: array, description: 'The matches of the checklists, or of all sources without one.', items: { type: string, format: uuid } }
     SelectionInput:

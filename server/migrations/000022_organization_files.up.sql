@@ -27,8 +27,8 @@ CREATE TABLE packet_origins (
     packet_id            uuid PRIMARY KEY REFERENCES packets ON DELETE CASCADE,
     member_id            uuid NOT NULL REFERENCES memberships ON DELETE CASCADE,
     is_organization_made boolean NOT NULL,
-    -- A facility or a requirement set, which may have been deleted since.
-    source_id            uuid NOT NULL
+    requirement_set_id   uuid REFERENCES requirement_sets ON DELETE SET NULL,
+    facility_id          uuid REFERENCES facilities ON DELETE SET NULL
 );
 CREATE INDEX ON packet_origins (member_id);
 

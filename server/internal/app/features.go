@@ -9,6 +9,7 @@ import (
 	"capnora.app/server/internal/feature/caselog"
 	"capnora.app/server/internal/feature/catalog"
 	"capnora.app/server/internal/feature/certificate"
+	"capnora.app/server/internal/feature/compliance"
 	"capnora.app/server/internal/feature/credential"
 	"capnora.app/server/internal/feature/document"
 	"capnora.app/server/internal/feature/expense"
@@ -18,9 +19,11 @@ import (
 	"capnora.app/server/internal/feature/organization"
 	"capnora.app/server/internal/feature/packet"
 	"capnora.app/server/internal/feature/reminder"
+	"capnora.app/server/internal/feature/report"
 	"capnora.app/server/internal/feature/requirement"
 	"capnora.app/server/internal/feature/sharelink"
 	"capnora.app/server/internal/feature/target"
+	"capnora.app/server/internal/feature/vault"
 )
 
 func registerFeatures(registry *feature.Registry, dependencies feature.Dependencies) {
@@ -33,6 +36,7 @@ func registerFeatures(registry *feature.Registry, dependencies feature.Dependenc
 	caselog.Register(registry, dependencies)
 	catalog.Register(registry)
 	certificate.Register(registry, dependencies)
+	compliance.Register(registry, dependencies)
 	credential.Register(registry, dependencies)
 	document.Register(registry, dependencies)
 	expense.Register(registry, dependencies)
@@ -41,8 +45,10 @@ func registerFeatures(registry *feature.Registry, dependencies feature.Dependenc
 	notification.Register(registry, dependencies)
 	organization.Register(registry, dependencies)
 	packet.Register(registry, dependencies, packetBuilder)
+	report.Register(registry, dependencies)
 	requirement.Register(registry, dependencies)
 	reminder.Register(registry, dependencies)
 	sharelink.Register(registry, dependencies, packetBuilder)
 	target.Register(registry, dependencies)
+	vault.Register(registry, dependencies)
 }

@@ -4,6 +4,7 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
+	"capnora.app/server/internal/feature/compliance"
 	"capnora.app/server/internal/feature/credential"
 	"capnora.app/server/internal/feature/organization"
 	"capnora.app/server/internal/feature/requirement"
@@ -79,6 +80,18 @@ func (o Organization) CreateFacility(overrides Object) organization.Facility {
 // AssignChecklist assigns a requirement set to the member.
 func (o Organization) AssignChecklist(member Member, requirementSetID uuid.UUID) {
 	o.Admin.Post(o.Path+"/checklists", Object{"memberIds": []uuid.UUID{member.ID}, "requirementSetId": requirementSetID}).RequireSuccess()
+}
+
+// GetCompliance returns the member as the admin sees them.
+func (o Organization) GetCompliance(member Member) compliance.MemberCompliance {
+	return Decode[compliance.MemberCompliance](o.Admin.Get(member.Path + "/compliance"))
+}
+
+// ApproveCredentials approves everything that the member shares.
+func (o Organization) ApproveCredentials(member Member) {
+	for _, shared := range o.GetCompliance(member).Credentials {
+		o.Admin.Put(member.Path+"/reviews/"+shared.ID.String(), Object{"decision": "approved", "reviewToken": shared.ReviewToken}).RequireSuccess()
+	}
 }
 
 // AcceptInvitation makes the membership active, with consent off.

@@ -5,9 +5,12 @@ SELECT * FROM packet_records WHERE owner_id = @owner_id AND id > @after_id ORDER
 SELECT * FROM packet_records WHERE id = $1;
 
 -- name: ListPacketCredentials :many
+-- An organization's packet holds only what is shared with it now.
 SELECT c.* FROM packet_credentials p
 JOIN credential_records c ON c.id = p.credential_id AND c.version_id = c.current_version_id
+LEFT JOIN organization_packets o ON o.packet_id = p.packet_id
 WHERE p.packet_id = $1
+  AND (o.packet_id IS NULL OR EXISTS (SELECT FROM shared_credentials s WHERE s.member_id = o.member_id AND s.id = c.id))
 ORDER BY p.position;
 
 -- name: UpsertPacket :exec

@@ -9,7 +9,9 @@ SELECT * FROM share_links WHERE packet_id = $1 ORDER BY created_at DESC, id;
 SELECT * FROM share_links WHERE id = $1;
 
 -- name: GetActiveShareLink :one
-SELECT * FROM share_links WHERE token_hash = @token_hash AND revoked_at IS NULL AND expires_at > @now;
+SELECT l.* FROM share_links l
+WHERE l.token_hash = @token_hash AND l.revoked_at IS NULL AND l.expires_at > @now
+  AND NOT EXISTS (SELECT FROM organization_packets o WHERE o.packet_id = l.packet_id AND NOT o.is_permitted);
 
 -- name: GetShareLinkForUpdate :one
 SELECT * FROM share_links WHERE id = $1 FOR NO KEY UPDATE;

@@ -39,6 +39,10 @@ func (h *handler) downloadOriginal(w http.ResponseWriter, r *http.Request) error
 	if err != nil {
 		return err
 	}
+	return h.serveOriginal(w, r, row)
+}
+
+func (h *handler) serveOriginal(w http.ResponseWriter, r *http.Request, row db.Document) error {
 	return h.serveFile(w, r, row.StorageKey, httpserver.Download{ContentType: row.MimeType, FileName: FormatFileName(row)})
 }
 
@@ -47,6 +51,10 @@ func (h *handler) downloadThumbnail(w http.ResponseWriter, r *http.Request) erro
 	if err != nil {
 		return err
 	}
+	return h.serveThumbnail(w, r, row)
+}
+
+func (h *handler) serveThumbnail(w http.ResponseWriter, r *http.Request, row db.Document) error {
 	if row.ThumbnailKey == nil {
 		return problem.ErrNotFound
 	}
@@ -58,6 +66,10 @@ func (h *handler) downloadPageImage(w http.ResponseWriter, r *http.Request) erro
 	if err != nil {
 		return err
 	}
+	return h.servePage(w, r, row)
+}
+
+func (h *handler) servePage(w http.ResponseWriter, r *http.Request, row db.Document) error {
 	pageIndex, err := ParsePageIndex(r, row.PageCount)
 	if err != nil {
 		return err

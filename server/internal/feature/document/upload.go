@@ -24,12 +24,7 @@ var (
 
 func (h *handler) UploadDocument(ctx context.Context, request UploadDocumentRequestObject) (UploadDocumentResponseObject, error) {
 	form := uploadForm{id: uuid.New()}
-	defer func() {
-		// A refused or repeated upload leaves nothing on disk. After a failure here, the periodic job removes the file.
-		if err := h.Files.Discard(context.WithoutCancel(ctx), form.file.Key); err != nil {
-			h.Logger.WarnContext(ctx, "discard upload", "storage_key", form.file.Key, "error", err)
-		}
-	}()
+	defer h.discardUpload(ctx, &form)
 	if err := form.readParts(ctx, h.Files, request.Body); err != nil {
 		return nil, err
 	}
@@ -73,6 +68,13 @@ func createDocument(ctx context.Context, tx *db.Tx, form uploadForm) (db.Documen
 		ID: form.id, OwnerID: ownerID, Name: form.getDocumentName(), MimeType: form.mimeType,
 		SizeBytes: form.file.SizeBytes, Sha256: form.file.SHA256, StorageKey: form.file.Key, Now: tx.Now,
 	})
+}
+
+// discardUpload leaves nothing of a refused or repeated upload on disk. After a failure, the periodic job removes the file.
+func (h *handler) discardUpload(ctx context.Context, form *uploadForm) {
+	if err := h.Files.Discard(context.WithoutCancel(ctx), form.file.Key); err != nil {
+		h.Logger.WarnContext(ctx, "discard upload", "storage_key", form.file.Key, "error", err)
+	}
 }
 
 // reserveQuota holds a lock until commit, so that concurrent uploads see each other's sizes.

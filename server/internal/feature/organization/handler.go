@@ -5,6 +5,7 @@ import (
 	"context"
 	"net/http"
 	"strings"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -85,6 +86,15 @@ func (h *handler) CloseOrganization(ctx context.Context, request CloseOrganizati
 		}
 		return tx.DeleteOrganization(ctx, request.ID)
 	})
+}
+
+// GetToday returns the date in the organization's time zone.
+func GetToday(organization db.Organization, now time.Time) (calendar.Date, error) {
+	location, err := calendar.LoadLocation(organization.TimeZone)
+	if err != nil {
+		return calendar.Date{}, err
+	}
+	return calendar.GetDate(now, location), nil
 }
 
 // Lock serializes, until commit, the transactions that change an organization's members, roles or settings.

@@ -23,7 +23,8 @@ var (
 
 var roleSummaries = map[MemberRole]string{MemberRoleAdmin: "Gave admin access", MemberRoleMember: "Removed admin access"}
 
-type memberKey struct {
+// NameKey is the paging key of a list in member name order.
+type NameKey struct {
 	Name string
 	ID   uuid.UUID
 }
@@ -41,11 +42,11 @@ func (h *handler) ListMembers(ctx context.Context, request ListMembersRequestObj
 		return nil, err
 	}
 	params := request.Params
-	rows, nextCursor, err := paging.LoadPage(paging.Query[db.MemberRecord, memberKey]{
+	rows, nextCursor, err := paging.LoadPage(paging.Query[db.MemberRecord, NameKey]{
 		Cursor: params.Cursor,
 		Limit:  params.Limit,
-		GetKey: func(row db.MemberRecord) memberKey { return memberKey{Name: row.Name, ID: row.ID} },
-		ListRows: func(after memberKey, rowLimit int) ([]db.MemberRecord, error) {
+		GetKey: func(row db.MemberRecord) NameKey { return NameKey{Name: row.Name, ID: row.ID} },
+		ListRows: func(after NameKey, rowLimit int) ([]db.MemberRecord, error) {
 			return h.Database.ListMembers(ctx, db.ListMembersParams{
 				OrganizationID: request.ID, Status: string(lo.FromPtrOr(params.Status, MembershipStatusActive)), Role: (*string)(params.Role),
 				Search: strings.TrimSpace(lo.FromPtr(params.Search)), AfterName: after.Name, AfterID: after.ID, RowLimit: rowLimit,

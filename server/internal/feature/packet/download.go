@@ -5,14 +5,20 @@ import (
 
 	"github.com/samber/lo"
 
+	"capnora.app/server/internal/audit"
 	"capnora.app/server/internal/feature/document"
 	"capnora.app/server/internal/platform/converter"
 	"capnora.app/server/internal/platform/httpserver"
 	"capnora.app/server/internal/platform/pdf"
 )
 
+var (
+	viewEvent     = audit.Event{Action: "packet.viewed", Summary: "Opened a packet"}
+	downloadEvent = audit.Event{Action: "packet.downloaded", Summary: "Downloaded a packet"}
+)
+
 func (h *handler) downloadPDF(w http.ResponseWriter, r *http.Request) error {
-	contents, err := h.loadRequestedContents(r)
+	contents, err := h.loadRequestedContents(r, downloadEvent)
 	if err != nil {
 		return err
 	}
@@ -26,7 +32,7 @@ func (h *handler) downloadPDF(w http.ResponseWriter, r *http.Request) error {
 
 // downloadPageImage renders from the one part that holds the page, without merging the packet.
 func (h *handler) downloadPageImage(w http.ResponseWriter, r *http.Request) error {
-	contents, err := h.loadRequestedContents(r)
+	contents, err := h.loadRequestedContents(r, viewEvent)
 	if err != nil {
 		return err
 	}
@@ -49,12 +55,12 @@ func (h *handler) downloadPageImage(w http.ResponseWriter, r *http.Request) erro
 	return document.ServePageImage(w, r, h.Converter, page)
 }
 
-func (h *handler) loadRequestedContents(r *http.Request) (Contents, error) {
+func (h *handler) loadRequestedContents(r *http.Request, event audit.Event) (Contents, error) {
 	id, err := httpserver.ParsePathID(r, "id")
 	if err != nil {
 		return Contents{}, err
 	}
-	if err := RequireAccess(r.Context(), h.Database.Queries, id); err != nil {
+	if err := h.authorizeReading(r.Context(), id, event); err != nil {
 		return Contents{}, err
 	}
 	return h.builder.WaitForContents(r.Context(), id)

@@ -39,12 +39,6 @@ func Register(registry *feature.Registry, dependencies feature.Dependencies, bui
 	registry.Router.Get("/packets/{id}/pages/{pageNumber}", httpserver.HandleErrors(h.downloadPageImage))
 }
 
-// RequireAccess returns problem.ErrNotFound unless the caller may read and share the packet.
-func RequireAccess(ctx context.Context, queries *db.Queries, packetID uuid.UUID) error {
-	_, err := packets.Get(ctx, queries, packetID)
-	return err
-}
-
 func (h *handler) ListPackets(ctx context.Context, request ListPacketsRequestObject) (ListPacketsResponseObject, error) {
 	rows, nextCursor, err := paging.LoadPage(paging.Query[db.PacketRecord, uuid.UUID]{
 		Cursor: request.Params.Cursor,
@@ -57,32 +51,39 @@ func (h *handler) ListPackets(ctx context.Context, request ListPacketsRequestObj
 	if err != nil {
 		return nil, err
 	}
-	items := lo.Map(rows, func(row db.PacketRecord, _ int) Packet { return h.convertPacket(row) })
+	items := lo.Map(rows, func(row db.PacketRecord, _ int) Packet { return ConvertPacket(row, h.Clock.Now()) })
 	return ListPackets200JSONResponse{Items: items, NextCursor: nextCursor}, nil
 }
 
 func (h *handler) GetPacket(ctx context.Context, request GetPacketRequestObject) (GetPacketResponseObject, error) {
-	row, err := packets.Get(ctx, h.Database.Queries, request.ID)
+	if err := RequireAccess(ctx, h.Database.Queries, request.ID); err != nil {
+		return nil, err
+	}
+	row, err := h.Database.GetPacket(ctx, request.ID)
 	if err != nil {
 		return nil, err
 	}
-	return GetPacket200JSONResponse(h.convertPacket(row)), nil
+	return GetPacket200JSONResponse(ConvertPacket(row, h.Clock.Now())), nil
 }
 
 func (h *handler) PutPacket(ctx context.Context, request PutPacketRequestObject) (PutPacketResponseObject, error) {
 	input := *request.Body
 	stored, overwritten, err := packets.Put(ctx, h.Database, record.Write[db.PacketRecord]{
 		ID: request.ID, UpdatedAt: input.UpdatedAt, BaseUpdatedAt: input.BaseUpdatedAt,
-		StoreRow: func(tx *db.Tx, metadata record.Metadata, _ *db.PacketRecord) error {
+		StoreRow: func(tx *db.Tx, metadata record.Metadata, previous *db.PacketRecord) error {
+			// Admins can read such a packet, so an edit could show them what was never granted.
+			if previous != nil && previous.OrganizationName != "" {
+				return errOrganizationMade
+			}
 			return storePacket(ctx, tx, request.ID, input, metadata)
 		},
 	})
 	if err != nil {
 		return nil, err
 	}
-	response := h.convertPacket(stored)
+	response := ConvertPacket(stored, h.Clock.Now())
 	if overwritten != nil {
-		response.OverwrittenRecord = new(h.convertPacket(*overwritten))
+		response.OverwrittenRecord = new(ConvertPacket(*overwritten, h.Clock.Now()))
 	}
 	return PutPacket200JSONResponse(response), nil
 }
@@ -108,11 +109,12 @@ func (h *handler) GetPacketContents(ctx context.Context, request GetPacketConten
 	}, nil
 }
 
-func (h *handler) convertPacket(row db.PacketRecord) Packet {
-	now := h.Clock.Now()
+// ConvertPacket returns the API form of a packet.
+func ConvertPacket(row db.PacketRecord, now time.Time) Packet {
 	return Packet{
 		ID: row.ID, OwnerID: row.OwnerID, Name: row.Name, CredentialIds: row.CredentialIds, DocumentIds: row.DocumentIds,
-		Sections:        convertStrings[PacketSection](row.Sections),
+		Sections:         convertStrings[PacketSection](row.Sections),
+		RequirementSetID: row.RequirementSetID, OrganizationName: lo.EmptyableToPtr(row.OrganizationName),
 		ActiveLinkCount: lo.CountBy(row.LinkExpiries, func(expiresAt time.Time) bool { return expiresAt.After(now) }),
 		ViewCount:       row.ViewCount, CreatedAt: row.CreatedAt, UpdatedAt: row.UpdatedAt,
 	}

@@ -73,12 +73,18 @@ func (e *Evidence) EvaluateSource(source Source, date calendar.Date) []Result {
 	return results
 }
 
+// EvaluateChecklists returns today's results of all checklists. An item that two of them share appears once.
+func (e *Evidence) EvaluateChecklists() []Result {
+	results := lo.FlatMap(e.Checklists, func(checklist AssignedChecklist, _ int) []Result { return e.EvaluateSource(checklist.Source, e.Today) })
+	return lo.UniqBy(results, func(result Result) itemKey { return result.Item.getKey() })
+}
+
 // EvaluateCredentials judges each shared credential as if it were required, for a member without a checklist.
 func (e *Evidence) EvaluateCredentials() []Result {
 	results := make([]Result, len(e.Candidates))
 	for index := range e.Candidates {
 		match := &e.Candidates[index]
-		row := db.RequirementItem{ID: match.CredentialID, Category: match.Category, TitleMatch: match.Title, State: match.State}
+		row := db.RequirementItem{ID: match.CredentialID, Position: index + 1, Category: match.Category, TitleMatch: match.Title, State: match.State}
 		results[index] = e.judgeMatch(&Item{RequirementItem: row, kind: match.kind}, match, e.Today)
 	}
 	return results
@@ -149,9 +155,9 @@ func (e *Evidence) judgeMatch(item *Item, match *Candidate, date calendar.Date) 
 	switch {
 	case match == nil:
 		return Result{Item: item, State: RequirementStateMissing, Gap: RequirementGapAbsent}
-	case match.expiresBefore(date):
+	case match.ExpiresBefore(date):
 		return Result{Item: item, Match: match, State: RequirementStateExpired, Gap: RequirementGapExpired}
-	case match.expiresBefore(date.AddDays(item.MustBeUnexpiredOnDays)):
+	case match.ExpiresBefore(date.AddDays(item.MustBeUnexpiredOnDays)):
 		return Result{Item: item, Match: match, State: RequirementStateMissing, Gap: RequirementGapExpiresTooSoon}
 	}
 	result := Result{Item: item, Match: match, State: match.ReviewState, ReviewerNote: match.ReviewerNote}
@@ -171,7 +177,7 @@ func (e *Evidence) findApprovedVersion(item *Item, match *Candidate, date calend
 		return match
 	case RequirementStateSubmitted:
 		isCovering := func(candidate *Candidate) bool {
-			return candidate.ReviewState == RequirementStateApproved && !candidate.expiresBefore(date) && e.isAcceptedFor(item, candidate)
+			return candidate.ReviewState == RequirementStateApproved && !candidate.ExpiresBefore(date) && e.isAcceptedFor(item, candidate)
 		}
 		return lo.CoalesceOrEmpty(findBestCandidate(e.earlierVersions, isCovering), findBestCandidate(e.Candidates, isCovering))
 	default:

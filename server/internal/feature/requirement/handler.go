@@ -36,10 +36,7 @@ func Register(registry *feature.Registry, dependencies feature.Dependencies) {
 		personaldata.Table{Name: "checklists", ExportCondition: organization.MemberExportCondition, DeletionException: retentionReason},
 		personaldata.Table{Name: "requirement_waivers", ExportCondition: organization.MemberExportCondition, DeletionException: "Deleted when the membership ends."},
 		personaldata.Table{Name: "requirement_selections", ExportCondition: organization.MemberExportCondition},
-		personaldata.Table{Name: "credential_reviews", ExportCondition: organization.MemberExportCondition, OmittedColumns: []string{"content_hash"}},
-		personaldata.Table{Name: "packet_origins", ExportCondition: organization.MemberExportCondition},
 	)
-	registry.PersonalData.ExemptTables("The organization's own files.", "member_files")
 }
 
 func (h *handler) ListRequirementSets(ctx context.Context, request ListRequirementSetsRequestObject) (ListRequirementSetsResponseObject, error) {

@@ -96,7 +96,8 @@ func compareCandidates(first, second *Candidate) int {
 	)
 }
 
-func (c *Candidate) expiresBefore(date calendar.Date) bool {
+// ExpiresBefore is false for a credential that never expires.
+func (c *Candidate) ExpiresBefore(date calendar.Date) bool {
 	return c.ExpiresOn != nil && c.ExpiresOn.Before(date)
 }
 

@@ -36,25 +36,29 @@ func buildOwnRequirements(policy Policy, shared *Evidence, wallet []Candidate) O
 	assignedSources := lo.Map(shared.Checklists, func(checklist AssignedChecklist, _ int) Source { return checklist.Source })
 	return OwnRequirements{
 		MemberID: member.ID, OrganizationName: member.OrganizationName, ShareConsent: member.ShareConsent,
-		Sources:               lo.Map(sources, func(source Source, _ int) RequirementSource { return ConvertSource(source) }),
+		Sources: lo.Map(sources, func(source Source, _ int) RequirementSource { return ConvertSource(source) }),
+		Rejections: ConvertResults(lo.Filter(shared.EvaluateCredentials(), func(result Result, _ int) bool {
+			return result.State == RequirementStateRejected
+		}), shared.Today),
 		RequiredCredentialIds: listMatchedIDs(owned, lo.CoalesceSliceOrEmpty(assignedSources, sources)),
 		Checklists: lo.Map(shared.Checklists, func(checklist AssignedChecklist, _ int) Checklist {
-			return ConvertChecklist(checklist, explainGaps(shared, owned, checklist.Source), shared.Today)
+			return ConvertChecklist(checklist, shared.ExplainGaps(checklist.Source, owned, RequirementGapNotShared), shared.Today)
 		}),
 	}
 }
 
-// explainGaps returns the organization's results, with each gap restated in terms of the whole wallet.
-func explainGaps(shared, owned *Evidence, source Source) []Result {
-	results := shared.EvaluateSource(source, shared.Today)
-	for index, inWallet := range owned.EvaluateSource(source, shared.Today) {
+// ExplainGaps returns today's results, with each gap restated in terms of a superset of the credentials.
+// An item that only the superset satisfies gets fillableGap.
+func (e *Evidence) ExplainGaps(source Source, superset *Evidence, fillableGap RequirementGap) []Result {
+	results := e.EvaluateSource(source, e.Today)
+	for index, alternative := range superset.EvaluateSource(source, e.Today) {
 		if results[index].Gap == "" {
 			continue
 		}
-		if inWallet.Gap == "" {
-			inWallet.State, inWallet.Gap = RequirementStateMissing, RequirementGapNotShared
+		if alternative.Gap == "" {
+			alternative.State, alternative.Gap, alternative.IsMet = RequirementStateMissing, fillableGap, false
 		}
-		results[index] = inWallet
+		results[index] = alternative
 	}
 	return results
 }

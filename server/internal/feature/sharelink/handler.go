@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
-	"capnora.app/server/internal/audit"
 	"capnora.app/server/internal/authorization"
 	"capnora.app/server/internal/db"
 	"capnora.app/server/internal/feature"
@@ -68,7 +67,7 @@ func (h *handler) CreateShareLink(ctx context.Context, request CreateShareLinkRe
 		if err := tx.CreateShareLink(ctx, params); err != nil {
 			return err
 		}
-		return audit.RecordOwnAction(ctx, tx, authorization.GetUserID(ctx), "share_link.created", params.ID)
+		return packet.RecordLinkCreation(ctx, tx, params.PacketID, params.ID)
 	})
 	if err != nil {
 		return nil, err
@@ -86,18 +85,20 @@ func (h *handler) ListShareLinks(ctx context.Context, request ListShareLinksRequ
 
 func (h *handler) RevokeShareLink(ctx context.Context, request RevokeShareLinkRequestObject) (RevokeShareLinkResponseObject, error) {
 	return RevokeShareLink204Response{}, h.Database.Transact(ctx, func(tx *db.Tx) error {
-		if err := requireLinkAccess(ctx, tx.Queries, request.ID); err != nil {
+		linkedPacket, err := requireLinkAccess(ctx, tx.Queries, request.ID)
+		if err != nil {
 			return err
 		}
 		if err := tx.RevokeShareLink(ctx, db.RevokeShareLinkParams{ID: request.ID, Now: tx.Now}); err != nil {
 			return err
 		}
-		return audit.RecordOwnAction(ctx, tx, authorization.GetUserID(ctx), "share_link.revoked", request.ID)
+		return packet.RecordLinkRevocation(ctx, tx, linkedPacket, request.ID)
 	})
 }
 
 func (h *handler) ListShareLinkEvents(ctx context.Context, request ListShareLinkEventsRequestObject) (ListShareLinkEventsResponseObject, error) {
-	if err := requireLinkAccess(ctx, h.Database.Queries, request.ID); err != nil {
+	linkedPacket, err := requireLinkAccess(ctx, h.Database.Queries, request.ID)
+	if err != nil {
 		return nil, err
 	}
 	rows, nextCursor, err := paging.LoadPage(paging.Query[db.ShareLinkEvent, int64]{
@@ -113,6 +114,10 @@ func (h *handler) ListShareLinkEvents(ctx context.Context, request ListShareLink
 		return nil, err
 	}
 	items := lo.Map(rows, func(row db.ShareLinkEvent, _ int) ShareLinkEvent {
+		// A title would otherwise stay visible to admins after its credential is withdrawn.
+		if linkedPacket.OwnerID != authorization.GetUserID(ctx) {
+			row.ItemTitle = nil
+		}
 		return ShareLinkEvent{ID: row.ID, Kind: ShareLinkEventKind(row.Kind), ItemTitle: row.ItemTitle, OccurredAt: row.OccurredAt}
 	})
 	return ListShareLinkEvents200JSONResponse{Items: items, NextCursor: nextCursor}, nil
@@ -138,10 +143,14 @@ func listAccessibleLinks(ctx context.Context, queries *db.Queries, packetID uuid
 	return queries.ListShareLinks(ctx, packetID)
 }
 
-func requireLinkAccess(ctx context.Context, queries *db.Queries, linkID uuid.UUID) error {
+// requireLinkAccess returns the link's packet if the caller may share it.
+func requireLinkAccess(ctx context.Context, queries *db.Queries, linkID uuid.UUID) (db.PacketRecord, error) {
 	link, err := queries.GetShareLink(ctx, linkID)
 	if err != nil {
-		return err
+		return db.PacketRecord{}, err
 	}
-	return packet.RequireAccess(ctx, queries, link.PacketID)
+	if err := packet.RequireAccess(ctx, queries, link.PacketID); err != nil {
+		return db.PacketRecord{}, err
+	}
+	return queries.GetPacket(ctx, link.PacketID)
 }
