@@ -15,7 +15,7 @@ var (
 	// hierarchyPattern matches the parents and the index of a name such as "form[0].Page1[0].LastName[0]".
 	hierarchyPattern     = regexp.MustCompile(`^.*\]\.|\[\d+\]$`)
 	wordBoundaryPattern  = regexp.MustCompile(`([a-z])([A-Z0-9])|([A-Z])([A-Z][a-z])`)
-	generatedNamePattern = regexp.MustCompile(`^((text|check|box|field|radio|button|group|combo|list|dropdown|undefined|untitled|fill|row|[a-z]?\d+) ?)*$`)
+	generatedNamePattern = regexp.MustCompile(`^((text|check|box|field|radio|button|group|combo|list|dropdown|undefined|untitled|fill|row|[a-z]\b|[a-z]?\d+) ?)*$`)
 	// instructionPattern matches a leading item number, a parenthesis, and the sentences after one.
 	instructionPattern = regexp.MustCompile(`^\d+[a-z]?[.)]? |\(.*\)\..*|\([^)]*\)?`)
 	fillerPattern      = regexp.MustCompile(`\b(applicants?|providers?|practitioners?|clinicians?|your|please|print|printed|enter|legal|current|present|primary|individual|of|the|txt|row)\b`)

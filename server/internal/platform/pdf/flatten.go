@@ -21,6 +21,11 @@ var headlessFormCallbacks = structs.FPDF_FORMFILLINFO{
 	FFI_GetPage:            func(references.FPDF_DOCUMENT, int) *references.FPDF_PAGE { return nil },
 	FFI_GetRotation:        func(references.FPDF_PAGE) enums.FPDF_PAGE_ROTATION { return enums.FPDF_PAGE_ROTATION_NONE },
 	FFI_ExecuteNamedAction: func(string) {},
+	FFI_SetTextFieldFocus:  func(string, bool) {},
+	FFI_OnChange:           func() {},
+	FFI_OutputSelectedRect: func(references.FPDF_PAGE, float64, float64, float64, float64) {},
+	FFI_DoURIAction:        func(string) {},
+	FFI_DoGoToAction:       func(int, enums.FPDF_ZOOM_MODE, []float32) {},
 }
 
 // formPage is a page that is loaded in a form-fill environment.

@@ -54,6 +54,10 @@ func (e *Engine) ListFormFields(content []byte) (fields []FormField, err error) 
 				if field.Position, err = document.locateRectangle(page, widget.rectangle); err != nil {
 					return err
 				}
+				// The boxes of a split number share the first one's caption.
+				if previous := lo.LastOrEmpty(fields); previous.MaxLength > 0 && field.MaxLength > 0 && previous.Position.Top == field.Position.Top {
+					field.NearbyText = cmp.Or(field.NearbyText, previous.NearbyText)
+				}
 				if index, isKnown := indexesByName[field.Name]; !isKnown {
 					indexesByName[field.Name] = len(fields)
 					fields = append(fields, field)
