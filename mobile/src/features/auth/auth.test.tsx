@@ -29,7 +29,7 @@ it('keeps the input and offers Retry without a connection', async () => {
 
   await screen.findByText('Your wallet is empty');
   expect(server.listRequestBodies('POST /auth/login')).toEqual([
-    { email: 'dana@example.com', password: 'correct horse' },
+    { email: 'dana@example.com', password: 'correct horse', deviceName: 'iPhone 17' },
   ]);
 });
 

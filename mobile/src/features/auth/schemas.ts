@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+import { CODE_LENGTH } from '@/components/form/CodeField';
+
+export const codeFormSchema = z.object({ code: z.string().trim().length(CODE_LENGTH, 'Enter all 6 digits.') });
+
 export const PASSWORD_HINT = 'At least 8 characters.';
 
 export const emailSchema = z.string().trim().pipe(z.email('Enter an email address, like you@example.com.'));

@@ -1,6 +1,6 @@
 import { readBody } from '@/api/client';
 import type { AccountType, Session } from '@/api/schema.gen';
-import { useApi, useSession } from '@/contexts/RuntimeContext';
+import { useApi, useServices, useSession } from '@/contexts/RuntimeContext';
 
 export type CodeRequest =
   | { purpose: 'signIn' | 'passwordReset'; email: string }
@@ -18,6 +18,7 @@ interface Authentication {
 
 export function useAuthentication(): Authentication {
   const api = useApi();
+  const { deviceName } = useServices();
   const startSession = useSession((state) => state.setSession);
   return {
     startSession,
@@ -29,8 +30,10 @@ export function useAuthentication(): Authentication {
           : api.POST('/auth/code/request', { body: { email } });
       return (await readBody(reply)).challengeId;
     },
-    verifyCode: (challengeId, code) => readBody(api.POST('/auth/code/verify', { body: { challengeId, code } })),
-    logIn: async (body) => startSession(await readBody(api.POST('/auth/login', { body }))),
+    verifyCode: (challengeId, code) =>
+      readBody(api.POST('/auth/code/verify', { body: { challengeId, code, deviceName } })),
+    logIn: async (credentials) =>
+      startSession(await readBody(api.POST('/auth/login', { body: { ...credentials, deviceName } }))),
     async resetPassword({ accessToken }, newPassword) {
       const headers = { Authorization: `Bearer ${accessToken}` };
       await startSession(await readBody(api.PUT('/me/password', { headers, body: { newPassword } })));

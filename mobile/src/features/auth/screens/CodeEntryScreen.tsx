@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { z } from 'zod';
 
 import { useToast } from '@/components/feedback/ToastProvider';
-import { CODE_LENGTH, CodeField } from '@/components/form/CodeField';
+import { CodeField } from '@/components/form/CodeField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { useZodForm } from '@/components/form/useZodForm';
 import { Introduction } from '@/components/layout/Introduction';
@@ -11,14 +10,13 @@ import type { ScreenProps } from '@/config/routes';
 import { useAction } from '@/hooks/useAction';
 
 import { useAuthentication } from '../hooks/useAuthentication';
-
-const schema = z.object({ code: z.string().length(CODE_LENGTH, 'Enter all 6 digits.') });
+import { codeFormSchema } from '../schemas';
 
 export function CodeEntryScreen({ navigation, route }: ScreenProps<'CodeEntry'>): ReactNode {
   const { request, challengeId } = route.params;
   const { requestCode, verifyCode, startSession } = useAuthentication();
   const showToast = useToast();
-  const form = useZodForm(schema, { code: '' });
+  const form = useZodForm(codeFormSchema, { code: '' });
 
   const resendCode = useAction(async () => {
     navigation.setParams({ challengeId: await requestCode(request) });
@@ -26,7 +24,7 @@ export function CodeEntryScreen({ navigation, route }: ScreenProps<'CodeEntry'>)
     showToast('We sent a new code');
   });
 
-  async function submitCode({ code }: z.infer<typeof schema>): Promise<void> {
+  async function submitCode({ code }: { code: string }): Promise<void> {
     const session = await verifyCode(challengeId, code);
     if (request.purpose === 'passwordReset') navigation.replace('NewPassword', { session });
     else await startSession(session);

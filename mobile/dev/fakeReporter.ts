@@ -1,0 +1,3 @@
+import type { Reporter } from '@/services/reporter';
+
+export const fakeReporter: Reporter = { setUserId: () => undefined, reportError: () => undefined };
