@@ -5,12 +5,14 @@ import (
 	"fmt"
 	netmail "net/mail"
 	"strings"
+	"sync/atomic"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
+	"github.com/riverqueue/river/rivertype"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -27,12 +29,19 @@ import (
 const pollInterval = 5 * time.Millisecond
 
 // startWorker runs another instance of the server, which takes one job at a time from the same database.
-func startWorker(t *testing.T, server *servertest.Server, mailer mail.Sender) {
+// It counts the jobs that succeed, since River records their completion only after a delay.
+func startWorker(t *testing.T, server *servertest.Server, mailer mail.Sender, finishedCount *atomic.Int64) {
+	countJob := river.HookWorkEndFunc(func(_ context.Context, _ *rivertype.JobRow, err error) error {
+		if assert.NoError(t, err) {
+			finishedCount.Add(1)
+		}
+		return err
+	})
 	instance, err := app.New(app.Options{Config: server.Config, Logger: server.Logger, Pool: server.Database.Pool, Clock: server.Clock, Mailer: mailer})
 	require.NoError(t, err)
 	worker, err := river.NewClient(riverpgxv5.New(server.Database.Pool), &river.Config{
 		Logger: server.Logger, Workers: instance.Registry.Workers, Queues: map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: 1}},
-		TestOnly: true, PollOnly: true, FetchCooldown: pollInterval, FetchPollInterval: pollInterval,
+		TestOnly: true, PollOnly: true, FetchCooldown: pollInterval, FetchPollInterval: pollInterval, Hooks: []rivertype.Hook{countJob},
 	})
 	require.NoError(t, err)
 	ctx := context.WithoutCancel(t.Context())
@@ -41,12 +50,12 @@ func startWorker(t *testing.T, server *servertest.Server, mailer mail.Sender) {
 }
 
 // runOnBothWorkers enqueues the periodic job twice and waits until no job is left.
-func runOnBothWorkers(t *testing.T, server *servertest.Server) {
+func runOnBothWorkers(t *testing.T, server *servertest.Server, finishedCount *atomic.Int64) {
 	require.NoError(t, server.Database.Transact(t.Context(), func(tx *db.Tx) error {
 		return tx.EnqueueJobs(t.Context(), reminder.SendDueArgs{}, reminder.SendDueArgs{})
 	}))
 	require.Eventually(t, func() (isIdle bool) {
-		row := server.Database.Pool.QueryRow(t.Context(), "SELECT NOT EXISTS (SELECT FROM river_job WHERE state <> 'completed')")
+		row := server.Database.Pool.QueryRow(t.Context(), "SELECT count(*) = $1 FROM river_job", finishedCount.Load())
 		return row.Scan(&isIdle) == nil && isIdle
 	}, time.Minute, pollInterval)
 }
@@ -62,8 +71,9 @@ func TestSimulatedYear_SendsEachThresholdOnceOnEachChannel(t *testing.T) {
 	})
 	require.NoError(t, err)
 	t.Cleanup(func() { assert.NoError(t, relay.Close()) })
-	startWorker(t, server, mail.SMTPSender{Settings: relay.Settings})
-	startWorker(t, server, mail.SMTPSender{Settings: relay.Settings})
+	var finishedCount atomic.Int64
+	startWorker(t, server, mail.SMTPSender{Settings: relay.Settings}, &finishedCount)
+	startWorker(t, server, mail.SMTPSender{Settings: relay.Settings}, &finishedCount)
 	user := server.CreateUser()
 	user.Put("/me/push-device", servertest.Object{"platform": "android", "token": "0a1b2c"}).RequireSuccess()
 	id := user.CreateCredential(buildExpiry(100)).ID
@@ -74,7 +84,7 @@ func TestSimulatedYear_SendsEachThresholdOnceOnEachChannel(t *testing.T) {
 			user.PutCredential(id, lo.Assign(buildExpiry(300), servertest.Object{"versionId": uuid.New()})).RequireSuccess()
 		}
 		if dayIndex < firstOutageDay || dayIndex > lastOutageDay {
-			runOnBothWorkers(t, server)
+			runOnBothWorkers(t, server, &finishedCount)
 		}
 	}
 
