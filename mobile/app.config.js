@@ -1,6 +1,14 @@
+const firebaseFiles = require('./plugins/firebaseFiles');
+
 const APPLICATION_ID = 'app.capnora.mobile';
 const BRAND_COLOR = '#1F4F86';
 const FACE_ID_PERMISSION = 'Capnora uses Face ID to unlock your wallet.';
+
+const FIREBASE_PLUGINS = [
+  ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } }],
+];
 
 // Absolute, so that the development config can extend this one from its own directory.
 function resolveAsset(name) {
@@ -17,14 +25,17 @@ module.exports = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: resolveAsset('icon.png'),
-  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true },
+  ios: { bundleIdentifier: APPLICATION_ID, supportsTablet: true, googleServicesFile: firebaseFiles.ios },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: firebaseFiles.android,
     allowBackup: false,
     adaptiveIcon: { foregroundImage: resolveAsset('mark.png'), backgroundColor: BRAND_COLOR },
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW', 'android.permission.READ_MEDIA_IMAGES'],
   },
   plugins: [
+    ...(firebaseFiles.isConfigured ? FIREBASE_PLUGINS : [require.resolve('./plugins/withReleaseBuildBlocked')]),
+    ['expo-notifications', { icon: resolveAsset('mark.png'), color: BRAND_COLOR }],
     'expo-font',
     'expo-image',
     '@react-native-community/datetimepicker',

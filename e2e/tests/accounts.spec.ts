@@ -1,16 +1,8 @@
 import { type Page, test } from '@playwright/test';
 
 import { createAccount, generateEmail, PASSWORD, waitForCode } from '../support/api';
-import {
-  confirmDialog,
-  expectText,
-  fillField,
-  findRow,
-  openApp,
-  openTab,
-  pressButton,
-  selectOption,
-} from '../support/app';
+import { confirmDialog, expectText, fillField, findRow, openApp, pressButton, selectOption } from '../support/app';
+import { openSetting } from '../support/settings';
 
 async function typeCode(page: Page, code: string) {
   await page.getByLabel('Code digit').first().click();
@@ -74,8 +66,7 @@ test('a user replaces a forgotten password', async ({ page }) => {
 
 test('signing out survives a restart', async ({ page }) => {
   await openApp(page, await createAccount());
-  await openTab(page, 'More');
-  await findRow(page, 'Sign out').click();
+  await openSetting(page, 'Sign out');
   await confirmDialog(page, 'Sign out');
   await expectText(page, 'Create an account');
   await page.reload();

@@ -21,7 +21,9 @@ test('acceptance check 1: a new provider sees the empty wallet', async ({ page }
   await expect(page.getByRole('button', { name: 'Add your first credential' })).toBeVisible();
 });
 
-test('acceptance check 2: pins a license that expires in 45 days as expiring', async ({ page }) => {
+test('acceptance check 2: pins a license that expires in 45 days as expiring, with three reminders', async ({
+  page,
+}) => {
   await openApp(page, await createAccount());
   await pressButton(page, 'Add your first credential');
   await selectOption(page, 'Title', 'APRN license');
@@ -30,6 +32,10 @@ test('acceptance check 2: pins a license that expires in 45 days as expiring', a
 
   await expectText(page, 'Needs attention');
   await expect(findRow(page, 'APRN license · TX')).toContainText(/In 45 days.*Expiring/);
+  await findRow(page, 'APRN license · TX').click();
+  const dayFormat = new Intl.DateTimeFormat('en-US', { month: 'short', day: 'numeric', timeZone: 'UTC' });
+  const expectedDays = [30, 7, 0].map((daysBefore) => dayFormat.format(new Date(getDateFromToday(45 - daysBefore))));
+  await expectText(page, new RegExp(`^${expectedDays.map((day) => `${day}(, \\d{4})?`).join(' · ')}$`));
 });
 
 test('acceptance check 3: shows a red chip on a credential that expired yesterday', async ({ page }) => {

@@ -12,11 +12,13 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { CrashBoundary } from '@/components/feedback/CrashBoundary';
 import { DialogProvider } from '@/components/feedback/DialogProvider';
 import { ToastProvider } from '@/components/feedback/ToastProvider';
 import { createRuntime, startRuntime } from '@/contexts/runtime';
 import { RuntimeContext } from '@/contexts/RuntimeContext';
 import { AppLockProvider } from '@/features/appLock/components/AppLockProvider';
+import { AppearanceProvider } from '@/features/settings/components/AppearanceProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/services';
 import { SyncProvider } from '@/sync/SyncProvider';
@@ -46,11 +48,15 @@ export function App({ services }: { services: Services }): ReactNode {
               <StatusBar style="light" />
               <SystemBars style={{ navigationBar: isDark ? 'light' : 'dark' }} />
               <SyncProvider resources={SYNCED_RESOURCES}>
-                <AppLockProvider>
-                  <ToastProvider>
-                    <DialogProvider>{isReady && <RootNavigator />}</DialogProvider>
-                  </ToastProvider>
-                </AppLockProvider>
+                <AppearanceProvider>
+                  <AppLockProvider>
+                    <ToastProvider>
+                      <CrashBoundary>
+                        <DialogProvider>{isReady && <RootNavigator />}</DialogProvider>
+                      </CrashBoundary>
+                    </ToastProvider>
+                  </AppLockProvider>
+                </AppearanceProvider>
               </SyncProvider>
             </QueryClientProvider>
           </RuntimeContext>

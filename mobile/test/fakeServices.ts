@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import type { NotificationListener } from '@/services/notifications';
 import type { Services } from '@/services/services';
 
 import { buildLocalFile, NOW } from './factories';
@@ -12,6 +13,7 @@ export function createFakeServices(server: InMemoryServer) {
   const secrets = new Map<string, string>();
   return {
     apiUrl: 'https://capnora.example',
+    appearance: { setColorScheme: jest.fn() },
     blobStore: createInMemoryBlobStore(),
     cipher: fakeCipher,
     clock: { getCurrentTime: jest.fn(() => new Date(NOW)) },
@@ -20,6 +22,7 @@ export function createFakeServices(server: InMemoryServer) {
       isEnrolled: jest.fn().mockResolvedValue(true),
       authenticateUser: jest.fn().mockResolvedValue(true),
     },
+    deviceName: 'iPhone 17',
     fetch: jest.fn(server.fetch),
     filePicker: {
       requestCameraPermission: jest.fn().mockResolvedValue(true),
@@ -41,14 +44,25 @@ export function createFakeServices(server: InMemoryServer) {
       },
     },
     haptics: { playTap: jest.fn() },
+    incomingLinks: { subscribe: jest.fn((_onPath: (path: string) => void) => jest.fn()) },
     keyValueStore: createInMemoryKeyValueStore(),
     network: { subscribe: jest.fn((_listener: (isReachable: boolean) => void) => jest.fn()) },
+    notifications: {
+      platform: 'ios',
+      getPermission: jest.fn().mockResolvedValue('denied'),
+      requestPermission: jest.fn(),
+      getPushToken: jest.fn().mockResolvedValue('push-token'),
+      replaceScheduled: jest.fn(),
+      unregisterDevice: jest.fn().mockResolvedValue(undefined),
+      subscribe: jest.fn((_listener: NotificationListener) => jest.fn()),
+    },
     printing: {
       printFile: jest.fn(),
       renderPdf: jest.fn(async (_html: string, name: string) => buildLocalFile({ name })),
     },
     random: { generateBytes: randomBytes, generateId: () => randomUUID() },
     screenPrivacy: { setCaptureBlocked: jest.fn() },
+    reporter: { setUserId: jest.fn(), reportError: jest.fn() },
     secureStore: {
       getItem: jest.fn(async (key) => secrets.get(key) ?? null),
       setItem: jest.fn(async (key, value) => void secrets.set(key, value)),

@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 import { browserBlobStore } from './browserBlobStore';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles, browserSharing } from './browserFiles';
+import { browserNotifications } from './browserNotifications';
 import { createBrowserPrinting } from './browserPrinting';
 
 // Inputs draw their own focus border, and a phone's switch keeps its thumb color when it is on.
@@ -20,14 +21,17 @@ export function createBrowserServices(nativeServices: Services): Services {
 
   return {
     ...nativeServices,
+    appearance: { setColorScheme: () => undefined },
     blobStore: browserBlobStore,
     datePicker: { presentation: 'inline', Picker: BrowserDatePicker },
     deviceAuthentication: {
       isEnrolled: async () => true,
       authenticateUser: async (promptMessage) => window.confirm(promptMessage),
     },
+    deviceName: 'Web browser',
     files: browserFiles,
     haptics: { playTap: () => undefined },
+    notifications: browserNotifications,
     printing: createBrowserPrinting(nativeServices.apiUrl),
     secureStore: {
       getItem: async (key) => localStorage.getItem(key),

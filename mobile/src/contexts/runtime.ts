@@ -56,6 +56,7 @@ export function startRuntime(runtime: Runtime): () => void {
     if (previous.session && state.session?.user.id !== previous.session.user.id) {
       queryClient.clear();
       services.files.deleteTemporaryFiles();
+      services.notifications.unregisterDevice().catch(services.reporter.reportError);
     }
   });
 

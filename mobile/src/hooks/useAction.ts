@@ -3,6 +3,8 @@ import { useRef, useState } from 'react';
 import { getUserMessage } from '@/api/errors';
 import { useToast } from '@/components/feedback/ToastProvider';
 
+import { useReportError } from './useReportError';
+
 export interface Action<Arguments extends unknown[] = []> {
   run: (...args: Arguments) => Promise<void>;
   isRunning: boolean;
@@ -13,6 +15,7 @@ export function useAction<Arguments extends unknown[]>(
   operation: (...args: Arguments) => Promise<unknown>,
 ): Action<Arguments> {
   const showToast = useToast();
+  const reportError = useReportError();
   const [isRunning, setIsRunning] = useState(false);
   // State alone would admit a second tap before the next render.
   const isLocked = useRef(false);
@@ -24,6 +27,7 @@ export function useAction<Arguments extends unknown[]>(
     try {
       await operation(...args);
     } catch (error) {
+      reportError(error);
       showToast(getUserMessage(error), 'danger');
     } finally {
       isLocked.current = false;

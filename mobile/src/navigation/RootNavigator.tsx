@@ -8,6 +8,7 @@ import { UserContext } from '@/contexts/UserContext';
 import { WorkspaceProvider } from '@/contexts/WorkspaceContext';
 import { signedOutScreens } from '@/features/auth/routes';
 import { OfflineDownloader } from '@/features/offline/components/OfflineDownloader';
+import { NotificationSetup } from '@/features/reminders/components/NotificationSetup';
 import type { Theme } from '@/theme/colors';
 import { useTheme } from '@/theme/useTheme';
 
@@ -32,6 +33,7 @@ export function RootNavigator(): ReactNode {
               ) : (
                 <Stack.Navigator screenOptions={stackOptions}>{renderScreens(signedOutScreens)}</Stack.Navigator>
               )}
+              {user && <NotificationSetup />}
             </PortalProvider>
           </WorkspaceProvider>
         </LinksContext>

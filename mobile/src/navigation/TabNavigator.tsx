@@ -1,9 +1,11 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { useServices } from '@/contexts/RuntimeContext';
+import { useUnreadCount } from '@/features/inbox/hooks/useNotifications';
+import { useExternalLinks } from '@/features/inbox/hooks/useOpenNotification';
 import { PendingWorkspace } from '@/features/workspace/components/PendingWorkspace';
 import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
 import { spacing } from '@/theme/metrics';
@@ -15,6 +17,7 @@ import { renderScreens, Stack, useStackOptions } from './stack';
 import { WORKSPACE_TABS } from './tabs';
 
 const TAB_BAR_HEIGHT = 58;
+const MAX_BADGE_COUNT = 99;
 
 const Tabs = createBottomTabNavigator();
 
@@ -24,6 +27,8 @@ export function TabNavigator(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   const stackOptions = useStackOptions('slide_from_right');
   const { kind, organization, isResolved } = useWorkspace();
+  const unreadCount = useUnreadCount();
+  useExternalLinks();
   if (!isResolved) return <PendingWorkspace />;
 
   return (
@@ -34,6 +39,7 @@ export function TabNavigator(): ReactNode {
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontFamily: fonts.semibold, fontWeight: 'normal', fontSize: 11 },
+        tabBarBadgeStyle: { fontFamily: fonts.semibold, fontWeight: 'normal', fontSize: 11 },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: spacing.xs / 2 },
       }}
     >
@@ -49,6 +55,7 @@ export function TabNavigator(): ReactNode {
             tabBarIcon: ({ focused }) => (
               <Icon name={focused ? selectedIcon : icon} color={focused ? 'primary' : 'secondaryText'} size={25} />
             ),
+            ...(firstScreen === 'Inbox' && buildBadgeOptions(label, unreadCount)),
           }}
         >
           {() => (
@@ -60,4 +67,12 @@ export function TabNavigator(): ReactNode {
       ))}
     </Tabs.Navigator>
   );
+}
+
+function buildBadgeOptions(label: string, unreadCount: number): BottomTabNavigationOptions {
+  if (unreadCount === 0) return {};
+  return {
+    tabBarBadge: unreadCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : unreadCount,
+    tabBarAccessibilityLabel: `${label} tab, ${unreadCount} unread`,
+  };
 }

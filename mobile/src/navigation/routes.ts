@@ -6,10 +6,13 @@ import { caseLogRoutes } from '@/features/caselog/routes';
 import { creditRoutes } from '@/features/credits/routes';
 import { documentRoutes } from '@/features/documents/routes';
 import { expenseRoutes } from '@/features/expenses/routes';
+import { inboxRoutes } from '@/features/inbox/routes';
 import { moreRoutes } from '@/features/more/routes';
 import { offlineRoutes } from '@/features/offline/routes';
 import { packetRoutes } from '@/features/packets/routes';
 import { progressRoutes } from '@/features/progress/routes';
+import { reminderRoutes } from '@/features/reminders/routes';
+import { settingsRoutes } from '@/features/settings/routes';
 import { walletRoutes } from '@/features/wallet/routes';
 
 const featureRoutes: FeatureRoutes[] = [
@@ -20,10 +23,13 @@ const featureRoutes: FeatureRoutes[] = [
   creditRoutes,
   documentRoutes,
   expenseRoutes,
+  inboxRoutes,
   moreRoutes,
   offlineRoutes,
   packetRoutes,
   progressRoutes,
+  reminderRoutes,
+  settingsRoutes,
   walletRoutes,
 ];
 

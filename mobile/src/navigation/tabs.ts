@@ -14,12 +14,13 @@ const TABS = {
   packets: { label: 'Packets', firstScreen: 'Packets', icon: 'folder-open-outline', selectedIcon: 'folder-open' },
   cases: { label: 'Cases', firstScreen: 'CaseLog', icon: 'pulse-outline', selectedIcon: 'pulse' },
   progress: { label: 'Progress', firstScreen: 'Progress', icon: 'flag-outline', selectedIcon: 'flag' },
+  inbox: { label: 'Inbox', firstScreen: 'Inbox', icon: 'mail-outline', selectedIcon: 'mail' },
   more: { label: 'More', firstScreen: 'More', icon: 'grid-outline', selectedIcon: 'grid' },
 } satisfies Record<string, TabDefinition>;
 
 export const WORKSPACE_TABS: Record<WorkspaceKind, TabDefinition[]> = {
-  provider: [TABS.wallet, TABS.packets, TABS.more],
-  trainee: [TABS.wallet, TABS.cases, TABS.progress, TABS.more],
-  organization: [TABS.more],
-  program: [TABS.more],
+  provider: [TABS.wallet, TABS.packets, TABS.inbox, TABS.more],
+  trainee: [TABS.wallet, TABS.cases, TABS.progress, TABS.inbox, TABS.more],
+  organization: [TABS.inbox, TABS.more],
+  program: [TABS.inbox, TABS.more],
 };

@@ -1,4 +1,6 @@
+import { modelName } from 'expo-device';
 import { openSettings } from 'expo-linking';
+import { Appearance } from 'react-native';
 
 import { nativeBlobStore } from './blobStore';
 import { nativeCipher } from './cipher';
@@ -7,32 +9,40 @@ import { nativeDeviceAuthentication } from './deviceAuthentication';
 import { nativeFilePicker } from './filePicker';
 import { nativeFiles } from './files';
 import { nativeHaptics } from './haptics';
+import { nativeIncomingLinks } from './incomingLinks';
 import { nativeKeyValueStore } from './keyValueStore';
 import { createNativeNetwork } from './network';
+import { nativeNotifications } from './notifications';
 import { nativePrinting } from './printing';
 import { nativeRandom } from './random';
+import type { Reporter } from './reporter';
 import { nativeScreenPrivacy } from './screenPrivacy';
 import { nativeSecureStore } from './secureStore';
 import type { Services } from './services';
 import { nativeSharing } from './sharing';
 
-export function createNativeServices(apiUrl: string): Services {
+export function createNativeServices(apiUrl: string, reporter: Reporter): Services {
   const baseUrl = apiUrl.replace(/\/$/, '');
   return {
     apiUrl: baseUrl,
+    appearance: Appearance,
     blobStore: nativeBlobStore,
     cipher: nativeCipher,
     clock: { getCurrentTime: () => new Date() },
     datePicker: nativeDatePicker,
     deviceAuthentication: nativeDeviceAuthentication,
+    deviceName: modelName || undefined,
     fetch: (url, options) => fetch(url, options),
     filePicker: nativeFilePicker,
     files: nativeFiles,
     haptics: nativeHaptics,
+    incomingLinks: nativeIncomingLinks,
     keyValueStore: nativeKeyValueStore,
     network: createNativeNetwork(baseUrl),
+    notifications: nativeNotifications,
     printing: nativePrinting,
     random: nativeRandom,
+    reporter,
     screenPrivacy: nativeScreenPrivacy,
     secureStore: nativeSecureStore,
     sharing: nativeSharing,

@@ -1,9 +1,14 @@
+import { useContext } from 'react';
 import { type StyleSheet, useColorScheme } from 'react-native';
 
+import { AppearanceContext } from './AppearanceContext';
 import { darkTheme, lightTheme, type Theme } from './colors';
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const preference = useContext(AppearanceContext);
+  const systemScheme = useColorScheme();
+  const scheme = preference === 'system' ? systemScheme : preference;
+  return scheme === 'dark' ? darkTheme : lightTheme;
 }
 
 /** Returns a hook for styles that depend on the theme. Both variants are built once. */

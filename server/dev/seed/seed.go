@@ -37,6 +37,7 @@ func CreateSampleData(ctx context.Context, instance *localapp.Instance) error {
 	today := calendar.GetDate(instance.Clock.Now(), lo.Must(calendar.LoadLocation("America/Chicago")))
 	s := &seeder{ctx: ctx, instance: instance, today: today, accounts: map[string]localapp.Account{}}
 	s.createWallets()
+	s.createReminderHistory()
 	s.createProfessionalRecords()
 	return instance.RunJobs(ctx)
 }

@@ -3,6 +3,7 @@ import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { AccessibilityInfo } from 'react-native';
 
 import { getUserMessage, HttpError, isRetryable } from '@/api/errors';
+import { useReportError } from '@/hooks/useReportError';
 
 const INVALID_FIELDS_MESSAGE = 'Check the highlighted fields.';
 
@@ -27,10 +28,12 @@ export function useSubmission<Values extends FieldValues>({
   onSubmit,
 }: SubmissionOptions<Values>): Submission {
   const [failure, setFailure] = useState<unknown>();
+  const reportError = useReportError();
   const isLocked = useRef(false);
   const { isSubmitting, errors } = form.formState;
 
   function showFailure(error: unknown): void {
+    reportError(error);
     const fieldErrors = Object.entries(error instanceof HttpError ? error.fieldErrors : {});
     const knownFieldErrors = fieldErrors.filter(([name]) => name in form.getValues());
     knownFieldErrors.forEach(([name, message]) => form.setError(name as Path<Values>, { message }));

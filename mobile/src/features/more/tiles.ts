@@ -12,7 +12,7 @@ const TILES: (Tile & { workspaces: WorkspaceKind[] })[] = [
   { workspaces: ['provider'], screen: 'ContinuingEducation', icon: 'book', title: 'Continuing education', description: 'Credits this cycle' },
   { workspaces: PERSONAL, screen: 'Career', icon: 'briefcase', title: 'Career', description: 'Resume and history' },
   { workspaces: PERSONAL, screen: 'Expenses', icon: 'receipt', title: 'Expenses', description: 'Mileage and receipts' },
-  { workspaces: PERSONAL, screen: 'Profile', icon: 'person', title: 'Profile', description: 'Name, NPI and state' },
+  { workspaces: [...PERSONAL, 'organization', 'program'], screen: 'Settings', icon: 'settings', title: 'Settings', description: 'Profile and reminders' },
 ];
 
 export function listTiles(workspace: WorkspaceKind): Tile[] {

@@ -5,12 +5,9 @@ import { PersonSummary } from '@/components/layout/PersonSummary';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { TileGrid } from '@/components/layout/TileGrid';
-import { RowGroup } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
 import { STATE_NAMES } from '@/config/states';
 import { useCurrentUser } from '@/contexts/UserContext';
 import { PROFESSION_LABELS } from '@/features/account/professions';
-import { useSignOut } from '@/features/auth/hooks/useSignOut';
 import { WorkspaceSwitcher } from '@/features/workspace/components/WorkspaceSwitcher';
 import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
 import { joinDetails } from '@/utils/text';
@@ -18,8 +15,7 @@ import { joinDetails } from '@/utils/text';
 import { listTiles } from '../tiles';
 
 export function MoreScreen(): ReactNode {
-  const { name, email, profession, homeState } = useCurrentUser();
-  const signOut = useSignOut();
+  const { name, profession, homeState } = useCurrentUser();
   const { kind, organization, organizations } = useWorkspace();
   const details = joinDetails(profession && PROFESSION_LABELS[profession], homeState && STATE_NAMES[homeState]);
   return (
@@ -33,9 +29,6 @@ export function MoreScreen(): ReactNode {
     >
       <ScrollBody>
         <TileGrid tiles={listTiles(kind)} />
-        <RowGroup>
-          <ListRow icon="log-out" tone="neutral" title="Sign out" subtitle={email} onPress={signOut.run} />
-        </RowGroup>
       </ScrollBody>
     </Screen>
   );

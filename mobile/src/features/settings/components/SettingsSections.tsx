@@ -68,6 +68,12 @@ export function SecuritySection(): ReactNode {
           onPress={() => navigate('ChangePassword')}
         />
         <ListRow
+          icon="finger-print"
+          title="App lock"
+          subtitle="Face, fingerprint or passcode"
+          onPress={() => navigate('AppLock')}
+        />
+        <ListRow
           icon="phone-portrait"
           title="Signed-in devices"
           subtitle="Review or remove them"

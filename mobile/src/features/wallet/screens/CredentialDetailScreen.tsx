@@ -16,6 +16,7 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/config/routes';
 import { AttachmentList } from '@/features/documents/components/AttachmentList';
+import { ReminderRow } from '@/features/reminders/components/ReminderRow';
 import { useToday } from '@/hooks/useToday';
 import { countDaysBetween } from '@/utils/dates';
 import { findLoadedRecord } from '@/utils/loadable';
@@ -39,6 +40,9 @@ export function CredentialDetailScreen({ navigation, route }: ScreenProps<'Crede
             <CredentialFacts credential={credential} />
             <AttachmentList documentIds={credential.fileIds} />
             <RowGroup>
+              {credential.expiresOn !== undefined && !credential.archived && (
+                <ReminderRow credentialId={credentialId} />
+              )}
               {credential.fileIds.length === 0 && (
                 <ListRow
                   icon="attach"

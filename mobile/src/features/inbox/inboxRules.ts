@@ -1,0 +1,42 @@
+import type { Notification } from '@/api/schema.gen';
+import type { ListGroup } from '@/components/layout/GroupedList';
+import type { IconName } from '@/components/ui/Icon';
+import { type CalendarDate, countDaysBetween, toCalendarDate } from '@/utils/dates';
+
+const DAYS_PER_WEEK = 7;
+const GROUP_TITLES = ['Today', 'Past week', 'Earlier'] as const;
+
+/** Keyed by the first word of an entry's kind. */
+const KIND_ICONS: Record<string, IconName> = {
+  reminder: 'alarm',
+  invitation: 'mail-open',
+  member: 'people',
+  checklist: 'list',
+  request: 'cloud-upload',
+  review: 'shield-checkmark',
+  digest: 'stats-chart',
+  form: 'create',
+  message: 'chatbubble',
+  shift: 'calendar',
+  timesheet: 'time',
+  packet: 'folder-open',
+};
+
+export function getKindIcon(kind: string): IconName {
+  return KIND_ICONS[kind.replace(/_.*/, '')] ?? 'notifications';
+}
+
+export function groupByAge(entries: Notification[], today: CalendarDate): ListGroup<Notification>[] {
+  const titles = entries.map(({ createdAt }) =>
+    getGroupTitle(countDaysBetween(toCalendarDate(new Date(createdAt)), today)),
+  );
+  return GROUP_TITLES.map((title) => ({
+    header: { title },
+    items: entries.filter((_entry, index) => titles[index] === title),
+  }));
+}
+
+function getGroupTitle(ageDays: number): (typeof GROUP_TITLES)[number] {
+  if (ageDays <= 0) return 'Today';
+  return ageDays <= DAYS_PER_WEEK ? 'Past week' : 'Earlier';
+}

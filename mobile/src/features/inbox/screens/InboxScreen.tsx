@@ -1,0 +1,94 @@
+import { type ReactNode, useState } from 'react';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { LoadedContent } from '@/components/feedback/LoadedContent';
+import { GroupedList } from '@/components/layout/GroupedList';
+import { Header } from '@/components/layout/Header';
+import { HeaderTabs } from '@/components/layout/HeaderTabs';
+import { Screen } from '@/components/layout/Screen';
+import { HeaderButton } from '@/components/ui/IconButton';
+import type { ScreenProps } from '@/config/routes';
+import { WorkspaceSwitcher } from '@/features/workspace/components/WorkspaceSwitcher';
+import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
+import { useAction } from '@/hooks/useAction';
+import { useToday } from '@/hooks/useToday';
+
+import { NotificationRow } from '../components/NotificationRow';
+import { useMarkAllRead, useNotifications, useUnreadCount } from '../hooks/useNotifications';
+import { useOpenNotification } from '../hooks/useOpenNotification';
+import { groupByAge } from '../inboxRules';
+
+export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
+  const [filter, setFilter] = useState<'all' | 'unread'>('all');
+  const { organization, organizations } = useWorkspace();
+  const query = useNotifications(filter === 'unread');
+  const unreadCount = useUnreadCount();
+  const markAllRead = useAction(useMarkAllRead());
+  const openNotification = useOpenNotification();
+  const today = useToday();
+  const openSettings = (): void => navigation.navigate('ReminderSettings');
+
+  const header = (
+    <Header
+      eyebrow={organizations.length > 0 && <WorkspaceSwitcher />}
+      title="Inbox"
+      actions={
+        <>
+          {unreadCount > 0 && <HeaderButton icon="checkmark-done" label="Mark all as read" onPress={markAllRead.run} />}
+          <HeaderButton icon="options-outline" label="Notification preferences" onPress={openSettings} />
+        </>
+      }
+    >
+      <HeaderTabs
+        options={[
+          { value: 'all', label: 'All' },
+          { value: 'unread', label: unreadCount > 0 ? `Unread · ${unreadCount}` : 'Unread' },
+        ]}
+        selectedValue={filter}
+        onSelect={setFilter}
+      />
+    </Header>
+  );
+
+  const emptyState =
+    filter === 'unread' ? (
+      <EmptyState
+        icon="checkmark-done"
+        title="You’re all caught up"
+        message="Nothing here is unread."
+        action={{ label: 'Show everything', variant: 'secondary', onPress: () => setFilter('all') }}
+      />
+    ) : (
+      <EmptyState
+        icon="file-tray"
+        title="Nothing here yet"
+        message={
+          organization
+            ? 'Updates about your members will arrive here.'
+            : 'Expiry reminders and updates from your organizations will arrive here.'
+        }
+        action={{ label: 'Choose how you’re notified', variant: 'secondary', onPress: openSettings }}
+      />
+    );
+
+  return (
+    <Screen header={header}>
+      <LoadedContent query={query}>
+        {(entries) => (
+          <GroupedList
+            groups={groupByAge(entries, today)}
+            renderRow={(entry) => (
+              <NotificationRow
+                entry={entry}
+                onPress={() => openNotification({ notificationId: entry.id, path: entry.path })}
+              />
+            )}
+            emptyState={emptyState}
+            onRefresh={query.refetch}
+            onEndReached={query.loadNextPage}
+          />
+        )}
+      </LoadedContent>
+    </Screen>
+  );
+}
