@@ -156,6 +156,6 @@ components:
       type: object
       required: [kind, id, name]
       properties:
-        kind: { type: string, enum: [credential, earlier_version, packet, expense] }
+        kind: { type: string, enum: [credential, earlier_version, packet, expense, message] }
         id: { type: string, format: uuid }
         name: { type: string }

@@ -64,8 +64,30 @@ paths:
   /files/{id}/unlock: { $ref: 'document.yaml#/paths/~1files~1{id}~1unlock' }
   /expenses: { $ref: 'expense.yaml#/paths/~1expenses' }
   /expenses/{id}: { $ref: 'expense.yaml#/paths/~1expenses~1{id}' }
+  /organizations/{id}/form-templates: { $ref: 'form.yaml#/paths/~1organizations~1{id}~1form-templates' }
+  /organizations/{id}/form-templates/{templateId}: { $ref: 'form.yaml#/paths/~1organizations~1{id}~1form-templates~1{templateId}' }
   /healthz: { $ref: 'health.yaml#/paths/~1healthz' }
   /readyz: { $ref: 'health.yaml#/paths/~1readyz' }
+  /events: { $ref: 'live.yaml#/paths/~1events' }
+  /organizations/{id}/requests: { $ref: 'memberrequest.yaml#/paths/~1organizations~1{id}~1requests' }
+  /organizations/{id}/request-counts: { $ref: 'memberrequest.yaml#/paths/~1organizations~1{id}~1request-counts' }
+  /requests: { $ref: 'memberrequest.yaml#/paths/~1requests' }
+  /requests/{id}: { $ref: 'memberrequest.yaml#/paths/~1requests~1{id}' }
+  /requests/{id}/cancel: { $ref: 'memberrequest.yaml#/paths/~1requests~1{id}~1cancel' }
+  /requests/{id}/answer: { $ref: 'memberrequest.yaml#/paths/~1requests~1{id}~1answer' }
+  /requests/{id}/submission: { $ref: 'memberrequest.yaml#/paths/~1requests~1{id}~1submission' }
+  /requests/{id}/files/{fileId}/download: { $ref: 'memberrequest.yaml#/paths/~1requests~1{id}~1files~1{fileId}~1download' }
+  /requests/{id}/files/{fileId}/thumbnail: { $ref: 'memberrequest.yaml#/paths/~1requests~1{id}~1files~1{fileId}~1thumbnail' }
+  /requests/{id}/files/{fileId}/pages/{pageNumber}: { $ref: 'memberrequest.yaml#/paths/~1requests~1{id}~1files~1{fileId}~1pages~1{pageNumber}' }
+  /conversations: { $ref: 'message.yaml#/paths/~1conversations' }
+  /unread-message-count: { $ref: 'message.yaml#/paths/~1unread-message-count' }
+  /conversations/{id}: { $ref: 'message.yaml#/paths/~1conversations~1{id}' }
+  /conversations/{id}/messages: { $ref: 'message.yaml#/paths/~1conversations~1{id}~1messages' }
+  /conversations/{id}/read: { $ref: 'message.yaml#/paths/~1conversations~1{id}~1read' }
+  /conversations/{id}/files/{fileId}/download: { $ref: 'message.yaml#/paths/~1conversations~1{id}~1files~1{fileId}~1download' }
+  /conversations/{id}/files/{fileId}/thumbnail: { $ref: 'message.yaml#/paths/~1conversations~1{id}~1files~1{fileId}~1thumbnail' }
+  /conversations/{id}/files/{fileId}/pages/{pageNumber}: { $ref: 'message.yaml#/paths/~1conversations~1{id}~1files~1{fileId}~1pages~1{pageNumber}' }
+  /organizations/{id}/announcements: { $ref: 'message.yaml#/paths/~1organizations~1{id}~1announcements' }
   /milestones: { $ref: 'milestone.yaml#/paths/~1milestones' }
   /milestones/{id}: { $ref: 'milestone.yaml#/paths/~1milestones~1{id}' }
   /notifications: { $ref: 'notification.yaml#/paths/~1notifications' }
@@ -74,6 +96,11 @@ paths:
   /notifications/{id}/read: { $ref: 'notification.yaml#/paths/~1notifications~1{id}~1read' }
   /me/notification-settings: { $ref: 'notification.yaml#/paths/~1me~1notification-settings' }
   /me/push-device: { $ref: 'notification.yaml#/paths/~1me~1push-device' }
+  /organizations/{id}/onboarding-plans: { $ref: 'onboarding.yaml#/paths/~1organizations~1{id}~1onboarding-plans' }
+  /organizations/{id}/onboarding-plans/{planId}: { $ref: 'onboarding.yaml#/paths/~1organizations~1{id}~1onboarding-plans~1{planId}' }
+  /organizations/{id}/onboardings: { $ref: 'onboarding.yaml#/paths/~1organizations~1{id}~1onboardings' }
+  /onboardings: { $ref: 'onboarding.yaml#/paths/~1onboardings' }
+  /onboardings/{id}: { $ref: 'onboarding.yaml#/paths/~1onboardings~1{id}' }
   /memberships: { $ref: 'organization.yaml#/paths/~1memberships' }
   /memberships/{id}: { $ref: 'organization.yaml#/paths/~1memberships~1{id}' }
   /memberships/{id}/accept: { $ref: 'organization.yaml#/paths/~1memberships~1{id}~1accept' }

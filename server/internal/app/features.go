@@ -13,9 +13,14 @@ import (
 	"capnora.app/server/internal/feature/credential"
 	"capnora.app/server/internal/feature/document"
 	"capnora.app/server/internal/feature/expense"
+	"capnora.app/server/internal/feature/form"
 	"capnora.app/server/internal/feature/health"
+	"capnora.app/server/internal/feature/live"
+	"capnora.app/server/internal/feature/memberrequest"
+	"capnora.app/server/internal/feature/message"
 	"capnora.app/server/internal/feature/milestone"
 	"capnora.app/server/internal/feature/notification"
+	"capnora.app/server/internal/feature/onboarding"
 	"capnora.app/server/internal/feature/organization"
 	"capnora.app/server/internal/feature/packet"
 	"capnora.app/server/internal/feature/reminder"
@@ -40,9 +45,14 @@ func registerFeatures(registry *feature.Registry, dependencies feature.Dependenc
 	credential.Register(registry, dependencies)
 	document.Register(registry, dependencies)
 	expense.Register(registry, dependencies)
+	form.Register(registry, dependencies)
 	health.Register(registry, dependencies)
+	live.Register(registry, dependencies)
+	memberrequest.Register(registry, dependencies)
+	message.Register(registry, dependencies)
 	milestone.Register(registry, dependencies)
 	notification.Register(registry, dependencies)
+	onboarding.Register(registry, dependencies)
 	organization.Register(registry, dependencies)
 	packet.Register(registry, dependencies, packetBuilder)
 	report.Register(registry, dependencies)

@@ -44,6 +44,9 @@ func (a *App) Serve(ctx context.Context) error {
 		Handler: a.Router, ReadHeaderTimeout: readHeaderTimeout, ReadTimeout: readTimeout, IdleTimeout: idleTimeout,
 		ErrorLog: slog.NewLogLogger(a.Logger.Handler(), slog.LevelWarn),
 	}
+	for _, hook := range a.Registry.ShutdownHooks {
+		server.RegisterOnShutdown(hook)
+	}
 	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- server.Serve(listener) }()
 	a.Logger.InfoContext(ctx, "server started", "address", listener.Addr().String())

@@ -42,6 +42,8 @@ type Registry struct {
 	Workers      *river.Workers
 	PeriodicJobs []PeriodicJob
 	PersonalData personaldata.Registry
+	// ShutdownHooks end the responses that would otherwise stay open, when the server stops accepting connections.
+	ShutdownHooks []func()
 }
 
 // PeriodicJob runs at startup and then at every Interval. Its schedule restarts with the leader,

@@ -53,6 +53,10 @@ SELECT 'expense', e.id, coalesce(e.purpose, e.tax_category)
 FROM expense_entries e
 WHERE e.receipt_file_id = $1
 UNION
+SELECT 'message', o.id, o.name
+FROM messages m JOIN organizations o ON o.id = m.organization_id
+WHERE m.document_id = $1
+UNION
 SELECT 'packet', p.id, p.name
 FROM credential_attachments a
 JOIN credentials c ON c.current_version_id = a.version_id
