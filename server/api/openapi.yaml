@@ -69,6 +69,9 @@ paths:
   /healthz: { $ref: 'health.yaml#/paths/~1healthz' }
   /readyz: { $ref: 'health.yaml#/paths/~1readyz' }
   /events: { $ref: 'live.yaml#/paths/~1events' }
+  /organizations/{id}/members/{memberId}/career: { $ref: 'memberrecord.yaml#/paths/~1organizations~1{id}~1members~1{memberId}~1career' }
+  /organizations/{id}/members/{memberId}/case-totals: { $ref: 'memberrecord.yaml#/paths/~1organizations~1{id}~1members~1{memberId}~1case-totals' }
+  /organizations/{id}/members/{memberId}/milestones: { $ref: 'memberrecord.yaml#/paths/~1organizations~1{id}~1members~1{memberId}~1milestones' }
   /organizations/{id}/requests: { $ref: 'memberrequest.yaml#/paths/~1organizations~1{id}~1requests' }
   /organizations/{id}/request-counts: { $ref: 'memberrequest.yaml#/paths/~1organizations~1{id}~1request-counts' }
   /requests: { $ref: 'memberrequest.yaml#/paths/~1requests' }
@@ -90,6 +93,7 @@ paths:
   /organizations/{id}/announcements: { $ref: 'message.yaml#/paths/~1organizations~1{id}~1announcements' }
   /milestones: { $ref: 'milestone.yaml#/paths/~1milestones' }
   /milestones/{id}: { $ref: 'milestone.yaml#/paths/~1milestones~1{id}' }
+  /organizations/{id}/milestone-assignments: { $ref: 'milestone.yaml#/paths/~1organizations~1{id}~1milestone-assignments' }
   /notifications: { $ref: 'notification.yaml#/paths/~1notifications' }
   /notifications/unread-count: { $ref: 'notification.yaml#/paths/~1notifications~1unread-count' }
   /notifications/read: { $ref: 'notification.yaml#/paths/~1notifications~1read' }

@@ -1,10 +1,12 @@
 CREATE TABLE milestones (
-    id         uuid PRIMARY KEY,
-    owner_id   uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-    title      text NOT NULL,
-    due_on     date,
-    done_on    date,
-    updated_at timestamptz NOT NULL
+    id          uuid PRIMARY KEY,
+    owner_id    uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    title       text NOT NULL,
+    due_on      date,
+    done_on     date,
+    -- The program's name, not a reference, so that the record outlives the membership and the program.
+    assigned_by text,
+    updated_at  timestamptz NOT NULL
 );
 CREATE INDEX ON milestones (owner_id, id);
 

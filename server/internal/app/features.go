@@ -16,6 +16,7 @@ import (
 	"capnora.app/server/internal/feature/form"
 	"capnora.app/server/internal/feature/health"
 	"capnora.app/server/internal/feature/live"
+	"capnora.app/server/internal/feature/memberrecord"
 	"capnora.app/server/internal/feature/memberrequest"
 	"capnora.app/server/internal/feature/message"
 	"capnora.app/server/internal/feature/milestone"
@@ -50,6 +51,7 @@ func registerFeatures(registry *feature.Registry, dependencies feature.Dependenc
 	live.Register(registry, dependencies)
 	memberrequest.Register(registry, dependencies)
 	message.Register(registry, dependencies)
+	memberrecord.Register(registry, dependencies)
 	milestone.Register(registry, dependencies)
 	notification.Register(registry, dependencies)
 	onboarding.Register(registry, dependencies)

@@ -44,12 +44,17 @@ func (r Resource[Row, Params, Item]) ConvertRows(rows []Row) []Item {
 
 // ListItems returns one page of the caller's records.
 func (r Resource[Row, Params, Item]) ListItems(ctx context.Context, store *db.Store, cursor *string, limit *int) (items []Item, nextCursor *string, err error) {
+	return r.ListItemsOfOwner(ctx, store, authorization.GetUserID(ctx), cursor, limit)
+}
+
+// ListItemsOfOwner returns one page of ownerID's records. The caller authorizes.
+func (r Resource[Row, Params, Item]) ListItemsOfOwner(ctx context.Context, store *db.Store, ownerID uuid.UUID, cursor *string, limit *int) (items []Item, nextCursor *string, err error) {
 	rows, nextCursor, err := paging.LoadPage(paging.Query[Row, uuid.UUID]{
 		Cursor: cursor,
 		Limit:  limit,
 		GetKey: r.GetID,
 		ListRows: func(afterID uuid.UUID, rowLimit int) ([]Row, error) {
-			return r.ListRows(store.Queries, ctx, Params{OwnerID: authorization.GetUserID(ctx), AfterID: afterID, RowLimit: rowLimit})
+			return r.ListRows(store.Queries, ctx, Params{OwnerID: ownerID, AfterID: afterID, RowLimit: rowLimit})
 		},
 	})
 	return r.ConvertRows(rows), nextCursor, err

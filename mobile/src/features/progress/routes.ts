@@ -15,4 +15,5 @@ declare global {
 export const progressRoutes: FeatureRoutes = {
   lists: { Progress: ProgressScreen, Milestones: MilestonesScreen },
   forms: { MilestoneForm: MilestoneFormScreen },
+  links: { Milestones: 'milestones' },
 };

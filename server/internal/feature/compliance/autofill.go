@@ -106,7 +106,11 @@ func (h *handler) createFilledPacket(ctx context.Context, tx *db.Tx, origin db.P
 		return "", problem.NewFieldError("facilityId", "This facility has no requirement set yet.")
 	}
 	name = text.Truncate(filler.source.Name, maxSourceNameLength) + " packet"
-	if err := filler.fillPacket(ctx, tx, db.PacketRecord{ID: origin.PacketID, OwnerID: *filler.available.Member.UserID, Name: name}); err != nil {
+	row := db.PacketRecord{ID: origin.PacketID, OwnerID: *filler.available.Member.UserID, Name: name}
+	if origin.IsOrganizationMade {
+		row.Sections = packet.ListGrantedSections(filler.available.Member)
+	}
+	if err := filler.fillPacket(ctx, tx, row); err != nil {
 		return "", err
 	}
 	origin.FacilityID, origin.RequirementSetID = filler.source.FacilityID, filler.source.RequirementSetID

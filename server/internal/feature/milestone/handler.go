@@ -12,7 +12,8 @@ import (
 	"capnora.app/server/internal/record"
 )
 
-var milestones = record.Resource[db.Milestone, db.ListMilestonesParams, Milestone]{
+// Resource serves milestones to their owner, and lists them for an organization that they are granted to.
+var Resource = record.Resource[db.Milestone, db.ListMilestonesParams, Milestone]{
 	Collection: record.Collection[db.Milestone]{
 		Name:      "milestone",
 		GetRow:    (*db.Queries).GetMilestone,
@@ -37,17 +38,17 @@ func Register(registry *feature.Registry, dependencies feature.Dependencies) {
 }
 
 func (h *handler) ListMilestones(ctx context.Context, request ListMilestonesRequestObject) (ListMilestonesResponseObject, error) {
-	items, nextCursor, err := milestones.ListItems(ctx, h.Database, request.Params.Cursor, request.Params.Limit)
+	items, nextCursor, err := Resource.ListItems(ctx, h.Database, request.Params.Cursor, request.Params.Limit)
 	return ListMilestones200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }
 
 func (h *handler) GetMilestone(ctx context.Context, request GetMilestoneRequestObject) (GetMilestoneResponseObject, error) {
-	item, err := milestones.GetItem(ctx, h.Database, request.ID)
+	item, err := Resource.GetItem(ctx, h.Database, request.ID)
 	return GetMilestone200JSONResponse(item), err
 }
 
 func (h *handler) PutMilestone(ctx context.Context, request PutMilestoneRequestObject) (PutMilestoneResponseObject, error) {
-	item, overwritten, err := milestones.PutItem(ctx, h.Database, record.ItemWrite{
+	item, overwritten, err := Resource.PutItem(ctx, h.Database, record.ItemWrite{
 		ID: request.ID, UpdatedAt: request.Body.UpdatedAt, BaseUpdatedAt: request.Body.BaseUpdatedAt,
 		StoreRow: func(tx *db.Tx, metadata record.Metadata) error {
 			return storeMilestone(ctx, tx, request.ID, *request.Body, metadata)
@@ -58,7 +59,7 @@ func (h *handler) PutMilestone(ctx context.Context, request PutMilestoneRequestO
 }
 
 func (h *handler) DeleteMilestone(ctx context.Context, request DeleteMilestoneRequestObject) (DeleteMilestoneResponseObject, error) {
-	return DeleteMilestone204Response{}, milestones.Delete(ctx, h.Database, request.ID)
+	return DeleteMilestone204Response{}, Resource.Delete(ctx, h.Database, request.ID)
 }
 
 func storeMilestone(ctx context.Context, tx *db.Tx, id uuid.UUID, input MilestoneInput, metadata record.Metadata) error {
@@ -69,5 +70,8 @@ func storeMilestone(ctx context.Context, tx *db.Tx, id uuid.UUID, input Mileston
 }
 
 func convertMilestone(row db.Milestone) Milestone {
-	return Milestone{ID: row.ID, OwnerID: row.OwnerID, Title: row.Title, DueOn: row.DueOn, DoneOn: row.DoneOn, UpdatedAt: row.UpdatedAt}
+	return Milestone{
+		ID: row.ID, OwnerID: row.OwnerID, Title: row.Title, DueOn: row.DueOn, DoneOn: row.DoneOn, AssignedBy: row.AssignedBy,
+		UpdatedAt: row.UpdatedAt,
+	}
 }

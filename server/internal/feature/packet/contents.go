@@ -94,7 +94,7 @@ func readContents(ctx context.Context, queries *db.Queries, packetID uuid.UUID, 
 		return Contents{}, err
 	}
 	contents := Contents{Name: packet.Name, Owner: owner, Location: location, Today: calendar.GetDate(now, location), UpdatedAt: packet.UpdatedAt}
-	if err := contents.addRecordSections(ctx, queries, convertStrings[PacketSection](packet.Sections)); err != nil {
+	if err := contents.addRecordSections(ctx, queries, packet); err != nil {
 		return Contents{}, err
 	}
 	credentialRows, err := queries.ListPacketCredentials(ctx, packetID)

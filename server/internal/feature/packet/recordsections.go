@@ -27,7 +27,11 @@ type RecordRow struct {
 }
 
 // addRecordSections reads the selected sections from the owner's current records.
-func (c *Contents) addRecordSections(ctx context.Context, queries *db.Queries, selected []PacketSection) error {
+func (c *Contents) addRecordSections(ctx context.Context, queries *db.Queries, packet db.PacketRecord) error {
+	selected, err := listPrintableSections(ctx, queries, packet)
+	if err != nil {
+		return err
+	}
 	if len(lo.Without(selected, PacketSectionCaseTotals)) > 0 {
 		history, err := career.LoadCareer(ctx, queries, c.Owner.ID)
 		if err != nil {

@@ -13,7 +13,7 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 import { formatPeriod, type TimelineEntry } from '../timeline';
 
-const MARKERS: Record<TimelineEntry['kind'], { icon: IconName; tone: Tone }> = {
+export const TIMELINE_MARKERS: Record<TimelineEntry['kind'], { icon: IconName; tone: Tone }> = {
   position: { icon: 'briefcase', tone: 'primary' },
   education: { icon: 'school', tone: 'primary' },
   break: { icon: 'pause', tone: 'neutral' },
@@ -41,7 +41,7 @@ export function TimelineRow({ entry, isFirst, isLast }: TimelineRowProps): React
       leading={
         <View style={styles.marker}>
           <View style={[styles.connector, isFirst && styles.hidden]} />
-          <IconTile {...MARKERS[kind]} />
+          <IconTile {...TIMELINE_MARKERS[kind]} />
           <View style={[styles.connector, isLast && styles.hidden]} />
         </View>
       }
@@ -56,7 +56,7 @@ export function TimelineRow({ entry, isFirst, isLast }: TimelineRowProps): React
       }
       onPress={openForm}
     >
-      <Text variant="label" color={MARKERS[kind].tone} style={styles.period}>
+      <Text variant="label" color={TIMELINE_MARKERS[kind].tone} style={styles.period}>
         {formatPeriod(entry)}
       </Text>
       <SyncStatus recordId={id} />

@@ -64,11 +64,10 @@ export function CaseTotalsView({
 function buildBars({ rows }: Breakdown, caseCount: number): Meter[] {
   const remainder = { label: 'All others', count: sumBy(rows.slice(MAX_BAR_COUNT), ({ count }) => count) };
   const bars = [...rows.slice(0, MAX_BAR_COUNT), remainder].filter(({ count }) => count > 0);
-  const largestCount = Math.max(...bars.map(({ count }) => count));
   return bars.map(({ label, count }) => ({
     label,
     value: formatNumber(count),
     suffix: `· ${Math.round((100 * count) / caseCount) || '<1'}%`,
-    fraction: count / largestCount,
+    fraction: count / caseCount,
   }));
 }

@@ -79,7 +79,6 @@ function CaseForm({ navigation, route, record, cases }: CaseFormProps): ReactNod
         name="anesthesiaType"
         label="Anesthesia type"
         options={toOptions(ANESTHESIA_TYPE_LABELS)}
-        isScrollable
       />
       <ChipField form={form} name="asaClass" label="ASA class" options={ASA_CLASS_OPTIONS} />
       <SwitchField form={form} name="emergency" label="Emergency (E)" />

@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SyncStatus } from '@/components/ui/SyncStatus';
 import { StatusPill } from '@/components/ui/StatusPill';
+import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useServices } from '@/contexts/RuntimeContext';
 import { useAction } from '@/hooks/useAction';
@@ -51,6 +52,9 @@ export function MilestoneRow({ milestone }: { milestone: Milestone }): ReactNode
           trailing={isOverdue(milestone, today) ? <OverduePill /> : undefined}
           onPress={() => navigation.navigate('MilestoneForm', { milestoneId: id })}
         >
+          {milestone.assignedBy ? (
+            <Text variant="caption" color="primary" numberOfLines={1}>{`From ${milestone.assignedBy}`}</Text>
+          ) : null}
           <SyncStatus recordId={id} />
         </ListRow>
       </Column>

@@ -5,6 +5,7 @@ import type { Loadable } from '@/utils/loadable';
 
 export const milestoneResource: WritableResource<Milestone, ValuesOf<MilestoneInput>> = {
   name: 'milestones',
+  completeDraft: (draft, previous) => ({ ...draft, assignedBy: previous?.assignedBy }),
   requestPage: (api, query) => api.GET('/milestones', { params: { query } }),
   requestPut: (api, id, body) => api.PUT('/milestones/{id}', { params: { path: { id } }, body }),
   requestDelete: (api, id) => api.DELETE('/milestones/{id}', { params: { path: { id } } }),

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { Member } from '@/api/schema.gen';
+import { RowGroup } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { StatusPill } from '@/components/ui/StatusPill';
+import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
+
+/** A part that an organization of this kind usually wants is listed even when it is not granted. */
+const PARTS = [
+  { grant: 'sharesMilestones', screen: 'MemberMilestones', title: 'Milestones', icon: 'flag', isForProgram: true },
+  { grant: 'sharesCaseTotals', screen: 'MemberCaseTotals', title: 'Case totals', icon: 'pulse', isForProgram: true },
+  { grant: 'sharesResume', screen: 'MemberResume', title: 'Resume', icon: 'briefcase', isForProgram: false },
+] as const;
+
+export function MemberRecordSection({ member }: { member: Member }): ReactNode {
+  const navigation = useNavigation();
+  const isProgram = useOrganization().type === 'program';
+  if (member.status !== 'active' || !member.isClinical) return null;
+
+  return (
+    <>
+      <SectionHeader title="Professional record" />
+      <RowGroup>
+        {PARTS.map(({ grant, screen, isForProgram, ...row }) =>
+          member[grant] ? (
+            <ListRow key={grant} {...row} onPress={() => navigation.navigate(screen, { member })} />
+          ) : (
+            isForProgram === isProgram && (
+              <ListRow
+                key={grant}
+                {...row}
+                tone="neutral"
+                trailing={<StatusPill label="Not shared" icon="eye-off" tone="neutral" />}
+              />
+            )
+          ),
+        )}
+        {isProgram && (
+          <ListRow
+            icon="add"
+            title="Assign a milestone"
+            onPress={() => navigation.navigate('AssignMilestone', { memberId: member.id })}
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
