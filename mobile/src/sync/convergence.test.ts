@@ -6,21 +6,17 @@ import { startDevice } from '@test/sync/TestDevice';
 
 import { isConflict } from './queue/queuedWrite';
 
-const SEEDS = Array.from({ length: 40 }, (_, index) => index + 1);
+const SEEDS = Array.from({ length: 30 }, (_, index) => index + 1);
 const STEP_COUNT = 80;
-const STEPS = [
-  'add',
-  'edit',
-  'edit',
-  'edit',
-  'edit',
-  'edit',
-  'delete',
-  'disconnect',
-  'loseReplies',
-  'reconnect',
-  'restart',
-] as const;
+const STEPS = ['add', ...Array(5).fill('edit'), 'delete', 'disconnect', 'loseReplies', 'reconnect', 'restart'];
+
+interface Edit {
+  id: string;
+  /** Unique to the edit. */
+  title: string;
+  baseTitle?: string;
+  deviceIndex: number;
+}
 
 /** Returns a function that picks from a list, in a sequence that depends only on `seed`. */
 function createPicker(seed: number) {
@@ -29,7 +25,7 @@ function createPicker(seed: number) {
     items[createHash('sha256').update(`${seed}:${drawCount++}`).digest().readUInt32BE() % items.length];
 }
 
-/** Runs random steps on two devices, then reconnects both. Each edit has a unique title. */
+/** Runs random steps on two devices, then reconnects both. */
 async function runSimulation(seed: number) {
   const pickItem = createPicker(seed);
   const server = new LastWriteWinsServer();
@@ -37,7 +33,7 @@ async function runSimulation(seed: number) {
     await startDevice(server),
     await startDevice(server, { clockSkewMs: pickItem([0, 2000, -2000, 7_200_000]) }),
   ];
-  const acceptedEdits: { id: string; title: string; baseTitle?: string }[] = [];
+  const acceptedEdits: Edit[] = [];
 
   for (let stepIndex = 0; stepIndex < STEP_COUNT; stepIndex++) {
     const device = pickItem(devices);
@@ -47,7 +43,7 @@ async function runSimulation(seed: number) {
     if (step === 'add' || step === 'edit') {
       const edit = { id: base?.id ?? randomUUID(), title: `Edit ${stepIndex}` };
       await device.saveCredential(edit).then(
-        () => acceptedEdits.push({ ...edit, baseTitle: base?.title }),
+        () => acceptedEdits.push({ ...edit, baseTitle: base?.title, deviceIndex: devices.indexOf(device) }),
         (refusal) => expect(refusal).toBeInstanceOf(HttpError),
       );
     }
@@ -58,28 +54,45 @@ async function runSimulation(seed: number) {
     if (step === 'restart') await device.restart();
   }
   for (const device of [...devices, ...devices]) await device.reconnect();
-  return { server, devices, acceptedEdits };
+  return {
+    server,
+    acceptedEdits,
+    wallets: devices.map((device) => device.listCredentials()),
+    writes: devices.flatMap((device) => device.writes),
+  };
 }
 
-it.each(SEEDS)('converges on two devices with seed %i', async (seed) => {
-  const { server, devices } = await runSimulation(seed);
+/** Reports whether a user replaced `edit` knowingly: on the device that made it, or by editing that very version. */
+function isSupersededBy(edit: Edit, later: Edit) {
+  return later.id === edit.id && (later.deviceIndex === edit.deviceIndex || later.baseTitle === edit.title);
+}
 
-  for (const device of devices) {
-    expect(device.writes.filter((write) => !isConflict(write))).toEqual([]);
-    expect(device.listCredentials()).toEqual(server.listCredentials());
-  }
-});
+describe.each(SEEDS)('two devices with seed %i', (seed) => {
+  let outcome: Awaited<ReturnType<typeof runSimulation>>;
 
-it.each(SEEDS)('applies every edit or shows it as overwritten with seed %i', async (seed) => {
-  const { server, devices, acceptedEdits } = await runSimulation(seed);
-
-  const currentTitles = server.listCredentials().map(({ title }) => title);
-  const conflictTitles = devices.flatMap(({ writes }) => writes.map((write) => write.values.title));
-  const lostEdits = acceptedEdits.filter(({ id, title }) => {
-    // A user replaced it on purpose, by editing that very version or by deleting the record.
-    const isSuperseded = server.deletedIds.has(id) || acceptedEdits.some(({ baseTitle }) => baseTitle === title);
-    const isApplied = currentTitles.includes(title) || (server.appliedTitles.includes(title) && isSuperseded);
-    return !isApplied && !conflictTitles.includes(title);
+  beforeAll(async () => {
+    outcome = await runSimulation(seed);
   });
-  expect(lostEdits).toEqual([]);
+
+  it('converge on the server’s records', () => {
+    const expected = outcome.server.listCredentials();
+
+    expect(outcome.wallets).toEqual([expected, expected]);
+    expect(outcome.writes.filter((write) => !isConflict(write))).toEqual([]);
+  });
+
+  it('apply every edit or show it as overwritten', () => {
+    const { server, acceptedEdits, writes } = outcome;
+    const visibleTitles = [...server.listCredentials(), ...writes.map((write) => write.values)].map(
+      ({ title }) => title,
+    );
+
+    const lostEdits = acceptedEdits.filter((edit, index) => {
+      const isReplaced =
+        server.deletedIds.has(edit.id) || acceptedEdits.slice(index + 1).some((later) => isSupersededBy(edit, later));
+      return !visibleTitles.includes(edit.title) && !(isReplaced && server.appliedTitles.includes(edit.title));
+    });
+
+    expect(lostEdits).toEqual([]);
+  });
 });

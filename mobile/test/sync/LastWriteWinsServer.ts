@@ -13,6 +13,7 @@ export class LastWriteWinsServer extends InMemoryServer {
   constructor() {
     super();
     const credentials = this.getCollection<Credential>('/credentials');
+    const overwrittenByWrite = new Map<string, Credential | undefined>();
 
     this.setRoute('put', '/credentials/{id}', ({ params: { id }, body: { baseUpdatedAt, ...values } }) => {
       const previous = credentials.get(id);
@@ -24,7 +25,10 @@ export class LastWriteWinsServer extends InMemoryServer {
       const saved = this.putRecord('/credentials', buildCredential({ versionId: id, ...values, id, updatedAt }));
       const isUnseen = previous && baseUpdatedAt && baseUpdatedAt < previous.updatedAt;
       this.appliedTitles.push(saved.title);
-      return { ...saved, overwrittenRecord: isUnseen ? previous : undefined };
+      if (!isUnseen) return saved;
+      const overwrittenRecord = overwrittenByWrite.get(`${id} ${values.updatedAt} ${previous.updatedAt}`) ?? previous;
+      overwrittenByWrite.set(`${id} ${values.updatedAt} ${updatedAt}`, overwrittenRecord);
+      return { ...saved, overwrittenRecord };
     });
 
     this.setRoute('delete', '/credentials/{id}', ({ params: { id } }) => {

@@ -5,7 +5,6 @@ package record
 import (
 	"context"
 	"net/http"
-	"reflect"
 	"time"
 
 	"github.com/google/uuid"
@@ -71,14 +70,13 @@ func (c Collection[Row]) Put(ctx context.Context, store *db.Store, write Write[R
 		editedAt := write.UpdatedAt.Truncate(time.Millisecond)
 		// Clamping keeps a device with a fast clock from blocking later edits.
 		updatedAt := lo.Earliest(editedAt, tx.Now)
+		isBaseOutdated := false
 		if previous != nil {
 			previousUpdatedAt := c.GetMetadata(*previous).UpdatedAt
 			if editedAt.Before(previousUpdatedAt) {
 				return ErrStaleWrite
 			}
-			if write.BaseUpdatedAt != nil && write.BaseUpdatedAt.Before(previousUpdatedAt) {
-				overwritten = previous
-			}
+			isBaseOutdated = write.BaseUpdatedAt != nil && write.BaseUpdatedAt.Before(previousUpdatedAt)
 			updatedAt = lo.Latest(updatedAt, previousUpdatedAt)
 		}
 		if err := write.StoreRow(tx, Metadata{OwnerID: userID, UpdatedAt: updatedAt}, previous); err != nil {
@@ -87,9 +85,10 @@ func (c Collection[Row]) Put(ctx context.Context, store *db.Store, write Write[R
 		if stored, err = c.GetRow(tx.Queries, ctx, write.ID); err != nil {
 			return err
 		}
-		// A replay leaves the row as it was. Equal times alone do not identify one: two devices can send the same updatedAt.
-		if reflect.DeepEqual(overwritten, &stored) {
-			overwritten = nil
+		if isBaseOutdated {
+			if overwritten, err = c.resolveOverwritten(ctx, tx, write.ID, editedAt, *previous, stored); err != nil {
+				return err
+			}
 		}
 		return audit.RecordOwnAction(ctx, tx, userID, c.Name+".saved", write.ID)
 	})
@@ -111,6 +110,9 @@ func (c Collection[Row]) Delete(ctx context.Context, store *db.Store, id uuid.UU
 			return nil
 		}
 		if err := c.DeleteRow(tx.Queries, ctx, id); err != nil {
+			return err
+		}
+		if err := tx.DeleteOverwrittenRecord(ctx, db.DeleteOverwrittenRecordParams{OwnerID: userID, RecordID: id}); err != nil {
 			return err
 		}
 		return audit.RecordOwnAction(ctx, tx, userID, c.Name+".deleted", id)

@@ -38,6 +38,7 @@ func Register(registry *feature.Registry, dependencies feature.Dependencies, ver
 	registry.PersonalData.AddTables(
 		personaldata.Table{Name: "users", ExportCondition: "id = $1", OmittedColumns: []string{"password_hash"}},
 		personaldata.Table{Name: "audit_events", ExportCondition: "subject_id = $1"},
+		personaldata.Table{Name: "overwritten_records", ExportCondition: "owner_id = $1"},
 		personaldata.Table{Name: "tombstones", ExportException: "Holds only the ids of deleted records."},
 	)
 }
