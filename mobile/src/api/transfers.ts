@@ -28,7 +28,7 @@ export interface Transfers {
   uploadFile: <Reply>(path: string, file: LocalFile, options?: UploadOptions) => Promise<Reply>;
   /** Streams the response into a temporary file. */
   downloadFile: (path: string, options: DownloadOptions) => Promise<LocalFile>;
-  downloadBytes: (path: string) => Promise<{ mimeType: string; content: Uint8Array }>;
+  downloadImageBytes: (path: string) => Promise<{ mimeType: string; content: Uint8Array }>;
   /** Resolves to a data URI, so that the image is never written to disk as plaintext. */
   downloadImage: (path: string) => Promise<string>;
 }
@@ -49,17 +49,17 @@ export function createTransfers({ apiUrl, fetch, files }: Services, authorize: A
     );
   }
 
-  const downloadBytes: Transfers['downloadBytes'] = (path) =>
+  const downloadImageBytes: Transfers['downloadImageBytes'] = (path) =>
     runTransfer(undefined, async (headers, signal) => {
       const response = await startDownload(path, headers, signal);
-      return {
-        mimeType: response.headers.get('Content-Type') ?? '',
-        content: new Uint8Array(await response.arrayBuffer()),
-      };
+      const mimeType = response.headers.get('Content-Type') ?? '';
+      // A captive portal answers 200 with its own page.
+      if (!mimeType.startsWith('image/')) throw new Error(`Content-Type ${mimeType} is not an image`);
+      return { mimeType, content: new Uint8Array(await response.arrayBuffer()) };
     });
 
   return {
-    downloadBytes,
+    downloadImageBytes,
 
     uploadFile: <Reply>(path: string, file: LocalFile, options: UploadOptions = {}) =>
       runTransfer(options.signal, async (headers, signal, resetTimeout) => {
@@ -101,7 +101,7 @@ export function createTransfers({ apiUrl, fetch, files }: Services, authorize: A
       }),
 
     async downloadImage(path) {
-      const { mimeType, content } = await downloadBytes(path);
+      const { mimeType, content } = await downloadImageBytes(path);
       return formatDataUri(mimeType, content);
     },
   };

@@ -47,26 +47,40 @@ export class ImageCache {
   }
 
   private async downloadMissingImages(paths: readonly string[]): Promise<ImageCacheState['status']> {
-    const blobs = await this.storage.retainBlobs(DIRECTORY, paths.map(toBlobName));
-    const storedNames = new Set(blobs.map(({ name }) => name));
-    let usedBytes = blobs.reduce((total, { sizeBytes }) => total + sizeBytes, 0);
+    const storedSizes = await this.deleteOtherImages(paths);
+    let retainedBytes = 0;
     let hasSkippedImage = false;
-    this.store.setState({ status: 'downloading', usedBytes });
 
-    for (const path of paths.filter((candidate) => !storedNames.has(toBlobName(candidate)))) {
+    for (const [index, path] of paths.entries()) {
       if (paths !== this.latestPaths) return 'downloading';
       try {
-        const { content } = await this.api.downloadBytes(path);
-        usedBytes += content.length;
-        if (usedBytes > this.limitBytes) return 'limitReached';
-        await this.storage.writeBlob(DIRECTORY, toBlobName(path), content);
-        this.store.setState({ usedBytes });
+        retainedBytes += storedSizes.get(toBlobName(path)) ?? (await this.downloadImage(path));
       } catch (error) {
         if (!(error instanceof HttpError)) throw error;
         hasSkippedImage = true;
       }
+      if (retainedBytes > this.limitBytes) {
+        await this.deleteOtherImages(paths.slice(0, index));
+        return 'limitReached';
+      }
     }
     return hasSkippedImage ? 'interrupted' : 'complete';
+  }
+
+  /** Resolves to the size of each remaining image, by blob name. */
+  private async deleteOtherImages(paths: readonly string[]): Promise<Map<string, number>> {
+    const blobs = await this.storage.retainBlobs(DIRECTORY, paths.map(toBlobName));
+    this.store.setState({ usedBytes: blobs.reduce((total, { sizeBytes }) => total + sizeBytes, 0) });
+    return new Map(blobs.map(({ name, sizeBytes }) => [name, sizeBytes]));
+  }
+
+  /** Resolves to the image's size in bytes. */
+  private async downloadImage(path: string): Promise<number> {
+    this.store.setState({ status: 'downloading' });
+    const { content } = await this.api.downloadImageBytes(path);
+    await this.storage.writeBlob(DIRECTORY, toBlobName(path), content);
+    this.store.setState(({ usedBytes }) => ({ usedBytes: usedBytes + content.length }));
+    return content.length;
   }
 }
 

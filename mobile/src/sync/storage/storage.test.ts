@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { RECORDS_KEY } from '@/api/queryClient';
-import { buildCredential, buildUser } from '@test/factories';
+import { buildCredential, buildFileResponse, buildUser } from '@test/factories';
 import { LastWriteWinsServer } from '@test/sync/LastWriteWinsServer';
 import { startDevice, type TestDevice } from '@test/sync/TestDevice';
 
@@ -104,13 +104,24 @@ it('refuses to decode an unknown format version', () => {
 describe('the image cache', () => {
   const paths = ['/files/a/pages/1', '/files/b/pages/1'];
 
-  async function createImageCache(limitBytes?: number) {
-    const { services, runtime } = await startDevice(new LastWriteWinsServer());
+  async function createImageCache(limitBytes?: number, server = new LastWriteWinsServer()) {
+    const { services, runtime } = await startDevice(server);
     return new ImageCache(new UserStorage(services, randomUUID()), runtime.api, limitBytes);
   }
 
-  it('stops at its limit', async () => {
+  it('does not store a captive portal’s page as an image', async () => {
+    const server = new LastWriteWinsServer();
+    const cache = await createImageCache(undefined, server);
+    server.failOnce('GET /files/{id}/pages/{pageNumber}', buildFileResponse('text/html'));
+
+    await cache.retainImages(paths);
+
+    expect(await cache.readImage(paths[0])).toBeNull();
+  });
+
+  it('keeps only the first images that fit its limit', async () => {
     const cache = await createImageCache('file content'.length);
+    await cache.retainImages(paths.slice(1));
 
     await cache.retainImages(paths);
 

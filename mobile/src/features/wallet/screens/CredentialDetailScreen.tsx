@@ -18,6 +18,7 @@ import type { ScreenProps } from '@/config/routes';
 import { AttachmentList } from '@/features/documents/components/AttachmentList';
 import { ReminderRow } from '@/features/reminders/components/ReminderRow';
 import { useToday } from '@/hooks/useToday';
+import { useSyncPill } from '@/sync/useSyncPill';
 import { countDaysBetween } from '@/utils/dates';
 import { findLoadedRecord } from '@/utils/loadable';
 import { formatCount } from '@/utils/text';
@@ -89,6 +90,7 @@ function CredentialHeader({ credential }: { credential: Credential }): ReactNode
   const navigation = useNavigation();
   const today = useToday();
   const { toggleArchived, confirmDeletion } = useCredentialActions(credential);
+  const syncPill = useSyncPill(credential.id);
   const title = formatCredentialTitle(credential);
   const archiveText = credential.archived
     ? { title: 'Restore', subtitle: 'Track its expiry again' }
@@ -118,6 +120,7 @@ function CredentialHeader({ credential }: { credential: Credential }): ReactNode
         {credential.expiresOn !== undefined && (
           <Text color="onBrandSecondary">{describeTimeLeft(countDaysBetween(today, credential.expiresOn))}</Text>
         )}
+        {syncPill && <StatusPill {...syncPill} />}
       </HeaderSummary>
     </Header>
   );
