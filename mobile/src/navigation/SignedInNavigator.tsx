@@ -1,3 +1,4 @@
+import { OrganizationSetupScreen } from '@/features/organization/screens/OrganizationSetupScreen';
 import type { ReactNode } from 'react';
 
 import { useCurrentUser } from '@/contexts/UserContext';
@@ -17,7 +18,10 @@ export function SignedInNavigator(): ReactNode {
   return (
     <Stack.Navigator screenOptions={detailOptions}>
       {user.name === '' ? (
-        <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+        <Stack.Screen
+          name="ProfileSetup"
+          component={user.accountType === 'admin' ? OrganizationSetupScreen : ProfileSetupScreen}
+        />
       ) : (
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -1,3 +1,9 @@
+import { dashboardRoutes } from '@/features/dashboard/routes';
+import { membershipRoutes } from '@/features/memberships/routes';
+import { organizationRoutes } from '@/features/organization/routes';
+import { reportRoutes } from '@/features/reports/routes';
+import { rosterRoutes } from '@/features/roster/routes';
+import { vaultRoutes } from '@/features/vault/routes';
 import type { FeatureRoutes, LinkMap, ScreenMap } from '@/config/routes';
 import { accountRoutes } from '@/features/account/routes';
 import { appLockRoutes } from '@/features/appLock/routes';
@@ -21,15 +27,21 @@ const featureRoutes: FeatureRoutes[] = [
   careerRoutes,
   caseLogRoutes,
   creditRoutes,
+  dashboardRoutes,
   documentRoutes,
   expenseRoutes,
   inboxRoutes,
+  membershipRoutes,
   moreRoutes,
   offlineRoutes,
+  organizationRoutes,
   packetRoutes,
   progressRoutes,
+  reportRoutes,
+  rosterRoutes,
   reminderRoutes,
   settingsRoutes,
+  vaultRoutes,
   walletRoutes,
 ];
 

@@ -15,12 +15,14 @@ const TABS = {
   cases: { label: 'Cases', firstScreen: 'CaseLog', icon: 'pulse-outline', selectedIcon: 'pulse' },
   progress: { label: 'Progress', firstScreen: 'Progress', icon: 'flag-outline', selectedIcon: 'flag' },
   inbox: { label: 'Inbox', firstScreen: 'Inbox', icon: 'mail-outline', selectedIcon: 'mail' },
+  dashboard: { label: 'Dashboard', firstScreen: 'Dashboard', icon: 'stats-chart-outline', selectedIcon: 'stats-chart' },
+  roster: { label: 'Roster', firstScreen: 'Roster', icon: 'people-outline', selectedIcon: 'people' },
   more: { label: 'More', firstScreen: 'More', icon: 'grid-outline', selectedIcon: 'grid' },
 } satisfies Record<string, TabDefinition>;
 
 export const WORKSPACE_TABS: Record<WorkspaceKind, TabDefinition[]> = {
   provider: [TABS.wallet, TABS.packets, TABS.inbox, TABS.more],
   trainee: [TABS.wallet, TABS.cases, TABS.progress, TABS.inbox, TABS.more],
-  organization: [TABS.inbox, TABS.more],
-  program: [TABS.inbox, TABS.more],
+  organization: [TABS.dashboard, TABS.roster, TABS.inbox, TABS.more],
+  program: [TABS.dashboard, TABS.roster, TABS.inbox, TABS.more],
 };

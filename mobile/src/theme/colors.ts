@@ -27,6 +27,11 @@ const lightColors = {
   warning: '#92400E',
   danger: '#B91C1C',
   neutral: '#475569',
+  /** The fills of charts, in both themes. */
+  chartPrimary: '#60A5FA',
+  chartSuccess: '#16A34A',
+  chartWarning: '#F59E0B',
+  chartDanger: '#DC2626',
   /** A filled control, with onBrand content, in both themes. */
   brand: '#2563A8',
   onBrand: '#FFFFFF',

@@ -27,6 +27,8 @@ type seeder struct {
 	today    calendar.Date
 	// accounts is keyed by email address.
 	accounts map[string]localapp.Account
+	// organizations is keyed by type.
+	organizations map[string]*sampleOrganization
 }
 
 // CreateSampleData adds the sample accounts unless they exist.
@@ -39,6 +41,7 @@ func CreateSampleData(ctx context.Context, instance *localapp.Instance) error {
 	s.createWallets()
 	s.createReminderHistory()
 	s.createProfessionalRecords()
+	s.createOrganizations()
 	return instance.RunJobs(ctx)
 }
 

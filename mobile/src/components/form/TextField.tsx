@@ -21,6 +21,7 @@ const INPUT_KINDS = {
   decimal: { inputMode: 'decimal' },
   phone: { inputMode: 'tel', autoComplete: 'tel' },
   email: { ...VERBATIM, inputMode: 'email', autoComplete: 'email' },
+  emailList: { ...VERBATIM, inputMode: 'email', multiline: true, returnKeyType: 'default', submitBehavior: 'newline' },
   password: { ...VERBATIM, autoComplete: 'current-password' },
   newPassword: { ...VERBATIM, autoComplete: 'new-password' },
 } satisfies Record<string, TextInputProps>;

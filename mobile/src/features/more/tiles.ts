@@ -2,6 +2,7 @@ import type { Tile } from '@/components/layout/TileGrid';
 import type { WorkspaceKind } from '@/features/workspace/hooks/useWorkspace';
 
 const PERSONAL: WorkspaceKind[] = ['provider', 'trainee'];
+const ADMIN: WorkspaceKind[] = ['organization', 'program'];
 
 /** In display order. */
 // prettier-ignore
@@ -12,7 +13,16 @@ const TILES: (Tile & { workspaces: WorkspaceKind[] })[] = [
   { workspaces: ['provider'], screen: 'ContinuingEducation', icon: 'book', title: 'Continuing education', description: 'Credits this cycle' },
   { workspaces: PERSONAL, screen: 'Career', icon: 'briefcase', title: 'Career', description: 'Resume and history' },
   { workspaces: PERSONAL, screen: 'Expenses', icon: 'receipt', title: 'Expenses', description: 'Mileage and receipts' },
-  { workspaces: [...PERSONAL, 'organization', 'program'], screen: 'Settings', icon: 'settings', title: 'Settings', description: 'Profile and reminders' },
+  { workspaces: PERSONAL, screen: 'Requirements', icon: 'checkbox', title: 'Requirements', description: 'What’s asked of you' },
+  { workspaces: PERSONAL, screen: 'Memberships', icon: 'business', title: 'Organizations', description: 'Who sees what' },
+  { workspaces: ADMIN, screen: 'Vault', icon: 'file-tray-full', title: 'Vault', description: 'Every document' },
+  { workspaces: ADMIN, screen: 'MemberPackets', icon: 'folder-open', title: 'Packets', description: 'Sent for members' },
+  { workspaces: ADMIN, screen: 'Facilities', icon: 'business', title: 'Facilities', description: 'Where people work' },
+  { workspaces: ADMIN, screen: 'RequirementSets', icon: 'list', title: 'Requirement sets', description: 'What you require' },
+  { workspaces: ADMIN, screen: 'Reports', icon: 'bar-chart', title: 'Reports', description: 'Export to Excel' },
+  { workspaces: ADMIN, screen: 'Activity', icon: 'time', title: 'Activity', description: 'Who did what' },
+  { workspaces: ADMIN, screen: 'OrganizationSettings', icon: 'options', title: 'Organization', description: 'Details and admins' },
+  { workspaces: [...PERSONAL, ...ADMIN], screen: 'Settings', icon: 'settings', title: 'Settings', description: 'Profile and reminders' },
 ];
 
 export function listTiles(workspace: WorkspaceKind): Tile[] {

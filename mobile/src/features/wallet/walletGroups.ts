@@ -1,3 +1,4 @@
+import type { MissingItem } from '@/features/requirements/requirementRules';
 import type { Credential, CredentialStatus } from '@/api/schema.gen';
 import type { ListGroup } from '@/components/layout/GroupedList';
 import { STATE_NAMES } from '@/config/states';
@@ -6,7 +7,7 @@ import { compareText, matchesSearch } from '@/utils/text';
 import { CATEGORIES, CATEGORY_OPTIONS, formatCredentialTitle } from './presentation';
 
 /** Archived credentials have no status for counting and filtering. */
-export function filterByStatus(credentials: Credential[], status: CredentialStatus): Credential[] {
+export function filterByStatus(credentials: Credential[], status: CredentialStatus | 'missing'): Credential[] {
   return credentials.filter((credential) => !credential.archived && credential.status === status);
 }
 
@@ -35,13 +36,16 @@ export function groupByCategory(credentials: Credential[]): ListGroup<Credential
   ];
 }
 
-/** Pins expired and expiring credentials, earliest expiry first, above the categories. */
-export function buildWalletGroups(credentials: Credential[]): ListGroup<Credential>[] {
+/** Pins expired and expiring credentials, earliest expiry first, and then missing ones above the categories. */
+export function buildWalletGroups(
+  credentials: Credential[],
+  missingItems: MissingItem[],
+): ListGroup<Credential | MissingItem>[] {
   const pinned = credentials
     .filter(needsAttention)
     .sort((first, second) => compareText(first.expiresOn ?? '', second.expiresOn ?? ''));
   return [
-    { header: { title: 'Needs attention' }, items: pinned },
+    { header: { title: 'Needs attention' }, items: [...pinned, ...missingItems] },
     ...groupByCategory(credentials.filter((credential) => !needsAttention(credential))),
   ];
 }

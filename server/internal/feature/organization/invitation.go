@@ -66,10 +66,10 @@ func (h *handler) InviteMembers(ctx context.Context, request InviteMembersReques
 		invitations, err = CreateInvitations(ctx, tx, request.ID, request.Body.Emails, lo.FromPtrOr(request.Body.Role, MemberRoleMember))
 		return err
 	})
-	memberIDs := lo.UniqMap(request.Body.Emails, func(email string, _ int) uuid.UUID {
+	memberIDs := lo.Map(request.Body.Emails, func(email string, _ int) uuid.UUID {
 		return invitations.MembersByEmail[account.NormalizeEmail(email)].ID
 	})
-	return InviteMembers200JSONResponse{MemberIds: memberIDs, InvitedCount: len(invitations.CreatedIDs)}, err
+	return InviteMembers200JSONResponse{MemberIds: lo.Uniq(memberIDs), InvitedCount: len(invitations.CreatedIDs)}, err
 }
 
 func (h *handler) ResendInvitation(ctx context.Context, request ResendInvitationRequestObject) (ResendInvitationResponseObject, error) {

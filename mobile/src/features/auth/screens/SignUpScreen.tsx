@@ -16,6 +16,7 @@ import { emailSchema, newPasswordSchema, PASSWORD_HINT } from '../schemas';
 const ACCOUNT_TYPES = [
   { value: 'provider', icon: 'medkit', title: 'Practicing clinician', subtitle: 'CRNA, anesthesiologist or CAA' },
   { value: 'trainee', icon: 'school', title: 'Student or resident', subtitle: 'Free, and your records carry over' },
+  { value: 'admin', icon: 'business', title: 'Organization admin', subtitle: 'Group, agency or training program' },
 ] as const;
 
 const schema = z.object({

@@ -115,7 +115,7 @@ export function useUploads(): Uploader {
   };
 }
 
-function checkFileSize(sizeBytes: number): void {
+export function checkFileSize(sizeBytes: number): void {
   if (sizeBytes > MAX_FILE_BYTES) {
     throw new UserFacingError(
       `sizeBytes ${sizeBytes} exceeds MAX_FILE_BYTES`,

@@ -1,3 +1,4 @@
+import { InvitationBanners, useInvitations } from '@/features/workspace/components/InvitationBanners';
 import { type ReactNode, useState } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -25,6 +26,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
   const unreadCount = useUnreadCount();
   const markAllRead = useAction(useMarkAllRead());
   const openNotification = useOpenNotification();
+  const invitations = useInvitations();
   const today = useToday();
   const openSettings = (): void => navigation.navigate('ReminderSettings');
 
@@ -76,6 +78,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
       <LoadedContent query={query}>
         {(entries) => (
           <GroupedList
+            header={invitations.length > 0 && <InvitationBanners invitations={invitations} />}
             groups={groupByAge(entries, today)}
             renderRow={(entry) => (
               <NotificationRow

@@ -1,3 +1,6 @@
+import { RequirementProgress } from '../components/RequirementProgress';
+import { SharedItems } from '../components/SharedItems';
+import { useDeleteMemberPacket } from '../hooks/useFilledPackets';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
@@ -53,12 +56,28 @@ function PacketDetail({ packet, onRefresh }: { packet: Packet; onRefresh: () => 
   );
 
   return (
-    <Screen header={<Header title={packet.name} actions={<PacketMenu packet={packet} />} />}>
+    <Screen
+      header={
+        <Header
+          eyebrow={packet.organizationName && `Built by ${packet.organizationName}`}
+          title={packet.name}
+          actions={<PacketMenu packet={packet} />}
+        />
+      }
+    >
       <ScrollBody onRefresh={() => Promise.all([onRefresh(), contents.refetch(), links.refetch()])}>
-        <RowGroup>
-          <ListRow icon="sparkles" title={summary} subtitle="Stays current as you renew" />
-        </RowGroup>
-        <IncludedItems packet={packet} contents={contents.data} />
+        {packet.requirementSetId ? (
+          <RequirementProgress packet={packet} />
+        ) : (
+          <RowGroup>
+            <ListRow icon="sparkles" title={summary} subtitle="Stays current as you renew" />
+          </RowGroup>
+        )}
+        {packet.organizationName ? (
+          <SharedItems contents={contents} />
+        ) : (
+          <IncludedItems packet={packet} contents={contents.data} />
+        )}
         <ShareLinkList links={links} />
       </ScrollBody>
       <Footer>
@@ -83,11 +102,12 @@ function PacketMenu({ packet }: { packet: Packet }): ReactNode {
   const confirm = useConfirm();
   const showToast = useToast();
   const deletePacket = useDeletePacket();
+  const deleteAsAdmin = useDeleteMemberPacket(packet);
   const deletion = useAction(async () => {
-    const message = 'Its links stop working and their history is lost. Your credentials and documents stay.';
+    const message = 'Its links stop working and their history is lost. The credentials and documents stay.';
     if (!(await confirm({ title: `Delete ${packet.name}?`, message, confirmLabel: 'Delete', isDestructive: true })))
       return;
-    await deletePacket(packet.id);
+    await (deleteAsAdmin ? deleteAsAdmin() : deletePacket(packet.id));
     navigation.goBack();
     showToast('Packet deleted');
   });
@@ -96,7 +116,7 @@ function PacketMenu({ packet }: { packet: Packet }): ReactNode {
     <HeaderMenu
       title={packet.name}
       actions={[
-        {
+        packet.organizationName === undefined && {
           icon: 'create',
           title: 'Rename or edit',
           onPress: () => navigation.navigate('EditPacket', { packetId: packet.id }),

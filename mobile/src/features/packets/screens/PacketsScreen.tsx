@@ -1,3 +1,4 @@
+import { useNewPacket } from '../hooks/useNewPacket';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -18,7 +19,7 @@ import { countItems, describeViews } from '../packetRules';
 export function PacketsScreen({ navigation }: ScreenProps<'Packets'>): ReactNode {
   const query = usePackets();
   const packets = query.data ?? [];
-  const openBuilder = (): void => navigation.navigate('AddPacket');
+  const newPacket = useNewPacket();
   const stats = [
     { label: 'Packets', value: packets.length },
     { label: 'Active links', value: packets.reduce((total, packet) => total + packet.activeLinkCount, 0) },
@@ -47,6 +48,7 @@ export function PacketsScreen({ navigation }: ScreenProps<'Packets'>): ReactNode
                 icon="folder-open"
                 title={packet.name}
                 subtitle={joinDetails(
+                  packet.organizationName && `By ${packet.organizationName}`,
                   formatCount(countItems(packet), 'item'),
                   packet.viewCount > 0 && describeViews(packet.viewCount),
                 )}
@@ -63,13 +65,14 @@ export function PacketsScreen({ navigation }: ScreenProps<'Packets'>): ReactNode
                 icon="folder-open"
                 title="No packets yet"
                 message="Pick the credentials a facility asks for, and send them as one PDF or one link."
-                action={{ label: 'Build your first packet', icon: 'add', onPress: openBuilder }}
+                action={{ label: 'Build your first packet', icon: 'add', onPress: newPacket.start }}
               />
             }
           />
         )}
       </LoadedContent>
-      {packets.length > 0 && <FloatingButton label="New packet" onPress={openBuilder} />}
+      {packets.length > 0 && <FloatingButton label="New packet" onPress={newPacket.start} />}
+      {newPacket.sheet}
     </Screen>
   );
 }

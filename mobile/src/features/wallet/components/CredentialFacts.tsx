@@ -8,7 +8,7 @@ import { formatDate } from '@/utils/dates';
 
 import { CREDIT_TYPE_LABELS } from '../presentation';
 
-export function CredentialFacts({ credential }: { credential: Credential }): ReactNode {
+export function CredentialFacts({ credential }: { credential: Partial<Credential> }): ReactNode {
   const { number, issuer, state, ceuHours, creditType, issuedOn, expiresOn } = credential;
   return (
     <RowGroup>

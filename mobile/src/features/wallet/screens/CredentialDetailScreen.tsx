@@ -1,3 +1,4 @@
+import { SharedWithRow } from '../components/SharedWithRow';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
@@ -52,6 +53,7 @@ export function CredentialDetailScreen({ navigation, route }: ScreenProps<'Crede
                   onPress={() => navigation.navigate('EditCredential', { credentialId })}
                 />
               )}
+              <SharedWithRow credentialId={credentialId} />
               {credential.versionNumber > 1 && (
                 <ListRow
                   icon="time"

@@ -1,3 +1,12 @@
+import { useOwnRequirements } from '@/features/requirements/hooks/useOwnRequirements';
+import { listMissingItems, REQUIREMENT_PILLS } from '@/features/requirements/requirementRules';
+import { WorkspaceSwitcher } from '@/features/workspace/components/WorkspaceSwitcher';
+import { useRefreshMemberships } from '@/features/workspace/hooks/useMemberships';
+import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
+import { matchesSearch } from '@/utils/text';
+
+import { MissingItemRow } from '../components/MissingItemRow';
+import { useOrganizationNotices } from '../hooks/useOrganizationNotices';
 import { type ReactNode, useState } from 'react';
 
 import type { CredentialStatus } from '@/api/schema.gen';
@@ -24,27 +33,39 @@ import { useCredentials } from '../hooks/useCredentials';
 import { STATUS_PILLS } from '../presentation';
 import { buildWalletGroups, filterByStatus, searchCredentials } from '../walletGroups';
 
-const STATUSES: CredentialStatus[] = ['valid', 'expiring', 'expired'];
+type WalletStatus = CredentialStatus | 'missing';
+
+const STATUSES: WalletStatus[] = ['valid', 'expiring', 'expired', 'missing'];
 
 export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactNode {
   const query = useCredentials();
   const credentials = query.data ?? [];
-  const hasCredentials = credentials.length > 0;
+  const requirements = useOwnRequirements();
+  const missingItems = listMissingItems(requirements.data ?? []);
+  const hasItems = credentials.length + missingItems.length > 0;
+  const notices = useOrganizationNotices();
+  const { organizations } = useWorkspace();
+  const refreshMemberships = useRefreshMemberships();
   const catalog = useCatalog();
   const today = useToday();
   const greeting = formatGreeting(useCurrentUser().name, useServices().clock.getCurrentTime());
   /** Null while the search bar is closed. */
   const [searchText, setSearchText] = useState<string | null>(null);
-  const [selectedStatus, setSelectedStatus] = useState<CredentialStatus | null>(null);
+  const [selectedStatus, setSelectedStatus] = useState<WalletStatus | null>(null);
   const isSearching = searchText !== null;
   const matches = searchCredentials(
     selectedStatus ? filterByStatus(credentials, selectedStatus) : credentials,
     searchText ?? '',
   );
+  const missingMatches =
+    (selectedStatus ?? 'missing') === 'missing'
+      ? missingItems.filter(({ prefill }) => matchesSearch(searchText ?? '', [prefill.title, prefill.state]))
+      : [];
 
-  const stats = STATUSES.map((status) => ({
-    label: STATUS_PILLS[status].label,
-    value: filterByStatus(credentials, status).length,
+  const hasChecklists = requirements.data?.some(({ checklists }) => checklists.length > 0);
+  const stats = STATUSES.filter((status) => status !== 'missing' || hasChecklists).map((status) => ({
+    label: (status === 'missing' ? REQUIREMENT_PILLS.missing : STATUS_PILLS[status]).label,
+    value: (status === 'missing' ? missingItems : filterByStatus(credentials, status)).length,
     isSelected: status === selectedStatus,
     onPress: () => setSelectedStatus(status === selectedStatus ? null : status),
   }));
@@ -56,11 +77,11 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactNode {
 
   const header = (
     <Header
-      eyebrow={greeting}
+      eyebrow={organizations.length > 0 ? <WorkspaceSwitcher /> : greeting}
       title="Wallet"
       actions={
         <>
-          {hasCredentials && (
+          {hasItems && (
             <HeaderButton
               icon={isSearching ? 'close' : 'search'}
               label={isSearching ? 'Close search' : 'Search'}
@@ -71,7 +92,7 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactNode {
         </>
       }
     >
-      {hasCredentials &&
+      {hasItems &&
         (isSearching ? (
           <SearchBar autoFocus label="Search your wallet" value={searchText} onChange={setSearchText} />
         ) : (
@@ -86,22 +107,25 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactNode {
         {() => (
           <GroupedList
             hasFloatingButton
-            onRefresh={query.refetch}
-            groups={buildWalletGroups(matches)}
-            renderRow={(credential) => (
-              <CredentialRow
-                credential={credential}
-                today={today}
-                onPress={() => navigation.navigate('CredentialDetail', { credentialId: credential.id })}
-              />
-            )}
-            emptyState={
-              hasCredentials ? <NoResults onClear={() => resetFilters(null)} /> : <EmptyWallet catalog={catalog} />
+            onRefresh={() => Promise.all([query.refetch(), requirements.refetch(), refreshMemberships()])}
+            header={notices}
+            groups={buildWalletGroups(matches, missingMatches)}
+            renderRow={(item) =>
+              'prefill' in item ? (
+                <MissingItemRow item={item} />
+              ) : (
+                <CredentialRow
+                  credential={item}
+                  today={today}
+                  onPress={() => navigation.navigate('CredentialDetail', { credentialId: item.id })}
+                />
+              )
             }
+            emptyState={hasItems ? <NoResults onClear={() => resetFilters(null)} /> : <EmptyWallet catalog={catalog} />}
           />
         )}
       </LoadedContent>
-      {hasCredentials && <FloatingButton label="Add credential" onPress={() => navigation.navigate('AddCredential')} />}
+      {hasItems && <FloatingButton label="Add credential" onPress={() => navigation.navigate('AddCredential')} />}
     </Screen>
   );
 }

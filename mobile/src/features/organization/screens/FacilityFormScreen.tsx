@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+
+import { useToast } from '@/components/feedback/ToastProvider';
+import { FormScreen } from '@/components/form/FormScreen';
+import { SelectField } from '@/components/form/SelectField';
+import { TextField } from '@/components/form/TextField';
+import { useZodForm } from '@/components/form/useZodForm';
+import { HeaderButton } from '@/components/ui/IconButton';
+import type { ScreenProps } from '@/config/routes';
+import { STATE_OPTIONS } from '@/config/states';
+import { listTimeZoneOptions } from '@/config/timeZones';
+import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
+import { useRecordId } from '@/hooks/useRecordId';
+
+import { useFacilityOperations } from '../hooks/useFacilities';
+import { useRequirementSets } from '../hooks/useRequirementSets';
+
+const schema = z.object({
+  name: z.string().trim().min(1, 'Enter the facility’s name.'),
+  state: z.string().min(1, 'Choose its state.'),
+  timeZone: z.string(),
+  requirementSetId: z.string(),
+});
+
+export function FacilityFormScreen({ navigation, route }: ScreenProps<'FacilityForm'>): ReactNode {
+  const facility = route.params?.facility;
+  const organization = useOrganization();
+  const showToast = useToast();
+  const sets = useRequirementSets().data ?? [];
+  const { saveFacility, deleteFacility } = useFacilityOperations(useRecordId(facility?.id));
+  const { name = '', state = '', timeZone = organization.timeZone, requirementSetId = '' } = facility ?? {};
+  const form = useZodForm(schema, { name, state, timeZone, requirementSetId });
+  const deletion = useConfirmedAction(
+    {
+      title: `Delete ${name}?`,
+      message: 'Checklists for this facility are removed. Its requirement set stays.',
+      confirmLabel: 'Delete',
+      successMessage: 'Facility deleted',
+    },
+    async () => {
+      form.reset(undefined, { keepValues: true });
+      await deleteFacility();
+      navigation.goBack();
+    },
+  );
+
+  async function submitFacility(values: z.infer<typeof schema>): Promise<void> {
+    await saveFacility({ ...values, requirementSetId: values.requirementSetId || undefined });
+    showToast('Facility saved');
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={facility ? 'Edit facility' : 'Add facility'}
+      form={form}
+      submitLabel="Save"
+      headerActions={facility && <HeaderButton icon="trash-outline" label="Delete facility" onPress={deletion.run} />}
+      onSubmit={submitFacility}
+    >
+      <TextField form={form} name="name" kind="name" label="Name" placeholder="Mercy Regional" maxLength={200} />
+      <SelectField
+        form={form}
+        name="state"
+        label="State"
+        hint="Licenses and DEA registrations must be from this state."
+        options={STATE_OPTIONS}
+      />
+      <SelectField form={form} name="timeZone" label="Time zone" options={listTimeZoneOptions(timeZone)} />
+      <SelectField
+        form={form}
+        name="requirementSetId"
+        label="Requirement set"
+        hint="Without one, everyone counts as ready here."
+        options={[{ value: '', label: 'None' }, ...sets.map((set) => ({ value: set.id, label: set.name }))]}
+      />
+    </FormScreen>
+  );
+}

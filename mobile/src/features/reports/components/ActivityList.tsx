@@ -1,0 +1,62 @@
+import { format } from 'date-fns/format';
+import type { ReactNode } from 'react';
+
+import type { ActivityEvent } from '@/api/schema.gen';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { PagedList } from '@/components/layout/PagedList';
+import type { IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import type { PagedQuery } from '@/hooks/usePagedQuery';
+import { formatDate } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+
+/** Keyed by the verb of an action, such as "approved" in "credential.approved". */
+const ICONS_BY_VERB: Record<string, IconName> = {
+  accepted: 'person-add',
+  approved: 'checkmark-circle',
+  assigned: 'checkbox',
+  built: 'folder-open',
+  downloaded: 'download',
+  exported: 'download',
+  granted: 'lock-open',
+  rejected: 'close-circle',
+  revoked: 'unlink',
+  saved: 'create',
+  sent: 'mail',
+  viewed: 'eye',
+  withdrawn: 'lock-closed',
+};
+
+export function ActivityList({
+  query,
+  namesMembers,
+}: {
+  query: PagedQuery<ActivityEvent>;
+  namesMembers?: boolean;
+}): ReactNode {
+  return (
+    <PagedList
+      query={query}
+      getGroupTitle={({ occurredAt }) => formatDate(occurredAt)}
+      renderRow={({ action, summary, detail, actorName, memberName, occurredAt }) => (
+        <ListRow
+          icon={ICONS_BY_VERB[action.replace(/.*\./, '')] ?? 'time'}
+          title={summary}
+          subtitle={joinDetails(detail, namesMembers && memberName !== actorName && memberName)}
+        >
+          <Text variant="caption" color="secondaryText">
+            {joinDetails(`By ${actorName}`, format(occurredAt, 'h:mm a'))}
+          </Text>
+        </ListRow>
+      )}
+      emptyState={
+        <EmptyState
+          icon="time"
+          title="Nothing yet"
+          message="Reviews, sharing changes and document views will appear here."
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,62 @@
+import { format } from 'date-fns/format';
+import type { ReactNode } from 'react';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Header } from '@/components/layout/Header';
+import { PagedList } from '@/components/layout/PagedList';
+import { Screen } from '@/components/layout/Screen';
+import { Avatar } from '@/components/ui/Avatar';
+import { HeaderButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
+import { StatusPill } from '@/components/ui/StatusPill';
+import type { ScreenProps } from '@/config/routes';
+import { formatCredentialTitle, STATUS_PILLS } from '@/features/wallet/presentation';
+import { formatDate, parseCalendarDate } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+
+import { useExpirations, useReportExport } from '../hooks/useReports';
+
+export function ExpirationsScreen({ navigation }: ScreenProps<'Expirations'>): ReactNode {
+  const download = useReportExport('expirations');
+  return (
+    <Screen
+      header={
+        <Header
+          eyebrow="Next 12 months"
+          title="Expirations"
+          actions={
+            <HeaderButton
+              icon="download-outline"
+              label="Export CSV"
+              isDisabled={download.isRunning}
+              onPress={download.run}
+            />
+          }
+        />
+      }
+    >
+      <PagedList
+        query={useExpirations()}
+        getGroupTitle={({ status, expiresOn }) =>
+          status === 'expired' ? 'Already expired' : format(parseCalendarDate(expiresOn), 'MMMM yyyy')
+        }
+        renderRow={(expiration) => (
+          <ListRow
+            leading={<Avatar name={expiration.memberName} />}
+            title={expiration.memberName}
+            subtitle={joinDetails(formatCredentialTitle(expiration), formatDate(expiration.expiresOn))}
+            trailing={<StatusPill {...STATUS_PILLS[expiration.status]} />}
+            onPress={() => navigation.navigate('MemberDetail', { memberId: expiration.memberId })}
+          />
+        )}
+        emptyState={
+          <EmptyState
+            icon="calendar"
+            title="Nothing is expiring"
+            message="No shared credential expires in the next 12 months."
+          />
+        }
+      />
+    </Screen>
+  );
+}

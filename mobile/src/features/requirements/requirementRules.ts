@@ -1,0 +1,71 @@
+import type { Credential, OwnRequirements, RequirementState, RequirementStatus } from '@/api/schema.gen';
+import type { StatusPillProps } from '@/components/ui/StatusPill';
+import { formatDate } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+
+/** A required credential that the wallet lacks. */
+export interface MissingItem {
+  id: string;
+  prefill: Pick<Credential, 'category' | 'title' | 'state'>;
+  organizationNames: string[];
+}
+
+export const REQUIREMENT_PILLS: Record<RequirementState | 'waived', StatusPillProps> = {
+  missing: { label: 'Missing', icon: 'ellipse-outline', tone: 'neutral' },
+  submitted: { label: 'Submitted', icon: 'hourglass', tone: 'primary' },
+  approved: { label: 'Approved', icon: 'checkmark-circle', tone: 'success' },
+  rejected: { label: 'Rejected', icon: 'close-circle', tone: 'danger' },
+  expired: { label: 'Expired', icon: 'alert-circle', tone: 'danger' },
+  waived: { label: 'Waived', icon: 'remove-circle', tone: 'success' },
+};
+
+export function formatRequirementTitle({ title, requiredState }: RequirementStatus): string {
+  return joinDetails(title, requiredState);
+}
+
+/** Returns the reason for an item's gap, or else the facts of its match. */
+export function describeRequirement(item: RequirementStatus): string {
+  const expiry = item.expiresOn && formatDate(item.expiresOn);
+  const horizon = item.neededThrough && `Needed through ${formatDate(item.neededThrough)}`;
+  switch (item.gap) {
+    case 'absent':
+      return horizon || 'Not on file';
+    case 'expired':
+      return `Expired ${expiry}`;
+    case 'expires_too_soon':
+      return joinDetails(`Expires ${expiry}`, horizon);
+    case 'not_shared':
+      return 'In your wallet, not shared';
+    case 'not_included':
+      return 'On file, not in this packet';
+    case undefined:
+      if (item.reviewerNote)
+        return `${REQUIREMENT_PILLS[item.isWaived ? 'waived' : item.state].label}: ${item.reviewerNote}`;
+      if (item.state === 'submitted' && item.isMet) return 'Covered by the earlier version';
+      return joinDetails(
+        item.isHandPicked && `Using ${item.credentialTitle}`,
+        expiry ? `Until ${expiry}` : 'Does not expire',
+      );
+  }
+}
+
+/** Lists each lacking credential once, however many checklists ask for it. */
+export function listMissingItems(requirements: OwnRequirements[]): MissingItem[] {
+  const itemsById = new Map<string, MissingItem>();
+  for (const { organizationName, checklists } of requirements) {
+    for (const { gap, category, title, requiredState } of checklists.flatMap(({ items }) => items)) {
+      if (gap !== 'absent') continue;
+      const id = joinDetails(category, title.toLowerCase(), requiredState);
+      const organizationNames = [...new Set([...(itemsById.get(id)?.organizationNames ?? []), organizationName])];
+      itemsById.set(id, { id, prefill: { category, title, state: requiredState }, organizationNames });
+    }
+  }
+  return [...itemsById.values()];
+}
+
+/** Counts the credentials that an organization has rejected, or needs and has not been given. */
+export function countCredentialsToFix({ shareConsent, checklists, rejections }: OwnRequirements): number {
+  if (!shareConsent) return 0;
+  const unshared = checklists.flatMap(({ items }) => items).filter(({ gap }) => gap === 'not_shared');
+  return new Set([...unshared, ...rejections].map(({ credentialId }) => credentialId)).size;
+}

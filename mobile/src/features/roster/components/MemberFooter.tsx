@@ -1,0 +1,88 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { Member, PacketSourceInput } from '@/api/schema.gen';
+import { ActionSheet } from '@/components/feedback/ActionSheet';
+import { PendingContent } from '@/components/feedback/LoadedContent';
+import { Sheet } from '@/components/feedback/Sheet';
+import { OptionSheet } from '@/components/form/OptionSheet';
+import { Footer } from '@/components/layout/Footer';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { useRequirementSources } from '@/features/organization/hooks/useRequirementSources';
+import { useAction } from '@/hooks/useAction';
+import { useDisclosure } from '@/hooks/useDisclosure';
+
+import { NoRequirementSets } from './NoRequirementSets';
+import { useMemberOperations } from '../hooks/useMemberOperations';
+
+export function MemberFooter({ member }: { member: Member }): ReactNode {
+  const navigation = useNavigation();
+  const assignSheet = useDisclosure();
+  const packetSheet = useDisclosure();
+  const { buildPacket } = useMemberOperations(member);
+  const build = useAction(async (source: PacketSourceInput) => {
+    navigation.navigate('PacketDetail', { packetId: (await buildPacket(source)).id });
+  });
+
+  return (
+    <Footer>
+      <Button isFlexible label="Assign" variant="secondary" onPress={assignSheet.open} />
+      {member.status === 'active' && (
+        <Button isFlexible label="Build packet" isLoading={build.isRunning} onPress={packetSheet.open} />
+      )}
+      {assignSheet.isOpen && (
+        <ActionSheet
+          title={`Assign to ${member.name}`}
+          actions={[
+            {
+              icon: 'checkbox',
+              title: 'A checklist',
+              subtitle: 'Credentials to share and keep current',
+              onPress: () => navigation.navigate('AssignChecklist', { memberId: member.id }),
+            },
+          ]}
+          onClose={assignSheet.close}
+        />
+      )}
+      {packetSheet.isOpen && <PacketSourceSheet member={member} onSelect={build.run} onClose={packetSheet.close} />}
+    </Footer>
+  );
+}
+
+function PacketSourceSheet({
+  member,
+  onSelect,
+  onClose,
+}: {
+  member: Member;
+  onSelect: (source: PacketSourceInput) => void;
+  onClose: () => void;
+}): ReactNode {
+  const query = useRequirementSources();
+  const sources = query.data ?? [];
+  if (!member.allowsPackets) {
+    return (
+      <Sheet title="Their permission comes first" onClose={onClose}>
+        <Text color="secondaryText">{`Ask ${member.name} to open More, then Organizations, and turn on “May send packets on my behalf”.`}</Text>
+        <Button label="Got it" variant="secondary" onPress={onClose} />
+      </Sheet>
+    );
+  }
+  const title = 'Build a packet for';
+  if (sources.length === 0) {
+    return (
+      <Sheet title={title} onClose={onClose}>
+        {query.data ? <NoRequirementSets onLeave={onClose} /> : <PendingContent query={query} />}
+      </Sheet>
+    );
+  }
+  return (
+    <OptionSheet
+      title={title}
+      options={sources}
+      onSelect={(id) => onSelect({ ...sources.find(({ value }) => value === id)?.source })}
+      onClose={onClose}
+    />
+  );
+}

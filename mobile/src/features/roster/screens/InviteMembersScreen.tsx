@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+
+import type { MemberRole } from '@/api/schema.gen';
+import { useToast } from '@/components/feedback/ToastProvider';
+import { ChipField } from '@/components/form/ChipField';
+import { FormScreen } from '@/components/form/FormScreen';
+import { SelectField } from '@/components/form/SelectField';
+import { TextField } from '@/components/form/TextField';
+import { useZodForm } from '@/components/form/useZodForm';
+import type { ScreenProps } from '@/config/routes';
+import { useInviteMembers } from '@/features/organization/hooks/useMembers';
+import { useRequirementSources } from '@/features/organization/hooks/useRequirementSources';
+import { toOptions } from '@/utils/collections';
+import { formatCount, joinDetails } from '@/utils/text';
+
+import { useChecklistOperations } from '../hooks/useMemberOperations';
+import { parseEmailList } from '../rosterRules';
+
+const MAX_EMAIL_COUNT = 500;
+const ROLE_LABELS: Record<MemberRole, string> = { member: 'Clinicians', admin: 'Admins' };
+
+const schema = z.object({
+  emails: z.string().superRefine((text, context) => {
+    const { emails, invalidEntries } = parseEmailList(text);
+    if (invalidEntries.length > 0) context.addIssue(`Check ${invalidEntries.slice(0, 3).join(', ')}.`);
+    else if (emails.length === 0) context.addIssue('Enter at least one email address.');
+    else if (emails.length > MAX_EMAIL_COUNT) context.addIssue(`Invite up to ${MAX_EMAIL_COUNT} people at a time.`);
+  }),
+  role: z.custom<MemberRole>(),
+  sourceId: z.string(),
+});
+
+export function InviteMembersScreen({ navigation, route }: ScreenProps<'InviteMembers'>): ReactNode {
+  const showToast = useToast();
+  const inviteMembers = useInviteMembers();
+  const { assignChecklist } = useChecklistOperations();
+  const sources = useRequirementSources().data ?? [];
+  const form = useZodForm(schema, { emails: '', role: route.params?.role ?? 'member', sourceId: '' });
+  const [emailText, role] = useWatch({ control: form.control, name: ['emails', 'role'] });
+  const { emails } = parseEmailList(emailText);
+
+  async function sendInvitations({ sourceId }: z.infer<typeof schema>): Promise<void> {
+    const { memberIds, invitedCount } = await inviteMembers({ emails, role });
+    const checklist = sources.find(({ value }) => value === sourceId);
+    if (checklist && role === 'member') await assignChecklist({ ...checklist.source, memberIds });
+    const skippedCount = memberIds.length - invitedCount;
+    showToast(
+      joinDetails(
+        `${formatCount(invitedCount, 'invitation')} sent`,
+        skippedCount > 0 && `${skippedCount} already invited or joined`,
+      ),
+    );
+    navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title="Invite people"
+      form={form}
+      submitLabel={emails.length > 1 ? `Send ${emails.length} invitations` : 'Send invitation'}
+      onSubmit={sendInvitations}
+    >
+      <TextField
+        form={form}
+        name="emails"
+        kind="emailList"
+        label="Email addresses"
+        placeholder="dana@example.com"
+        hint="Paste a list or a spreadsheet column."
+      />
+      <ChipField
+        form={form}
+        name="role"
+        label="Invite as"
+        options={toOptions(ROLE_LABELS)}
+        hint={
+          role === 'admin'
+            ? 'Admins see everything that members share.'
+            : 'They choose what to share after they accept.'
+        }
+      />
+      {role === 'member' && sources.length > 0 && (
+        <SelectField
+          form={form}
+          name="sourceId"
+          label="Checklist (optional)"
+          options={[{ value: '', label: 'None' }, ...sources]}
+        />
+      )}
+    </FormScreen>
+  );
+}
