@@ -136,6 +136,20 @@ paths:
   /organizations/{id}/checklists: { $ref: 'requirement.yaml#/paths/~1organizations~1{id}~1checklists' }
   /organizations/{id}/checklists/{checklistId}: { $ref: 'requirement.yaml#/paths/~1organizations~1{id}~1checklists~1{checklistId}' }
   /organizations/{id}/members/{memberId}/waivers/{itemId}: { $ref: 'requirement.yaml#/paths/~1organizations~1{id}~1members~1{memberId}~1waivers~1{itemId}' }
+  /organizations/{id}/shifts: { $ref: 'schedule.yaml#/paths/~1organizations~1{id}~1shifts' }
+  /organizations/{id}/shifts/{shiftId}: { $ref: 'schedule.yaml#/paths/~1organizations~1{id}~1shifts~1{shiftId}' }
+  /organizations/{id}/week-copies: { $ref: 'schedule.yaml#/paths/~1organizations~1{id}~1week-copies' }
+  /organizations/{id}/attendance: { $ref: 'schedule.yaml#/paths/~1organizations~1{id}~1attendance' }
+  /organizations/{id}/shift-risks: { $ref: 'schedule.yaml#/paths/~1organizations~1{id}~1shift-risks' }
+  /organizations/{id}/shift-candidates: { $ref: 'schedule.yaml#/paths/~1organizations~1{id}~1shift-candidates' }
+  /organizations/{id}/assignments: { $ref: 'schedule.yaml#/paths/~1organizations~1{id}~1assignments' }
+  /organizations/{id}/assignments/{assignmentId}: { $ref: 'schedule.yaml#/paths/~1organizations~1{id}~1assignments~1{assignmentId}' }
+  /shifts: { $ref: 'schedule.yaml#/paths/~1shifts' }
+  /shifts/{id}: { $ref: 'schedule.yaml#/paths/~1shifts~1{id}' }
+  /shift-risks: { $ref: 'schedule.yaml#/paths/~1shift-risks' }
+  /assignments: { $ref: 'schedule.yaml#/paths/~1assignments' }
+  /calendar-feed: { $ref: 'schedule.yaml#/paths/~1calendar-feed' }
+  /calendar/{token}/shifts.ics: { $ref: 'schedule.yaml#/paths/~1calendar~1{token}~1shifts.ics' }
   /packets/{id}/share-links: { $ref: 'sharelink.yaml#/paths/~1packets~1{id}~1share-links' }
   /share-links/{id}: { $ref: 'sharelink.yaml#/paths/~1share-links~1{id}' }
   /share-links/{id}/events: { $ref: 'sharelink.yaml#/paths/~1share-links~1{id}~1events' }
@@ -146,6 +160,20 @@ paths:
   /fonts/{name}: { $ref: 'sharelink.yaml#/paths/~1fonts~1{name}' }
   /target-sets: { $ref: 'target.yaml#/paths/~1target-sets' }
   /target-sets/{id}: { $ref: 'target.yaml#/paths/~1target-sets~1{id}' }
+  /timeclock: { $ref: 'timeclock.yaml#/paths/~1timeclock' }
+  /timeclock/clock-out: { $ref: 'timeclock.yaml#/paths/~1timeclock~1clock-out' }
+  /shifts/{id}/clock-in: { $ref: 'timeclock.yaml#/paths/~1shifts~1{id}~1clock-in' }
+  /shifts/{id}/timecard: { $ref: 'timeclock.yaml#/paths/~1shifts~1{id}~1timecard' }
+  /shifts/{id}/correction-requests: { $ref: 'timeclock.yaml#/paths/~1shifts~1{id}~1correction-requests' }
+  /punches: { $ref: 'timeclock.yaml#/paths/~1punches' }
+  /organizations/{id}/shifts/{shiftId}/corrections: { $ref: 'timeclock.yaml#/paths/~1organizations~1{id}~1shifts~1{shiftId}~1corrections' }
+  /organizations/{id}/correction-requests/{requestId}/decision: { $ref: 'timeclock.yaml#/paths/~1organizations~1{id}~1correction-requests~1{requestId}~1decision' }
+  /organizations/{id}/punches/{punchId}/approval: { $ref: 'timeclock.yaml#/paths/~1organizations~1{id}~1punches~1{punchId}~1approval' }
+  /organizations/{id}/timesheets: { $ref: 'timeclock.yaml#/paths/~1organizations~1{id}~1timesheets' }
+  /organizations/{id}/timesheets/{memberId}: { $ref: 'timeclock.yaml#/paths/~1organizations~1{id}~1timesheets~1{memberId}' }
+  /organizations/{id}/timesheet-approvals: { $ref: 'timeclock.yaml#/paths/~1organizations~1{id}~1timesheet-approvals' }
+  /organizations/{id}/timesheet-backlog: { $ref: 'timeclock.yaml#/paths/~1organizations~1{id}~1timesheet-backlog' }
+  /organizations/{id}/payroll.csv: { $ref: 'timeclock.yaml#/paths/~1organizations~1{id}~1payroll.csv' }
   /organizations/{id}/files: { $ref: 'vault.yaml#/paths/~1organizations~1{id}~1files' }
   /organizations/{id}/files/{fileId}: { $ref: 'vault.yaml#/paths/~1organizations~1{id}~1files~1{fileId}' }
   /organizations/{id}/files/{fileId}/download: { $ref: 'vault.yaml#/paths/~1organizations~1{id}~1files~1{fileId}~1download' }

@@ -27,8 +27,10 @@ import (
 	"capnora.app/server/internal/feature/reminder"
 	"capnora.app/server/internal/feature/report"
 	"capnora.app/server/internal/feature/requirement"
+	"capnora.app/server/internal/feature/schedule"
 	"capnora.app/server/internal/feature/sharelink"
 	"capnora.app/server/internal/feature/target"
+	"capnora.app/server/internal/feature/timeclock"
 	"capnora.app/server/internal/feature/vault"
 )
 
@@ -60,7 +62,9 @@ func registerFeatures(registry *feature.Registry, dependencies feature.Dependenc
 	report.Register(registry, dependencies)
 	requirement.Register(registry, dependencies)
 	reminder.Register(registry, dependencies)
+	schedule.Register(registry, dependencies)
 	sharelink.Register(registry, dependencies, packetBuilder)
 	target.Register(registry, dependencies)
+	timeclock.Register(registry, dependencies)
 	vault.Register(registry, dependencies)
 }

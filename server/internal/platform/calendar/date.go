@@ -64,6 +64,9 @@ func (d *Date) UnmarshalText(text []byte) (err error) {
 	return err
 }
 
+// Bind implements oapi-codegen's runtime.Binder, without which it reads a query parameter as an object.
+func (d *Date) Bind(text string) error { return d.UnmarshalText([]byte(text)) }
+
 // DateValue implements pgtype.DateValuer.
 func (d Date) DateValue() (pgtype.Date, error) { return pgtype.Date{Time: d.Time(), Valid: true}, nil }
 
