@@ -18,8 +18,9 @@ export function listTimeZoneOptions(currentZone: string): { value: string; label
     currentZone,
     Intl.DateTimeFormat().resolvedOptions().timeZone,
   ]);
-  return [...zones].map((value) => ({
-    value,
-    label: TIME_ZONE_LABELS[value] ?? value.replace(/.*\//, '').replaceAll('_', ' '),
-  }));
+  return [...zones].map((value) => ({ value, label: formatTimeZone(value) }));
+}
+
+export function formatTimeZone(timeZone: string): string {
+  return TIME_ZONE_LABELS[timeZone] ?? timeZone.replace(/.*\//, '').replaceAll('_', ' ');
 }

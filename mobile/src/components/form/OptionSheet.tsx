@@ -6,6 +6,7 @@ import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchBar } from '@/components/ui/SearchBar';
 import { Text } from '@/components/ui/Text';
+import type { Tone } from '@/theme/colors';
 import { matchesSearch } from '@/utils/text';
 
 const MIN_SEARCHABLE_COUNT = 9;
@@ -16,6 +17,7 @@ export interface Option {
   label: string;
   description?: string;
   icon?: IconName;
+  tone?: Tone;
   /** Other words that find this option. */
   keywords?: readonly string[];
 }
@@ -66,12 +68,13 @@ function OptionList({
         <SearchBar label={allowsCustomValue ? 'Search or type your own' : 'Search'} value={query} onChange={setQuery} />
       )}
       <RowGroup isInset>
-        {matches.slice(0, MAX_SHOWN_COUNT).map(({ value, label, description, icon }) => (
+        {matches.slice(0, MAX_SHOWN_COUNT).map(({ value, label, description, icon, tone }) => (
           <ListRow
             key={value}
             title={label}
             subtitle={description}
             icon={icon}
+            tone={tone}
             selection={{ role: 'radio', isSelected: value === selectedValue }}
             onPress={() => onSelect(value)}
           />

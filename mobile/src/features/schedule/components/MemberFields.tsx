@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+
+import { getUserMessage } from '@/api/errors';
+import type { ShiftCandidate } from '@/api/schema.gen';
+import { Banner } from '@/components/feedback/Banner';
+import type { Option } from '@/components/form/OptionSheet';
+import { SelectField } from '@/components/form/SelectField';
+import { TextField } from '@/components/form/TextField';
+import { PROFESSION_LABELS } from '@/features/account/professions';
+import { type CalendarDate, formatDate } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
+
+import { useShiftCandidates } from '../hooks/useShifts';
+import type { ScheduleForm, ScheduleFormValues } from '../scheduleForm';
+import { toFacilityId } from '../weekRows';
+
+interface MemberFieldsProps {
+  form: ScheduleForm;
+  computeLastDate: (values: ScheduleFormValues) => CalendarDate;
+  /** Hides the picker, and keeps the eligibility check. */
+  isMemberFixed?: boolean;
+}
+
+/** The member picker, with each person's eligibility through the last day, and the override for one who lacks it. */
+export function MemberFields({ form, computeLastDate, isMemberFixed }: MemberFieldsProps): ReactNode {
+  const { control } = form;
+  const [memberId, selectedFacilityId] = useWatch({ control, name: ['memberId', 'facilityId'] });
+  const through = useWatch({ control, compute: computeLastDate });
+  const facilityId = toFacilityId(selectedFacilityId);
+  const {
+    data: candidates,
+    error,
+    refetch,
+  } = useShiftCandidates({ facilityId, through }, useFormState({ control }).submitCount);
+  const selected = candidates?.find(({ id }) => id === memberId);
+  const options = [...(candidates ?? [])]
+    .sort((first, second) => Number(second.isEligible) - Number(first.isEligible))
+    .map((candidate) => buildOption(candidate, facilityId !== undefined));
+
+  return (
+    <>
+      {!isMemberFixed && (
+        <SelectField
+          form={form}
+          name="memberId"
+          label="Person"
+          options={options}
+          placeholder={candidates || error ? undefined : 'Loading…'}
+          hint={candidates?.length === 0 ? 'Invite people from the roster first.' : undefined}
+          onSelect={() => form.setValue('overrideReason', '')}
+        />
+      )}
+      {error ? (
+        <Banner tone="danger" message={getUserMessage(error)} action={{ label: 'Retry', onPress: refetch }} />
+      ) : null}
+      {facilityId !== undefined && selected?.isEligible && (
+        <Banner tone="success" icon="shield-checkmark" message={`Ready for this facility on ${formatDate(through)}.`} />
+      )}
+      {selected && !selected.isEligible && (
+        <>
+          <Banner
+            tone="danger"
+            title={`Not ready on ${formatDate(through)}:`}
+            message={selected.gapTitles.join(', ')}
+          />
+          <TextField
+            form={form}
+            name="overrideReason"
+            label="Reason to schedule anyway"
+            hint="The member sees this, and it goes in the activity log."
+            maxLength={500}
+          />
+        </>
+      )}
+    </>
+  );
+}
+
+function buildOption(candidate: ShiftCandidate, hasFacility: boolean): Option {
+  const { id: value, name: label, isEligible, eligibleUntil, gapTitles } = candidate;
+  const profession = candidate.profession && PROFESSION_LABELS[candidate.profession];
+  if (!hasFacility) return { value, label, icon: 'person', description: profession };
+  if (!isEligible)
+    return {
+      value,
+      label,
+      icon: 'alert-circle',
+      tone: 'danger',
+      description: joinDetails(profession, `Not ready: ${gapTitles.join(', ')}`),
+    };
+  const readiness = eligibleUntil ? `Ready through ${formatDate(eligibleUntil)}` : 'Ready';
+  return { value, label, icon: 'shield-checkmark', tone: 'success', description: joinDetails(profession, readiness) };
+}

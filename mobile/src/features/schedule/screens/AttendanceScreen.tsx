@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+
+import type { Attendance } from '@/api/schema.gen';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { LoadedContent } from '@/components/feedback/LoadedContent';
+import { GroupedList } from '@/components/layout/GroupedList';
+import { Header } from '@/components/layout/Header';
+import { HeaderStats } from '@/components/layout/HeaderStats';
+import { Screen } from '@/components/layout/Screen';
+import type { ScreenProps } from '@/config/routes';
+import { useToday } from '@/hooks/useToday';
+import { toOptions } from '@/utils/collections';
+import { formatMonthAndDay } from '@/utils/dates';
+import { formatDay } from '@/utils/localTime';
+import { joinDetails } from '@/utils/text';
+
+import { MemberShiftRow } from '../components/Rows';
+import { useAttendance } from '../hooks/useShifts';
+import { describeLateness, selectByAttendance } from '../shiftRules';
+
+const GROUP_TITLES: Record<Attendance, string> = {
+  late: 'Not in yet',
+  clocked_in: 'On the clock',
+  upcoming: 'Later today',
+  missed: 'Ended without a punch',
+  clocked_out: 'Clocked out',
+};
+
+export function AttendanceScreen({ navigation }: ScreenProps<'Attendance'>): ReactNode {
+  const today = useToday();
+  const query = useAttendance();
+  const shifts = query.data ?? [];
+  const stats = [
+    { label: 'Scheduled', value: shifts.length },
+    { label: 'Clocked in', value: selectByAttendance(shifts, 'clocked_in').length },
+    { label: 'Late', value: selectByAttendance(shifts, 'late').length },
+  ];
+
+  return (
+    <Screen
+      header={
+        <Header eyebrow={formatDay(today)} title="Today">
+          {query.data && <HeaderStats stats={stats} />}
+        </Header>
+      }
+    >
+      <LoadedContent query={query}>
+        {() => (
+          <GroupedList
+            onRefresh={query.refetch}
+            groups={toOptions(GROUP_TITLES).map(({ value, label }) => ({
+              header: { title: label },
+              items: selectByAttendance(shifts, value),
+            }))}
+            renderRow={(shift) => (
+              <MemberShiftRow
+                shift={shift}
+                details={joinDetails(
+                  shift.facilityName,
+                  shift.date < today && `Since ${formatMonthAndDay(shift.date)}`,
+                  describeLateness(shift),
+                )}
+              />
+            )}
+            emptyState={
+              <EmptyState
+                icon="pulse"
+                title="Nobody is scheduled today"
+                message="Once there are shifts, you’ll see who’s in and who’s late."
+                action={{ label: 'Add a shift', icon: 'add', onPress: () => navigation.navigate('ShiftForm', {}) }}
+              />
+            }
+          />
+        )}
+      </LoadedContent>
+    </Screen>
+  );
+}

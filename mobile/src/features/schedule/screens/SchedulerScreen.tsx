@@ -1,0 +1,154 @@
+import { type ReactNode, useState } from 'react';
+
+import { HeaderMenu } from '@/components/feedback/ActionSheet';
+import { Banner } from '@/components/feedback/Banner';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { PendingContent } from '@/components/feedback/LoadedContent';
+import { GroupedList } from '@/components/layout/GroupedList';
+import { Screen } from '@/components/layout/Screen';
+import { Column, Row } from '@/components/layout/Stack';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { FloatingButton } from '@/components/ui/FloatingButton';
+import { IconButton } from '@/components/ui/IconButton';
+import type { ScreenProps } from '@/config/routes';
+import { useFacilities } from '@/features/organization/hooks/useFacilities';
+import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
+import { useDisclosure } from '@/hooks/useDisclosure';
+import { useToday } from '@/hooks/useToday';
+import { toOptions } from '@/utils/collections';
+import { formatDay } from '@/utils/localTime';
+import { addCalendarDays, getWeek, isSamePeriod } from '@/utils/periods';
+import { joinDetails } from '@/utils/text';
+
+import { CopyWeekSheet } from '../components/CopyWeekSheet';
+import { MemberShiftRow } from '../components/Rows';
+import { AttendanceSummary, ShiftRiskBanner } from '../components/SchedulerNotices';
+import { ShiftFilterSheet } from '../components/ShiftFilterSheet';
+import { WeekGridRow } from '../components/WeekGridRow';
+import { WeekHeader } from '../components/WeekHeader';
+import { useShifts } from '../hooks/useShifts';
+import { SHIFT_KIND_LABELS } from '../shiftRules';
+import { filterShifts, groupByFacility, groupByMember, type ShiftFilter, type WeekRow } from '../weekRows';
+
+const VIEW_LABELS = { day: 'Day', facilities: 'Facilities', members: 'People' };
+
+export function SchedulerScreen({ navigation }: ScreenProps<'Scheduler'>): ReactNode {
+  const today = useToday();
+  const hasTimeclock = useWorkspace().kind !== 'program';
+  const [date, setDate] = useState(today);
+  const [view, setView] = useState<keyof typeof VIEW_LABELS>('day');
+  const [filter, setFilter] = useState<ShiftFilter>({});
+  const filterSheet = useDisclosure();
+  const copySheet = useDisclosure();
+  const week = getWeek(date);
+  const query = useShifts({ ...week, facilityId: filter.facilityId });
+  const shifts = filterShifts(query.data ?? [], filter);
+  const facilities = useFacilities().data ?? [];
+  const facility = facilities.find(({ id }) => id === filter.facilityId);
+  const filterText = joinDetails(
+    facility?.name,
+    filter.kind && SHIFT_KIND_LABELS[filter.kind],
+    filter.isAtRiskOnly && 'At risk',
+  );
+  const addShift = (): void => navigation.navigate('ShiftForm', { date, facilityId: filter.facilityId });
+
+  /** A day of the shown week opens in the day view. Another week keeps the current view. */
+  function selectDate(selected: string): void {
+    if (isSamePeriod(getWeek(selected), week)) setView('day');
+    setDate(selected);
+  }
+
+  function openRow({ id, name }: WeekRow): void {
+    navigation.navigate('WeekShifts', {
+      title: name,
+      date,
+      ...(view === 'members' ? { memberId: id } : { facilityId: id }),
+    });
+  }
+
+  const menu = (
+    <HeaderMenu
+      title="Schedule"
+      actions={[
+        date !== today && { icon: 'today', title: 'Go to today', onPress: () => setDate(today) },
+        { icon: 'copy', title: 'Copy this week', onPress: copySheet.open },
+        hasTimeclock && { icon: 'stopwatch', title: 'Timesheets', onPress: () => navigation.navigate('Timesheets') },
+        hasTimeclock && { icon: 'briefcase', title: 'Assignments', onPress: () => navigation.navigate('Assignments') },
+      ]}
+    />
+  );
+  const listProps = {
+    hasFloatingButton: true,
+    onRefresh: query.refetch,
+    header: (
+      <>
+        {hasTimeclock && <AttendanceSummary />}
+        <ShiftRiskBanner />
+        <Row gap="none">
+          <Column isFlexible>
+            <ChipGroup options={toOptions(VIEW_LABELS)} selectedValues={[view]} onPress={setView} />
+          </Column>
+          <IconButton icon="options-outline" label="Filter shifts" onPress={filterSheet.open} />
+        </Row>
+        {filterText !== '' && (
+          <Banner
+            tone="primary"
+            icon="funnel"
+            message={filterText}
+            action={{ label: 'Clear', accessibilityLabel: 'Clear filter', onPress: () => setFilter({}) }}
+          />
+        )}
+      </>
+    ),
+    emptyState: query.data ? (
+      <EmptyState
+        icon="calendar"
+        title={filterText ? 'No matching shifts' : 'Nobody is scheduled'}
+        message={
+          view === 'day' ? `Add a shift for ${formatDay(date)}.` : 'Add a shift, or go to an earlier week and copy it.'
+        }
+        action={{ label: 'Add a shift', icon: 'add', onPress: addShift }}
+      />
+    ) : (
+      <PendingContent query={query} />
+    ),
+  };
+  const rows =
+    view === 'members'
+      ? groupByMember(shifts)
+      : groupByFacility(shifts.filter((shift) => view !== 'day' || shift.date === date));
+
+  return (
+    <Screen header={<WeekHeader selectedDate={date} today={today} shifts={shifts} menu={menu} onSelect={selectDate} />}>
+      {view === 'day' ? (
+        <GroupedList
+          {...listProps}
+          key={view}
+          groups={rows.map((row) => ({ header: { title: row.name, summary: row.shifts.length }, items: row.shifts }))}
+          renderRow={(shift) => <MemberShiftRow shift={shift} details={shift.label} />}
+        />
+      ) : (
+        <GroupedList
+          {...listProps}
+          key={view}
+          groups={[{ items: rows }]}
+          renderRow={(row) => (
+            <WeekGridRow row={row} week={week} showsCounts={view === 'facilities'} onPress={() => openRow(row)} />
+          )}
+        />
+      )}
+      {rows.length > 0 && <FloatingButton label="New shift" onPress={addShift} />}
+      {filterSheet.isOpen && (
+        <ShiftFilterSheet facilities={facilities} filter={filter} onApply={setFilter} onClose={filterSheet.close} />
+      )}
+      {copySheet.isOpen && (
+        <CopyWeekSheet
+          week={week}
+          facility={facility}
+          onCopied={(dayOffset) => setDate(addCalendarDays(date, dayOffset))}
+          onClose={copySheet.close}
+        />
+      )}
+    </Screen>
+  );
+}

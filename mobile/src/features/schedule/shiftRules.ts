@@ -1,0 +1,64 @@
+import type { Attendance, Shift, ShiftKind, ShiftRisk } from '@/api/schema.gen';
+import type { IconName } from '@/components/ui/Icon';
+import type { StatusPillProps } from '@/components/ui/StatusPill';
+import { CLOCKED_IN_PILL } from '@/features/timeclock/punchRules';
+import { formatMonthAndDay } from '@/utils/dates';
+import { formatDuration, formatTimeRange } from '@/utils/localTime';
+import { compareText, joinDetails } from '@/utils/text';
+
+export const SHIFT_KIND_LABELS: Record<ShiftKind, string> = { regular: 'Regular', call: 'Call' };
+export const SHIFT_KIND_ICONS: Record<ShiftKind, IconName> = { regular: 'sunny', call: 'moon' };
+export const AT_RISK_PILL: StatusPillProps = { label: 'At risk', icon: 'alert-circle', tone: 'danger' };
+
+const ATTENDANCE_PILLS: Record<Attendance, StatusPillProps | undefined> = {
+  upcoming: undefined,
+  late: { label: 'Late', icon: 'time', tone: 'warning' },
+  clocked_in: CLOCKED_IN_PILL,
+  clocked_out: { label: 'Worked', icon: 'checkmark-done', tone: 'neutral' },
+  missed: { label: 'No punch', icon: 'help-circle', tone: 'warning' },
+};
+
+export function isAtRisk({ riskReasons }: { riskReasons: string[] }): boolean {
+  return riskReasons.length > 0;
+}
+
+export function getShiftPill(shift: Shift): StatusPillProps | undefined {
+  if (shift.state === 'cancelled') return { label: 'Canceled', icon: 'close-circle', tone: 'neutral' };
+  return ATTENDANCE_PILLS[shift.attendance ?? 'upcoming'] ?? (isAtRisk(shift) ? AT_RISK_PILL : undefined);
+}
+
+export function getLocationName(shift: Shift): string {
+  return shift.facilityName ?? shift.organizationName;
+}
+
+/** Returns text such as "Mercy Regional · Main OR". */
+export function getShiftTitle(shift: Shift): string {
+  return joinDetails(getLocationName(shift), shift.label);
+}
+
+/** Names the shift's time zone unless it is `impliedTimeZone`. */
+export function describeShiftHours(shift: Shift, impliedTimeZone?: string): string {
+  const zoneSuffix = shift.timeZone === impliedTimeZone ? '' : ` ${shift.zoneAbbreviation}`;
+  return joinDetails(
+    shift.kind === 'call' && SHIFT_KIND_LABELS.call,
+    formatTimeRange(shift.startsAt, shift.endsAt) + zoneSuffix,
+  );
+}
+
+export function describeLateness({ lateMinuteCount }: Shift): string | undefined {
+  return lateMinuteCount > 0 ? `${formatDuration(lateMinuteCount)} late` : undefined;
+}
+
+/** Returns text such as "3 shifts at Mercy Regional from Jan 13". */
+export function describeRisk({ firstShift, shiftCount }: ShiftRisk): string {
+  const [location, date] = [getLocationName(firstShift), formatMonthAndDay(firstShift.date)];
+  return shiftCount === 1 ? `1 shift at ${location} on ${date}` : `${shiftCount} shifts at ${location} from ${date}`;
+}
+
+export function compareShifts(first: Shift, second: Shift): number {
+  return Date.parse(first.startsAt) - Date.parse(second.startsAt) || compareText(first.memberName, second.memberName);
+}
+
+export function selectByAttendance(shifts: Shift[], attendance: Attendance): Shift[] {
+  return shifts.filter((shift) => shift.attendance === attendance);
+}
