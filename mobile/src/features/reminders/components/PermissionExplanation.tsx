@@ -23,9 +23,9 @@ export function PermissionExplanation(): ReactNode {
       onClose={dismiss}
     >
       <RowGroup isInset>
-        <ListRow icon="calendar" title="Time to renew" subtitle="90, 60, 30 and 7 days ahead, and on the day" />
+        <ListRow icon="calendar" title="Time to renew" subtitle="From 90 days ahead to the last day" />
         <ListRow icon="sunny" title="In your morning" subtitle="Reminders never arrive overnight" />
-        <ListRow icon="eye-off" title="Discreet" subtitle="No credential numbers on your lock screen" />
+        <ListRow icon="eye-off" title="Discreet" subtitle="Credential numbers stay hidden" />
       </RowGroup>
       <Button
         label="Turn on notifications"
