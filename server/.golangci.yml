@@ -13,7 +13,7 @@ linters:
           deny:
             - { pkg: capnora.app/server/internal, desc: platform is the lowest layer }
         shared:
-          files: ['**/internal/{audit,authorization,db,record,storedfile}/**', '!$test']
+          files: ['**/internal/{audit,authorization,db,personaldata,record,storedfile}/**', '!$test']
           deny:
             - { pkg: capnora.app/server/internal/feature, desc: imports point down }
         features:
