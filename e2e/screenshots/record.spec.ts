@@ -5,13 +5,16 @@ import { type Page, test } from '@playwright/test';
 
 import { createAccount, logIn } from '../support/api';
 import { expectText, fillField, findRow, openApp, openTab, pressButton, readDownload } from '../support/app';
-import { createCase, openTile } from '../support/professionalRecord';
+import { createCase, openMemberRecord, openTile } from '../support/professionalRecord';
 import { saveScreenshot } from '../support/screenshots';
 
 /** Saves screenshots/<name>.pdf. It is the same in every theme and at every width. */
+function savePdf(name: string, content: Buffer) {
+  return writeFile(path.join(__dirname, '../../screenshots', `${name}.pdf`), content);
+}
+
 async function saveSharedPdf(page: Page, name: string) {
-  const content = await readDownload(page, () => pressButton(page, 'Share PDF'));
-  await writeFile(path.join(__dirname, '../../screenshots', `${name}.pdf`), content);
+  await savePdf(name, await readDownload(page, () => pressButton(page, 'Share PDF')));
 }
 
 test('case log', async ({ page }) => {
@@ -142,4 +145,40 @@ test('long text', async ({ page }) => {
   await saveScreenshot(page, 'cases-long-text');
   await pressButton(page, 'Export');
   await saveSharedPdf(page, 'case-log-short');
+});
+
+test('a program’s view of a trainee', async ({ page }) => {
+  await openMemberRecord(page, await logIn('program@example.com'), 'Marcus Ellery');
+  await saveScreenshot(page, 'member-record');
+  await findRow(page, 'Case totals').click();
+  await saveScreenshot(page, 'member-record-case-totals');
+  await pressButton(page, 'Back');
+  await findRow(page, 'Milestones').click();
+  await saveScreenshot(page, 'member-record-milestones');
+  await pressButton(page, 'Assign a milestone');
+  await saveScreenshot(page, 'member-record-assign-milestone');
+});
+
+test('an employer’s view of a resume', async ({ page }) => {
+  await openMemberRecord(page, await logIn('admin@example.com'), 'Dana Whitfield');
+  await findRow(page, 'Resume').click();
+  await saveScreenshot(page, 'member-record-resume');
+});
+
+test('a portfolio', async ({ page }) => {
+  const account = await logIn('marcus@example.com');
+  await openApp(page, account);
+  await expectText(page, 'Portfolio');
+  await saveScreenshot(page, 'portfolio-wallet');
+  const packet = await account.putRecord('/packets', {
+    name: 'Professional portfolio',
+    credentialIds: (await account.listItems('/credentials')).slice(0, 2).map(({ id }) => id),
+    sections: ['summary', 'work_history', 'education', 'case_totals'],
+  });
+  const link = await account.sendRequest('POST', `/packets/${packet.id}/share-links`, { expiresInDays: 1 });
+  await page.goto(link.url);
+  await page.getByText('ASA class').scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'portfolio-share-page');
+  await savePdf('portfolio-packet', await (await page.request.get(`${link.url}/packet.pdf`)).body());
+  await account.sendRequest('DELETE', `/packets/${packet.id}`);
 });

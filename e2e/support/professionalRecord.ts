@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { type Account, getDateFromToday } from './api';
-import { findRow, openApp, openTab } from './app';
+import { findRow, findText, openApp, openTab } from './app';
 
 /** Opens the app at one of the tiles under More. */
 export async function openTile(page: Page, account: Account, title: string) {
@@ -21,4 +21,13 @@ export function createCase(account: Account, fields: object = {}) {
     hours: 2.5,
     ...fields,
   });
+}
+
+/** Opens an admin's app at the Record tab of a member's detail. */
+export async function openMemberRecord(page: Page, admin: Account, memberName: string) {
+  await openApp(page, admin);
+  await openTab(page, 'Roster');
+  await page.getByRole('searchbox').fill(memberName);
+  await findRow(page, memberName).click();
+  await findText(page, 'Record').click();
 }

@@ -2,6 +2,7 @@ import { expect, test } from '@playwright/test';
 
 import { createAccount, getDateFromToday } from '../support/api';
 import {
+  confirmDialog,
   expectText,
   fillField,
   findRow,
@@ -12,7 +13,9 @@ import {
   readDownload,
   selectOption,
 } from '../support/app';
-import { createCase, openTile } from '../support/professionalRecord';
+import { buildPdf } from '../support/files';
+import { createOrganization } from '../support/organizations';
+import { createCase, openMemberRecord, openTile } from '../support/professionalRecord';
 
 function createTrainee() {
   return createAccount({ accountType: 'trainee', profession: 'srna' });
@@ -78,4 +81,68 @@ test('a resume is saved to Documents as a one-page PDF', async ({ page }) => {
   await expect
     .poll(() => account.listItems('/files'))
     .toMatchObject([{ name: 'Dana Whitfield resume.pdf', pageCount: 1 }]);
+});
+
+test('graduation leaves every record unchanged', async ({ page }) => {
+  const account = await createTrainee();
+  const transcript = await account.uploadDocument(await buildPdf(page, 'Transcript'));
+  const fieldsByPath = {
+    '/credentials': { category: 'transcript', title: 'Official transcript', fileIds: [transcript.id] },
+    '/packets': { name: 'Portfolio', sections: ['case_totals'] },
+    '/resumes': { headline: 'Student nurse anesthetist' },
+    '/work-history': { title: 'ICU nurse', employer: 'Mercy Regional', start: '2020-06-01', end: '2023-12-31' },
+    '/education': { degree: 'DNP', institution: 'Riverbend University', start: '2024-01-08' },
+    '/expenses': { date: '2026-03-04', kind: 'expense', amountCents: 28500, taxCategory: 'Education' },
+    '/milestones': { title: 'Take the SEE', doneOn: '2026-03-04' },
+    '/target-sets': { standard: 'coa', minimums: [{ key: 'total', minimum: 700 }] },
+  };
+  await createCase(account);
+  for (const [path, fields] of Object.entries(fieldsByPath)) await account.putRecord(path, fields);
+  await expect.poll(() => account.listItems('/files')).toMatchObject([{ processingState: 'ready' }]);
+  const listRecords = () =>
+    Promise.all(['/case-logs', '/files', ...Object.keys(fieldsByPath)].map((path) => account.listItems(path)));
+  const expected = await listRecords();
+  await openTile(page, account, 'Settings');
+
+  await findRow(page, 'Graduate').click();
+  await confirmDialog(page, 'Graduate');
+
+  await expect.poll(() => account.sendRequest('GET', '/me')).toMatchObject({ accountType: 'provider' });
+  expect(await listRecords()).toEqual(expected);
+  await openTile(page, account, 'Case log');
+  await expectText(page, 'Intra-abdominal');
+});
+
+test('a program assigns a milestone and sees it checked', async ({ page }) => {
+  const program = await createOrganization({ type: 'program' });
+  const trainee = await program.addMember(await createTrainee());
+  await trainee.updateSharing({ sharesMilestones: true });
+  await openMemberRecord(page, program.admin, 'Dana Whitfield');
+  await findRow(page, 'Assign a milestone').click();
+  await fillField(page, 'Milestone', 'Take the SEE');
+  await pressButton(page, 'Assign');
+  await expectText(page, 'Assigned to 1 trainee');
+
+  await openApp(page, trainee.account);
+  await openTab(page, 'Progress');
+  await page.getByRole('checkbox', { name: 'Take the SEE' }).click();
+  await expectText(page, '1 of 1');
+
+  await openMemberRecord(page, program.admin, 'Dana Whitfield');
+  await findRow(page, 'Milestones').click();
+  await expectText(page, /^Done \w+ \d+/);
+});
+
+test('a trainee shares the portfolio with the program', async ({ page }) => {
+  const program = await createOrganization({ type: 'program' });
+  const { account } = await program.addMember(await createTrainee());
+  const transcript = await account.createCredential({ category: 'transcript', title: 'Official transcript' });
+  await account.createCredential({ category: 'immunization', title: 'MMR' });
+  await openApp(page, account);
+  await openTab(page, 'Progress');
+
+  await findRow(page, 'Share with your program').click();
+  await pressButton(page, 'Share 1 credential');
+
+  await expect.poll(() => account.listItems('/memberships')).toMatchObject([{ credentialIds: [transcript.id] }]);
 });

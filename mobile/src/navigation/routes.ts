@@ -13,6 +13,7 @@ import { creditRoutes } from '@/features/credits/routes';
 import { documentRoutes } from '@/features/documents/routes';
 import { expenseRoutes } from '@/features/expenses/routes';
 import { inboxRoutes } from '@/features/inbox/routes';
+import { memberRecordRoutes } from '@/features/memberRecord/routes';
 import { moreRoutes } from '@/features/more/routes';
 import { offlineRoutes } from '@/features/offline/routes';
 import { packetRoutes } from '@/features/packets/routes';
@@ -31,6 +32,7 @@ const featureRoutes: FeatureRoutes[] = [
   documentRoutes,
   expenseRoutes,
   inboxRoutes,
+  memberRecordRoutes,
   membershipRoutes,
   moreRoutes,
   offlineRoutes,

@@ -26,9 +26,10 @@ export function compareCodeUnits(first: string, second: string): number {
 
 /** Returns the latest date first, and within a date the latest edit first. */
 export function sortNewestFirst<Item extends { date?: string; updatedAt: string }>(records: readonly Item[]): Item[] {
-  return [...records].sort(
-    (first, second) =>
-      compareCodeUnits(second.date ?? '', first.date ?? '') ||
-      Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
-  );
+  // Sorting days, and then the few records of each, takes far fewer comparisons than one sort of every record.
+  return groupBy(records, ({ date = '' }) => date)
+    .sort((first, second) => compareCodeUnits(second[0], first[0]))
+    .flatMap(([, dayRecords]) =>
+      dayRecords.sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
+    );
 }

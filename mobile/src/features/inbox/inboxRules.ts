@@ -16,6 +16,7 @@ const KIND_ICONS: Record<string, IconName> = {
   milestone: 'flag',
   form: 'create',
   message: 'chatbubble',
+  milestone: 'flag',
   shift: 'calendar',
   timesheet: 'time',
   packet: 'folder-open',

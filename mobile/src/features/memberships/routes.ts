@@ -10,7 +10,8 @@ declare global {
   interface RouteParams {
     Memberships: undefined;
     Membership: { memberId: string };
-    ChooseSharedCredentials: { memberId: string };
+    /** `suggestedIds` are credentials to preselect for the member to confirm. */
+    ChooseSharedCredentials: { memberId: string; suggestedIds?: string[] };
     AccessHistory: { memberId: string };
     Requirements: undefined;
   }

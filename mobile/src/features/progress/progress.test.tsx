@@ -45,3 +45,12 @@ it('starts a portfolio packet with the transcript, the resume and case totals', 
     ]),
   );
 });
+
+it('keeps a trainee’s transcripts, evaluations and certifications together in the Wallet', async () => {
+  const categories = ['transcript', 'evaluation', 'certification'] as const;
+
+  await renderTraineeTab('Wallet', { '/credentials': categories.map((category) => buildCredential({ category })) });
+
+  expect(await screen.findByRole('heading', { name: 'Portfolio' })).toBeVisible();
+  expect(screen.queryByRole('heading', { name: /Transcripts|Evaluations|Certifications/ })).toBeNull();
+});

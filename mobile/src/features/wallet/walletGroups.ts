@@ -1,9 +1,11 @@
 import type { MissingItem } from '@/features/requirements/requirementRules';
 import type { Credential, CredentialStatus } from '@/api/schema.gen';
 import type { ListGroup } from '@/components/layout/GroupedList';
+import type { TextButtonProps } from '@/components/ui/TextButton';
 import { STATE_NAMES } from '@/config/states';
 import { compareText, matchesSearch } from '@/utils/text';
 
+import { selectPortfolio } from './portfolio';
 import { CATEGORIES, CATEGORY_OPTIONS, formatCredentialTitle } from './presentation';
 
 /** Archived credentials have no status for counting and filtering. */
@@ -36,17 +38,24 @@ export function groupByCategory(credentials: Credential[]): ListGroup<Credential
   ];
 }
 
-/** Pins expired and expiring credentials, earliest expiry first, and then missing ones above the categories. */
+/**
+ * Pins expired and expiring credentials, earliest expiry first, and then missing ones above the categories.
+ * With `portfolioAction`, a trainee's portfolio comes next, as one group with that action.
+ */
 export function buildWalletGroups(
   credentials: Credential[],
   missingItems: MissingItem[],
+  portfolioAction?: TextButtonProps,
 ): ListGroup<Credential | MissingItem>[] {
   const pinned = credentials
     .filter(needsAttention)
     .sort((first, second) => compareText(first.expiresOn ?? '', second.expiresOn ?? ''));
+  const unpinned = credentials.filter((credential) => !needsAttention(credential));
+  const portfolio = portfolioAction ? selectPortfolio(unpinned) : [];
   return [
     { header: { title: 'Needs attention' }, items: [...pinned, ...missingItems] },
-    ...groupByCategory(credentials.filter((credential) => !needsAttention(credential))),
+    { header: { title: 'Portfolio', action: portfolioAction }, items: portfolio },
+    ...groupByCategory(unpinned.filter((credential) => !portfolio.includes(credential))),
   ];
 }
 

@@ -12,6 +12,8 @@ import { FloatingButton } from '@/components/ui/FloatingButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { SyncStatus } from '@/components/ui/SyncStatus';
 import type { ScreenProps } from '@/config/routes';
+import { useMilestones } from '@/features/progress/hooks/useMilestones';
+import { formatCompletion } from '@/features/progress/milestoneRules';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useToday } from '@/hooks/useToday';
 import { formatCount } from '@/utils/text';
@@ -22,6 +24,7 @@ import { buildTimeline } from '../timeline';
 
 export function CareerScreen({ navigation }: ScreenProps<'Career'>): ReactNode {
   const query = useCareer();
+  const { data: milestones = [] } = useMilestones();
   const today = useToday();
   const addSheet = useDisclosure();
   const timeline = query.data ? buildTimeline(query.data, today) : [];
@@ -51,6 +54,14 @@ export function CareerScreen({ navigation }: ScreenProps<'Career'>): ReactNode {
                   >
                     {resume && <SyncStatus recordId={resume.id} />}
                   </ListRow>
+                  {milestones.length > 0 && (
+                    <ListRow
+                      icon="flag"
+                      title="Milestones"
+                      subtitle={`${formatCompletion(milestones)} done`}
+                      onPress={() => navigation.navigate('Milestones')}
+                    />
+                  )}
                 </RowGroup>
                 {gapCount > 0 && (
                   <Banner

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { Member } from '@/api/schema.gen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
 import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -15,13 +16,18 @@ const PARTS = [
   { grant: 'sharesResume', screen: 'MemberResume', title: 'Resume', icon: 'briefcase', isForProgram: false },
 ] as const;
 
-export function MemberRecordSection({ member }: { member: Member }): ReactNode {
+export function MemberRecordSection({
+  member,
+  onRefresh,
+}: {
+  member: Member;
+  onRefresh: () => Promise<unknown>;
+}): ReactNode {
   const navigation = useNavigation();
   const isProgram = useOrganization().type === 'program';
-  if (member.status !== 'active' || !member.isClinical) return null;
 
   return (
-    <>
+    <ScrollBody onRefresh={onRefresh}>
       <SectionHeader title="Professional record" />
       <RowGroup>
         {PARTS.map(({ grant, screen, isForProgram, ...row }) =>
@@ -38,7 +44,7 @@ export function MemberRecordSection({ member }: { member: Member }): ReactNode {
             )
           ),
         )}
-        {isProgram && (
+        {isProgram && member.status === 'active' && (
           <ListRow
             icon="add"
             title="Assign a milestone"
@@ -46,6 +52,6 @@ export function MemberRecordSection({ member }: { member: Member }): ReactNode {
           />
         )}
       </RowGroup>
-    </>
+    </ScrollBody>
   );
 }

@@ -30,10 +30,11 @@ interface SharingFormProps {
   membership: Membership;
   credentials: Credential[];
   requiredIds: string[];
+  suggestedIds: string[];
 }
 
 export function ChooseSharedCredentialsScreen({ route }: ScreenProps<'ChooseSharedCredentials'>): ReactNode {
-  const { memberId } = route.params;
+  const { memberId, suggestedIds = [] } = route.params;
   const { data, error, refetch } = useOwnRequirements();
   // Right after joining, the cached list does not have this membership yet, which counts as loading.
   const requirements = { data: data?.find((entry) => entry.memberId === memberId), error, refetch };
@@ -44,7 +45,12 @@ export function ChooseSharedCredentialsScreen({ route }: ScreenProps<'ChooseShar
       {(membership) => (
         <LoadedContent query={query} fallbackHeader={header}>
           {([credentials, { requiredCredentialIds }]) => (
-            <SharingForm membership={membership} credentials={credentials} requiredIds={requiredCredentialIds} />
+            <SharingForm
+              membership={membership}
+              credentials={credentials}
+              requiredIds={requiredCredentialIds}
+              suggestedIds={suggestedIds}
+            />
           )}
         </LoadedContent>
       )}
@@ -52,14 +58,16 @@ export function ChooseSharedCredentialsScreen({ route }: ScreenProps<'ChooseShar
   );
 }
 
-function SharingForm({ membership, credentials, requiredIds }: SharingFormProps): ReactNode {
+function SharingForm({ membership, credentials, requiredIds, suggestedIds }: SharingFormProps): ReactNode {
   const navigation = useNavigation();
   const showToast = useToast();
   const today = useToday();
   const updateSharing = useUpdateSharing(membership.id);
   // Preselecting only when consent is turned on keeps a later visit from restoring a withdrawn credential.
   const preselectedIds = membership.shareConsent ? [] : requiredIds;
-  const form = useZodForm(schema, { credentialIds: [...new Set([...membership.credentialIds, ...preselectedIds])] });
+  const form = useZodForm(schema, {
+    credentialIds: [...new Set([...membership.credentialIds, ...preselectedIds, ...suggestedIds])],
+  });
   const { value: selectedIds, onChange } = useController({ control: form.control, name: 'credentialIds' }).field;
 
   async function saveSharing({ credentialIds }: z.infer<typeof schema>): Promise<void> {

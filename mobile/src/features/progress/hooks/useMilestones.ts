@@ -1,3 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+
 import type { Milestone, MilestoneInput } from '@/api/schema.gen';
 import type { ValuesOf, WritableResource } from '@/sync/resource';
 import { useRecords } from '@/sync/useRecords';
@@ -11,6 +14,10 @@ export const milestoneResource: WritableResource<Milestone, ValuesOf<MilestoneIn
   requestDelete: (api, id) => api.DELETE('/milestones/{id}', { params: { path: { id } } }),
 };
 
+/** Refetches whenever the screen gains focus, since a program can assign a milestone at any time. */
 export function useMilestones(): Loadable<Milestone[]> {
-  return useRecords(milestoneResource);
+  const query = useRecords(milestoneResource);
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  return query;
 }

@@ -5,30 +5,30 @@ import { Header } from '@/components/layout/Header';
 import { HeaderStats } from '@/components/layout/HeaderStats';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
-import { RowGroup } from '@/components/ui/Card';
-import { ListRow } from '@/components/ui/ListRow';
-import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { ScreenProps } from '@/config/routes';
 import { CaseTargetsCard } from '@/features/caselog/components/CaseTargetsCard';
 import { useCaseTargets } from '@/features/caselog/hooks/useCaseTargets';
+import { useOwnRequirements } from '@/features/requirements/hooks/useOwnRequirements';
 import { useCredentials } from '@/features/wallet/hooks/useCredentials';
-import { buildPortfolioPacket } from '@/features/wallet/portfolio';
 import { combineLoadables } from '@/utils/loadable';
 
+import { PortfolioActions } from '../components/PortfolioActions';
+import { RequirementsCard } from '../components/RequirementsCard';
 import { UpcomingMilestones } from '../components/UpcomingMilestones';
 import { useMilestones } from '../hooks/useMilestones';
 import { formatCompletion } from '../milestoneRules';
 
-export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactNode {
+const HEADER_TEXT = { eyebrow: 'On the way to graduation', title: 'Progress' };
+
+export function ProgressScreen(): ReactNode {
   const query = combineLoadables(combineLoadables(useMilestones(), useCaseTargets()), useCredentials());
-  const headerText = { eyebrow: 'On the way to graduation', title: 'Progress' };
+  const requirements = useOwnRequirements();
 
   return (
-    <LoadedContent query={query} fallbackHeader={<Header {...headerText} />}>
+    <LoadedContent query={query} fallbackHeader={<Header {...HEADER_TEXT} />}>
       {([[milestones, targets], credentials]) => (
         <Screen
           header={
-            <Header {...headerText}>
+            <Header {...HEADER_TEXT}>
               <HeaderStats
                 stats={[
                   { label: 'Milestones done', value: formatCompletion(milestones) },
@@ -38,18 +38,11 @@ export function ProgressScreen({ navigation }: ScreenProps<'Progress'>): ReactNo
             </Header>
           }
         >
-          <ScrollBody onRefresh={query.refetch}>
+          <ScrollBody onRefresh={() => Promise.all([query.refetch(), requirements.refetch()])}>
             <UpcomingMilestones milestones={milestones} />
+            <RequirementsCard query={requirements} />
             <CaseTargetsCard />
-            <SectionHeader title="Portfolio" />
-            <RowGroup>
-              <ListRow
-                icon="folder-open"
-                title="Start a portfolio packet"
-                subtitle="Transcripts, evaluations, certifications, resume and case totals, ready for employers"
-                onPress={() => navigation.navigate('AddPacket', buildPortfolioPacket(credentials))}
-              />
-            </RowGroup>
+            <PortfolioActions credentials={credentials} />
           </ScrollBody>
         </Screen>
       )}

@@ -7,6 +7,7 @@ import { Header } from '@/components/layout/Header';
 import { PersonSummary } from '@/components/layout/PersonSummary';
 import { Screen } from '@/components/layout/Screen';
 import type { ScreenProps } from '@/config/routes';
+import { MemberRecordSection } from '@/features/memberRecord/components/MemberRecordSection';
 import { describeMember } from '@/features/organization/memberRules';
 import { ActivityList } from '@/features/reports/components/ActivityList';
 import { useActivity } from '@/features/reports/hooks/useReports';
@@ -45,6 +46,7 @@ function MemberDetail({
   const tabs = [
     { label: 'Credentials', body: <MemberCredentials compliance={compliance} onRefresh={onRefresh} /> },
     { label: 'Checklists', body: <MemberChecklists compliance={compliance} onRefresh={onRefresh} /> },
+    { label: 'Record', body: <MemberRecordSection member={member} onRefresh={onRefresh} /> },
     { label: 'Files', body: <MemberFiles memberId={member.id} /> },
     { label: 'Activity', body: <MemberActivity memberId={member.id} /> },
   ];

@@ -15,6 +15,7 @@ import { STATE_NAMES } from '@/config/states';
 import { PROFESSION_LABELS } from '@/features/account/professions';
 import { useFacilities } from '@/features/organization/hooks/useFacilities';
 import { WorkspaceSwitcher } from '@/features/workspace/components/WorkspaceSwitcher';
+import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useToday } from '@/hooks/useToday';
@@ -33,6 +34,7 @@ const STATE_CHIPS: { value: ComplianceState | undefined; label: string }[] = [
 
 export function RosterScreen({ navigation, route }: ScreenProps<'Roster'>): ReactNode {
   const today = useToday();
+  const isProgram = useWorkspace().kind === 'program';
   const filterSheet = useDisclosure();
   const facilities = useFacilities().data ?? [];
   const [filter, setFilter] = useState<RosterFilter>(route.params ?? {});
@@ -54,6 +56,11 @@ export function RosterScreen({ navigation, route }: ScreenProps<'Roster'>): Reac
         actions={[
           { icon: 'person-add', title: 'Invite people', onPress: inviteMembers },
           { icon: 'checkbox', title: 'Assign a checklist', onPress: () => navigation.navigate('AssignChecklist') },
+          isProgram && {
+            icon: 'flag',
+            title: 'Assign a milestone',
+            onPress: () => navigation.navigate('AssignMilestone'),
+          },
           {
             icon: 'mail',
             title: 'Invitations, admins and former members',

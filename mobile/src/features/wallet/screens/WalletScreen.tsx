@@ -30,6 +30,7 @@ import { EmptyWallet } from '../components/EmptyWallet';
 import { formatGreeting } from '../greeting';
 import { useCatalog } from '../hooks/useCatalog';
 import { useCredentials } from '../hooks/useCredentials';
+import { buildPortfolioPacket } from '../portfolio';
 import { STATUS_PILLS } from '../presentation';
 import { buildWalletGroups, filterByStatus, searchCredentials } from '../walletGroups';
 
@@ -44,7 +45,7 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactNode {
   const missingItems = listMissingItems(requirements.data ?? []);
   const hasItems = credentials.length + missingItems.length > 0;
   const notices = useOrganizationNotices();
-  const { organizations } = useWorkspace();
+  const { kind, organizations } = useWorkspace();
   const refreshMemberships = useRefreshMemberships();
   const catalog = useCatalog();
   const today = useToday();
@@ -69,6 +70,11 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactNode {
     isSelected: status === selectedStatus,
     onPress: () => setSelectedStatus(status === selectedStatus ? null : status),
   }));
+
+  const portfolioAction = {
+    label: 'Start a packet',
+    onPress: () => navigation.navigate('AddPacket', buildPortfolioPacket(credentials)),
+  };
 
   function resetFilters(newSearchText: string | null): void {
     setSelectedStatus(null);
@@ -109,7 +115,7 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactNode {
             hasFloatingButton
             onRefresh={() => Promise.all([query.refetch(), requirements.refetch(), refreshMemberships()])}
             header={notices}
-            groups={buildWalletGroups(matches, missingMatches)}
+            groups={buildWalletGroups(matches, missingMatches, kind === 'trainee' ? portfolioAction : undefined)}
             renderRow={(item) =>
               'prefill' in item ? (
                 <MissingItemRow item={item} />
