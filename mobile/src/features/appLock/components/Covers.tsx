@@ -30,7 +30,7 @@ export function PrivacyCover({ title, message, action }: PrivacyCoverProps): Rea
             <Logo size={72} />
           </View>
         </View>
-        <Text variant="title" color="onBrand" align="center">
+        <Text role={action ? 'heading' : undefined} variant="title" color="onBrand" align="center">
           {title}
         </Text>
         {message ? (
