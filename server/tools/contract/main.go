@@ -12,6 +12,7 @@ import (
 	"path"
 	"path/filepath"
 	"regexp"
+	"runtime"
 	"slices"
 	"strings"
 
@@ -72,7 +73,12 @@ func writePathIndex(specPaths []string) error {
 }
 
 func generatePackages(ctx context.Context, specPaths []string) error {
+	generatorPath, err := buildGenerator(ctx)
+	if err != nil {
+		return fmt.Errorf("build oapi-codegen: %w", err)
+	}
 	var group errgroup.Group
+	group.SetLimit(runtime.NumCPU())
 	for _, specPath := range specPaths {
 		group.Go(func() error {
 			importMappings, err := listImportMappings(specPath)
@@ -83,7 +89,7 @@ func generatePackages(ctx context.Context, specPaths []string) error {
 			if err := os.MkdirAll(directory, 0o750); err != nil {
 				return err
 			}
-			output, err := exec.CommandContext(ctx, "go", "tool", "-modfile=tools/generate.mod", "oapi-codegen",
+			output, err := exec.CommandContext(ctx, generatorPath,
 				"-config", "tools/oapi-codegen.yaml", "-import-mapping", strings.Join(importMappings, ","),
 				"-package", path.Base(directory), "-o", path.Join(directory, "api.gen.go"), specPath).CombinedOutput()
 			if err != nil {
@@ -96,6 +102,17 @@ func generatePackages(ctx context.Context, specPaths []string) error {
 		})
 	}
 	return group.Wait()
+}
+
+// buildGenerator returns the path of oapi-codegen, which `go tool` takes longer to resolve than to run.
+func buildGenerator(ctx context.Context) (string, error) {
+	arguments := []string{"tool", "-n", "-modfile=tools/generate.mod", "oapi-codegen"}
+	// The call that builds the tool prints a temporary path. A later call prints the cached one.
+	if err := exec.CommandContext(ctx, "go", arguments...).Run(); err != nil {
+		return "", err
+	}
+	output, err := exec.CommandContext(ctx, "go", arguments...).Output()
+	return strings.TrimSpace(string(output)), err
 }
 
 // listImportMappings maps each file that specPath refers to, as "<file>:<import path>".
