@@ -97,12 +97,12 @@ func TestFillApplication_ShowsEveryAnswerInAPacket(t *testing.T) {
 	owner := server.CreateUser()
 	path := uploadForm(owner, field{Name: "Address"})
 
-	filled := servertest.Decode[document.Document](owner.Post(path, buildAnswers(answer{Value: "12 Peña (rear) \\ O’Neil St"})))
+	filled := servertest.Decode[document.Document](owner.Post(path, buildAnswers(answer{Value: "12 Nguyễn (rear) \\ O’Neil St"})))
 
 	server.RunJobs()
 	packet := owner.CreatePacket(servertest.Object{"documentIds": []uuid.UUID{filled.ID}})
 	pageText := lo.LastOrEmpty(servertest.ExtractPageTexts(t, owner.Get("/packets/"+packet.ID.String()+"/pdf").RequireSuccess()))
-	assert.Contains(t, pageText, "12 Peña (rear) \\ O’Neil St")
+	assert.Contains(t, pageText, "12 Nguyễn (rear) \\ O’Neil St")
 	assert.Contains(t, pageText, "Locum")
 	assert.Equal(t, 2, strings.Count(pageText, "X"))
 }

@@ -15,6 +15,7 @@ import (
 const (
 	multilineFlag enums.FPDF_FORMFLAG = 1 << 12
 	passwordFlag  enums.FPDF_FORMFLAG = 1 << 13
+	combFlag      enums.FPDF_FORMFLAG = 1 << 24
 )
 
 // widget is one appearance of a field on a page. A button has one option: the value that checks it.
@@ -23,6 +24,9 @@ type widget struct {
 	annotation references.FPDF_ANNOTATION
 	fieldType  enums.FPDF_FORMFIELD_TYPE
 	rectangle  structs.FPDF_FS_RECTF
+	isComb     bool
+	// alignment is 0 for left, 0.5 for centered and 1 for right.
+	alignment float64
 }
 
 func (w widget) isButton() bool {
@@ -94,10 +98,8 @@ func (d openDocument) readWidget(page formPage, index int) (result widget, isEdi
 	}
 	switch result.fieldType {
 	case enums.FPDF_FORMFIELD_TYPE_TEXTFIELD:
-		// PDFium reports an absent key as an error.
-		if maxLength, err := d.pdfium.FPDFAnnot_GetNumberValue(&requests.FPDFAnnot_GetNumberValue{Annotation: opened.Annotation, Key: "MaxLen"}); err == nil {
-			result.MaxLength = int(maxLength.Value)
-		}
+		result.MaxLength, result.isComb = int(d.getNumber(opened.Annotation, "MaxLen")), field.Flags&combFlag != 0
+		result.alignment = lo.Clamp(d.getNumber(opened.Annotation, "Q")/2, 0, 1)
 		return result, true, nil
 	case enums.FPDF_FORMFIELD_TYPE_CHECKBOX, enums.FPDF_FORMFIELD_TYPE_RADIOBUTTON:
 		err = d.readButtonState(target, &result)
@@ -105,6 +107,15 @@ func (d openDocument) readWidget(page formPage, index int) (result widget, isEdi
 		err = d.readListOptions(target, &result)
 	}
 	return result, len(result.Options) > 0, err
+}
+
+// getNumber returns 0 for an absent key, which PDFium reports as an error.
+func (d openDocument) getNumber(annotation references.FPDF_ANNOTATION, key string) float64 {
+	number, err := d.pdfium.FPDFAnnot_GetNumberValue(&requests.FPDFAnnot_GetNumberValue{Annotation: annotation, Key: key})
+	if err != nil {
+		return 0
+	}
+	return float64(number.Value)
 }
 
 // getFieldName returns an empty name for a widget that belongs to no field.
