@@ -56,6 +56,12 @@ paths:
   /credentials: { $ref: 'credential.yaml#/paths/~1credentials' }
   /credentials/{id}: { $ref: 'credential.yaml#/paths/~1credentials~1{id}' }
   /credentials/{id}/versions: { $ref: 'credential.yaml#/paths/~1credentials~1{id}~1versions' }
+  /imports: { $ref: 'dataimport.yaml#/paths/~1imports' }
+  /imports/{id}: { $ref: 'dataimport.yaml#/paths/~1imports~1{id}' }
+  /imports/{id}/settings: { $ref: 'dataimport.yaml#/paths/~1imports~1{id}~1settings' }
+  /imports/{id}/entries: { $ref: 'dataimport.yaml#/paths/~1imports~1{id}~1entries' }
+  /imports/{id}/commit: { $ref: 'dataimport.yaml#/paths/~1imports~1{id}~1commit' }
+  /credential-offers: { $ref: 'dataimport.yaml#/paths/~1credential-offers' }
   /files: { $ref: 'document.yaml#/paths/~1files' }
   /files/{id}: { $ref: 'document.yaml#/paths/~1files~1{id}' }
   /files/{id}/references: { $ref: 'document.yaml#/paths/~1files~1{id}~1references' }

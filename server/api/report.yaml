@@ -111,7 +111,7 @@ components:
   schemas:
     Expiration:
       type: object
-      required: [id, memberId, memberName, memberEmail, category, title, expiresOn, status]
+      required: [id, memberId, memberName, memberEmail, category, title, expiresOn, status, isImported]
       properties:
         id: { type: string, format: uuid, description: The id of the credential. }
         memberId: { type: string, format: uuid }
@@ -122,6 +122,7 @@ components:
         state: { $ref: 'common.yaml#/components/schemas/StateCode' }
         expiresOn: { type: string, format: date }
         status: { $ref: 'common.yaml#/components/schemas/CredentialStatus' }
+        isImported: { type: boolean, description: The date comes from a roster file and belongs to an open invitation. }
     ActivityEvent:
       type: object
       required: [id, occurredAt, action, summary, actorName]

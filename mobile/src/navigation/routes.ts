@@ -6,12 +6,14 @@ import { rosterRoutes } from '@/features/roster/routes';
 import { vaultRoutes } from '@/features/vault/routes';
 import type { FeatureRoutes, LinkMap, ScreenMap } from '@/config/routes';
 import { accountRoutes } from '@/features/account/routes';
+import { applicationRoutes } from '@/features/applications/routes';
 import { appLockRoutes } from '@/features/appLock/routes';
 import { careerRoutes } from '@/features/career/routes';
 import { caseLogRoutes } from '@/features/caselog/routes';
 import { creditRoutes } from '@/features/credits/routes';
 import { documentRoutes } from '@/features/documents/routes';
 import { expenseRoutes } from '@/features/expenses/routes';
+import { importRoutes } from '@/features/imports/routes';
 import { inboxRoutes } from '@/features/inbox/routes';
 import { memberRecordRoutes } from '@/features/memberRecord/routes';
 import { moreRoutes } from '@/features/more/routes';
@@ -24,6 +26,7 @@ import { walletRoutes } from '@/features/wallet/routes';
 
 const featureRoutes: FeatureRoutes[] = [
   accountRoutes,
+  applicationRoutes,
   appLockRoutes,
   careerRoutes,
   caseLogRoutes,
@@ -31,6 +34,7 @@ const featureRoutes: FeatureRoutes[] = [
   dashboardRoutes,
   documentRoutes,
   expenseRoutes,
+  importRoutes,
   inboxRoutes,
   memberRecordRoutes,
   membershipRoutes,

@@ -43,6 +43,7 @@ func CreateSampleData(ctx context.Context, instance *localapp.Instance) error {
 	s.createProfessionalRecords()
 	s.createOrganizations()
 	s.grantProfessionalRecords()
+	s.createApplication()
 	return instance.RunJobs(ctx)
 }
 

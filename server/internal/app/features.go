@@ -11,6 +11,7 @@ import (
 	"capnora.app/server/internal/feature/certificate"
 	"capnora.app/server/internal/feature/compliance"
 	"capnora.app/server/internal/feature/credential"
+	"capnora.app/server/internal/feature/dataimport"
 	"capnora.app/server/internal/feature/document"
 	"capnora.app/server/internal/feature/expense"
 	"capnora.app/server/internal/feature/form"
@@ -46,6 +47,7 @@ func registerFeatures(registry *feature.Registry, dependencies feature.Dependenc
 	certificate.Register(registry, dependencies)
 	compliance.Register(registry, dependencies)
 	credential.Register(registry, dependencies)
+	dataimport.Register(registry, dependencies)
 	document.Register(registry, dependencies)
 	expense.Register(registry, dependencies)
 	form.Register(registry, dependencies)

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import type { CatalogEntry, Credential, CredentialCategory, CredentialInput, CreditType } from '@/api/schema.gen';
+import type {
+  CatalogEntry,
+  Credential,
+  CredentialCategory,
+  CredentialInput,
+  CredentialSuggestion,
+  CreditType,
+} from '@/api/schema.gen';
 import type { ValuesOf } from '@/sync/resource';
 
 import { findCatalogEntry, suggestIssuer } from './catalogRules';
@@ -38,7 +45,7 @@ export const credentialSchema = z
 
 export type CredentialFormValues = z.infer<typeof credentialSchema>;
 
-export type CredentialPrefill = Partial<Pick<Credential, 'category' | 'title' | 'state' | 'issuedOn' | 'fileIds'>>;
+export type CredentialPrefill = CredentialSuggestion & { fileIds?: string[] };
 
 export function toFormValues(credential: Partial<Credential>): CredentialFormValues {
   return {

@@ -12,7 +12,7 @@ declare global {
     CredentialDetail: { credentialId: string };
     EarlierVersions: { credentialId: string };
     /** A caller that needs to find the new credential afterwards chooses its id. */
-    AddCredential: { prefill?: CredentialPrefill; credentialId?: string } | undefined;
+    AddCredential: { prefill?: CredentialPrefill; credentialId?: string; isSuggested?: boolean } | undefined;
     EditCredential: { credentialId: string };
     RenewCredential: { credentialId: string };
   }

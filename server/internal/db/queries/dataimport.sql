@@ -67,3 +67,7 @@ ORDER BY o.name, c.title, c.id;
 
 -- name: DeleteImportedCredentials :exec
 DELETE FROM imported_credentials WHERE id = ANY (@ids::uuid[]);
+
+-- name: CountImportedExpirations :many
+SELECT date_trunc('month', expires_on::timestamp)::date AS month, count(*)::integer AS count
+FROM invitation_credentials WHERE organization_id = @organization_id AND expires_on >= @today::date GROUP BY 1;

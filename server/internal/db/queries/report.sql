@@ -1,10 +1,15 @@
 -- name: ListExpirations :many
 SELECT s.id, s.member_id, s.category, s.title, s.state, s.expires_on::date AS expires_on,
-       m.name AS member_name, m.email, m.time_zone
+       m.name AS member_name, m.email, m.time_zone, false AS is_imported
 FROM shared_credentials s JOIN member_records m ON m.id = s.member_id
 WHERE s.organization_id = @organization_id AND NOT s.archived AND s.expires_on <= @last_date::date
   AND (s.expires_on, s.id) > (@after_date::date, @after_id::uuid)
-ORDER BY s.expires_on, s.id LIMIT @row_limit::integer;
+UNION ALL
+SELECT i.id, i.member_id, i.category, i.title, i.state, i.expires_on, i.person_name, i.invite_email, o.time_zone, true
+FROM invitation_credentials i JOIN organizations o ON o.id = i.organization_id
+WHERE i.organization_id = @organization_id AND i.expires_on <= @last_date::date
+  AND (i.expires_on, i.id) > (@after_date::date, @after_id::uuid)
+ORDER BY expires_on, id LIMIT @row_limit::integer;
 
 -- name: ListActivity :many
 -- Only the member themselves sees the detail of an event whose credential is not shared.

@@ -58,6 +58,10 @@ func summarizeOrganization(ctx context.Context, queries *db.Queries, administere
 		return Dashboard{}, err
 	}
 	today, err := organization.GetToday(administered, now)
+	if err != nil {
+		return Dashboard{}, err
+	}
+	imported, err := queries.CountImportedExpirations(ctx, db.CountImportedExpirationsParams{OrganizationID: administered.ID, Today: today})
 	evidence := lo.Map(members, func(member db.MemberRecord, _ int) *requirement.Evidence { return snapshot.Evidence[member.ID] })
 	entries := lo.Map(evidence, func(member *requirement.Evidence, _ int) RosterEntry { return buildRosterEntry(member) })
 	counts := lo.CountValuesBy(entries, func(entry RosterEntry) ComplianceState { return entry.Summary.State })
@@ -67,14 +71,14 @@ func summarizeOrganization(ctx context.Context, queries *db.Queries, administere
 			Compliant: counts[ComplianceStateCompliant], Expiring: counts[ComplianceStateExpiring], Expired: counts[ComplianceStateExpired],
 			Incomplete: counts[ComplianceStateIncomplete], NotSharing: counts[ComplianceStateNotSharing],
 		},
-		ExpirationsByMonth: countExpirationsByMonth(evidence, today),
+		ExpirationsByMonth: countExpirationsByMonth(evidence, imported, today),
 		NeedsAttention:     selectMostUrgent(entries),
 	}, err
 }
 
-func countExpirationsByMonth(members []*requirement.Evidence, today calendar.Date) []MonthlyExpirations {
+func countExpirationsByMonth(members []*requirement.Evidence, imported []db.CountImportedExpirationsRow, today calendar.Date) []MonthlyExpirations {
 	year, month, _ := today.Time().Date()
-	counts := map[calendar.Date]int{}
+	counts := lo.SliceToMap(imported, func(row db.CountImportedExpirationsRow) (calendar.Date, int) { return row.Month, row.Count })
 	for _, member := range members {
 		for _, candidate := range member.Candidates {
 			if candidate.ExpiresOn != nil && !candidate.ExpiresBefore(member.Today) {

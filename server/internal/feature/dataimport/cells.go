@@ -55,7 +55,7 @@ type cellReader struct {
 func newLayout(settings ImportSettings, columns []ImportColumn, fields []field) *layout {
 	result := &layout{
 		columnIndexes: map[ImportMapping]int{}, columns: columns, fields: fields,
-		credentialTitles: lo.Compact(lo.UniqMap(settings.Mappings, func(mapping ImportMapping, _ int) string { return mapping.CredentialTitle })),
+		credentialTitles: lo.Compact(lo.Uniq(lo.Map(settings.Mappings, func(mapping ImportMapping, _ int) string { return mapping.CredentialTitle }))),
 		dateOrder:        calendar.DateOrder(lo.FromPtrOr(settings.DateOrder, ImportDateOrderMonthFirst)),
 	}
 	for index, mapping := range settings.Mappings {

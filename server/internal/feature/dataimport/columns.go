@@ -33,11 +33,11 @@ var (
 	totalsPattern         = regexp.MustCompile(`(?i)^(grand |sub)?totals?:?$`)
 )
 
-// findHeaderIndex returns the row that names the most fields, or else the widest, so titles above it are skipped.
+// findHeaderIndex returns the row that names the most fields, or else the first with two cells, so titles are skipped.
 func findHeaderIndex(rows []spreadsheet.TableRow, fields []field) (headerIndex int) {
 	bestScore := 0
 	for index, row := range rows[:min(len(rows), spreadsheet.MaxHeadingRowCount)] {
-		score := len(lo.Compact(row.Cells))
+		score := min(len(lo.Compact(row.Cells)), 2)
 		// One match is no evidence, since a title or a value can equal a column name.
 		if matchCount := len(lo.Compact(matchColumns(describeColumns(row, nil), fields))); matchCount > 1 {
 			score = matchCount * spreadsheet.MaxColumnCount

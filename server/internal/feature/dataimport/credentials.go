@@ -86,6 +86,9 @@ func readCredential(reader *cellReader) credential.CredentialInput {
 		reader.requireFields("title")
 	}
 	known, titleState, _ := catalog.RecognizeTitle(title)
+	if reader.credentialTitle == "" && known.Title == "" && len(reader.columns) > 1 && len(lo.Compact(reader.Cells)) == 1 {
+		reader.rejectField("title", "looks like a note. To import it, add a date or a number.")
+	}
 	input := credential.CredentialInput{
 		Title: cmp.Or(known.Title, title), Category: known.Category, State: readState(reader, titleState),
 		Number: lo.EmptyableToPtr(reader.readText("number", maxNumberLength)), Issuer: lo.EmptyableToPtr(reader.readText("issuer", maxNameLength)),

@@ -134,6 +134,12 @@ func TestParseTable_NamesTheCauseOfABadRow(t *testing.T) {
 	}
 }
 
+func TestParseTable_DoesNotTakeAFootnoteForACredential(t *testing.T) {
+	entries := parseEntries(t, ImportKindCredentials, cleanFiles[ImportKindCredentials]+"Last checked in May\n")
+
+	assert.Contains(t, entries[1].detail, "looks like a note")
+}
+
 func FuzzParseTable_ReturnsOnlyStorableEntries(f *testing.F) {
 	for _, file := range cleanFiles {
 		for _, varyFile := range lo.OmitByKeys(fileVariations, []string{"workbook"}) {

@@ -7,7 +7,9 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"capnora.app/server/internal/feature/compliance"
 	"capnora.app/server/internal/feature/dataimport"
+	"capnora.app/server/internal/feature/report"
 	"capnora.app/server/internal/servertest"
 	"capnora.app/server/internal/servertest/apiclient"
 )
@@ -47,6 +49,24 @@ func TestRosterImport_SendsOneInvitationToEachPerson(t *testing.T) {
 
 	require.Len(t, messages, 1)
 	assert.Equal(t, "jose@example.com", messages[0].To)
+}
+
+func TestRosterImport_ListsDatesAsImportedExpirations(t *testing.T) {
+	roster := importRoster(t)
+
+	first := servertest.DecodeItems[report.Expiration](roster.Admin.Get(roster.Path + "/expirations"))[0]
+
+	assert.Equal(t, []any{"José Peña", "ACLS", "2027-02-28", true}, []any{first.MemberName, first.Title, first.ExpiresOn.String(), first.IsImported})
+}
+
+func TestRosterImport_MakesNobodyCompliant(t *testing.T) {
+	roster := importRoster(t)
+	roster.invitee.AcceptInvitation()
+	roster.invitee.UpdateSharing(servertest.Object{"shareConsent": true})
+
+	dashboard := servertest.Decode[compliance.Dashboard](roster.Admin.Get(roster.Path + "/dashboard"))
+
+	assert.Equal(t, compliance.ComplianceCounts{Incomplete: 1}, dashboard.Counts)
 }
 
 func TestRosterImport_AddsNothingWhenRepeated(t *testing.T) {

@@ -98,7 +98,7 @@ func (h *handler) sendDigest(ctx context.Context, args sendDigestArgs) error {
 		Paragraphs: []string{summarizeExpirations(recipient.Organization, expirations)},
 		Rows: lo.Map(lo.Slice(expirations, 0, maxDigestRowCount), func(item Expiration, _ int) mail.Row {
 			verb := lo.Ternary(item.Status == apitypes.CredentialStatusExpired, " expired ", " expires ")
-			return mail.Row{Title: item.MemberName, Detail: credential.FormatTitle(item.Title, item.State) + verb + item.ExpiresOn.FormatForDisplay()}
+			return mail.Row{Title: markIfImported(item.MemberName, item), Detail: credential.FormatTitle(item.Title, item.State) + verb + item.ExpiresOn.FormatForDisplay()}
 		}),
 		Footnote: "The full list is on your Capnora dashboard.",
 	})

@@ -67,7 +67,15 @@ func listExpirations(ctx context.Context, queries *db.Queries, covered scope, af
 		items[index] = Expiration{
 			ID: row.ID, MemberID: row.MemberID, MemberName: row.MemberName, MemberEmail: row.Email, Category: apitypes.CredentialCategory(row.Category),
 			Title: row.Title, State: row.State, ExpiresOn: row.ExpiresOn, Status: credential.ComputeStatus(&row.ExpiresOn, basis),
+			IsImported: row.IsImported,
 		}
 	}
 	return items, err
+}
+
+func markIfImported(label string, item Expiration) string {
+	if item.IsImported {
+		return label + " (imported)"
+	}
+	return label
 }

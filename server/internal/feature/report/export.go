@@ -84,7 +84,8 @@ func buildExpirationTable(ctx context.Context, queries *db.Queries, covered scop
 	return table{
 		header: []string{"Member", "Email", "Credential", "State", "Expires", "Status"},
 		rows: lo.Map(items, func(item Expiration, _ int) []string {
-			return []string{item.MemberName, item.MemberEmail, item.Title, lo.FromPtr(item.State), item.ExpiresOn.String(), apitypes.StatusLabels[item.Status]}
+			status := markIfImported(apitypes.StatusLabels[item.Status], item)
+			return []string{item.MemberName, item.MemberEmail, item.Title, lo.FromPtr(item.State), item.ExpiresOn.String(), status}
 		}),
 	}, err
 }

@@ -14,8 +14,10 @@ import (
 
 // Sizes are in points, and ratios are of the font size.
 const (
-	maxFieldFontSize     = 10.0
-	minFieldFontSize     = 5.0
+	maxFieldFontSize = 10.0
+	minFieldFontSize = 5.0
+	// lowBoxFontSize keeps text legible in a box that is lower than a line.
+	lowBoxFontSize       = 7.0
 	fieldPadding         = 2.0
 	fieldLineHeightRatio = 1.15
 	capHeightRatio       = 0.73
@@ -32,7 +34,7 @@ func layOutFieldText(field fieldText, width, height float64) (fragments []textFr
 	if field.MaxLength > 0 && len([]rune(field.content)) > field.MaxLength {
 		return nil, 0
 	}
-	largestSize := lo.Clamp(height/fieldLineHeightRatio, minFieldFontSize, maxFieldFontSize)
+	largestSize := lo.Clamp(height/fieldLineHeightRatio, lowBoxFontSize, maxFieldFontSize)
 	if field.isComb && field.MaxLength > 0 {
 		return layOutComb(field, width, largestSize)
 	}

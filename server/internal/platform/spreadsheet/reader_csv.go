@@ -24,6 +24,10 @@ func readDelimitedText(content []byte) (Table, error) {
 	if err != nil {
 		return Table{}, &ReadError{Cause: CauseEncoding, RowNumber: strings.Count(source, "\n") + 1}
 	}
+	// ASCII text in UTF-16 without a byte-order mark is valid UTF-8 in which every other byte is NUL.
+	if strings.Contains(source[:min(len(source), 2)], "\x00") {
+		return Table{}, &ReadError{Cause: CauseEncoding}
+	}
 	reader := newRecordReader(source, detectDelimiter(source))
 	var table Table
 	// A line break inside a cell starts a line of the file but not a row of the sheet.

@@ -55,6 +55,7 @@ func TestReadTable_NamesTheCauseOfARefusal(t *testing.T) {
 		"":                               {Cause: spreadsheet.CauseEmpty},
 		"Name\nAnn\nJos\xE9 Pe\xF1a\n":   {Cause: spreadsheet.CauseEncoding, RowNumber: 3},
 		"a,b\n\"c,d\ne,f\n":              {Cause: spreadsheet.CauseUnclosedQuote, RowNumber: 2},
+		"N\x00a\x00":                     {Cause: spreadsheet.CauseEncoding},
 		"\xD0\xCF\x11\xE0":               {Cause: spreadsheet.CauseLegacyWorkbook},
 		"PK\x03\x04truncated":            {Cause: spreadsheet.CauseUnknownFormat},
 		strings.Repeat("a,", 201):        {Cause: spreadsheet.CauseTooManyColumns, RowNumber: 1},

@@ -36,10 +36,16 @@ func readSelectedSheet(content []byte, sheetName string) (table Table, err error
 		return err == nil && isVisible
 	})
 	for _, name := range lo.Ternary(slices.Contains(visibleNames, sheetName), []string{sheetName}, visibleNames) {
-		if table, err = readSheet(workbook, name); err != nil {
+		sheet, err := readSheet(workbook, name)
+		if err != nil {
 			return Table{}, err
 		}
-		if len(table.Rows) > 1 {
+		// A cover sheet has lines of text, but no columns.
+		hasColumns := lo.CountBy(sheet.Rows, func(row TableRow) bool { return len(row.Cells) > 1 }) > 1
+		if hasColumns || sheet.cellCount > table.cellCount {
+			table = sheet
+		}
+		if hasColumns {
 			break
 		}
 	}

@@ -101,6 +101,16 @@ export function CaseLogScreen({ navigation }: ScreenProps<'CaseLog'>): ReactNode
             hasFloatingButton
             onRefresh={query.refetch}
             header={listHeader}
+            footer={
+              <RowGroup>
+                <ListRow
+                  icon="cloud-upload"
+                  title="Import cases"
+                  subtitle="From an Excel or CSV file"
+                  onPress={() => navigation.navigate('ImportFile', { kind: 'case_log' })}
+                />
+              </RowGroup>
+            }
             groups={groups}
             renderRow={(caseLog) => <CaseRow caseLog={caseLog} />}
             emptyState={

@@ -8,6 +8,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Switch } from '@/components/ui/Switch';
 import { useMembershipChanges } from '@/features/organization/hooks/useOrganizationOperations';
+import { OfferBanner } from '@/features/wallet/components/OfferBanner';
+import { useCredentialOffers } from '@/features/wallet/hooks/useCredentialOffers';
 import { useUpdateSharing } from '@/features/workspace/hooks/useMemberships';
 import { useAction } from '@/hooks/useAction';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
@@ -27,6 +29,7 @@ const SEPARATE_GRANTS = [
 export function SharingSettings({ membership }: { membership: Membership }): ReactNode {
   const { id: memberId, organization, shareConsent, credentialIds, isOwner } = membership;
   const navigation = useNavigation();
+  const offer = useCredentialOffers().data?.find(({ memberId }) => memberId === membership.id);
   const updateSharing = useUpdateSharing(memberId);
   const { endMembership } = useMembershipChanges();
   const update = useAction(updateSharing);
@@ -53,6 +56,7 @@ export function SharingSettings({ membership }: { membership: Membership }): Rea
 
   return (
     <ScrollBody>
+      {offer && <OfferBanner offer={offer} />}
       <RowGroup>
         <ListRow
           icon={shareConsent ? 'shield-checkmark' : 'lock-closed'}

@@ -16,6 +16,8 @@ import { joinDetails } from '@/utils/text';
 
 import { useExpirations, useReportExport } from '../hooks/useReports';
 
+const IMPORTED_PILL = { label: 'Imported', icon: 'cloud-upload', tone: 'neutral' } as const;
+
 export function ExpirationsScreen({ navigation }: ScreenProps<'Expirations'>): ReactNode {
   const download = useReportExport('expirations');
   return (
@@ -45,8 +47,12 @@ export function ExpirationsScreen({ navigation }: ScreenProps<'Expirations'>): R
             leading={<Avatar name={expiration.memberName} />}
             title={expiration.memberName}
             subtitle={joinDetails(formatCredentialTitle(expiration), formatDate(expiration.expiresOn))}
-            trailing={<StatusPill {...STATUS_PILLS[expiration.status]} />}
-            onPress={() => navigation.navigate('MemberDetail', { memberId: expiration.memberId })}
+            trailing={<StatusPill {...(expiration.isImported ? IMPORTED_PILL : STATUS_PILLS[expiration.status])} />}
+            onPress={() =>
+              expiration.isImported
+                ? navigation.navigate('People', { group: 'invited' })
+                : navigation.navigate('MemberDetail', { memberId: expiration.memberId })
+            }
           />
         )}
         emptyState={

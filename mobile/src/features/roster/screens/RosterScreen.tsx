@@ -16,6 +16,7 @@ import { PROFESSION_LABELS } from '@/features/account/professions';
 import { useFacilities } from '@/features/organization/hooks/useFacilities';
 import { WorkspaceSwitcher } from '@/features/workspace/components/WorkspaceSwitcher';
 import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
+import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useToday } from '@/hooks/useToday';
@@ -34,6 +35,7 @@ const STATE_CHIPS: { value: ComplianceState | undefined; label: string }[] = [
 
 export function RosterScreen({ navigation, route }: ScreenProps<'Roster'>): ReactNode {
   const today = useToday();
+  const organizationId = useOrganization().id;
   const isProgram = useWorkspace().kind === 'program';
   const filterSheet = useDisclosure();
   const facilities = useFacilities().data ?? [];
@@ -55,6 +57,11 @@ export function RosterScreen({ navigation, route }: ScreenProps<'Roster'>): Reac
         title="Roster"
         actions={[
           { icon: 'person-add', title: 'Invite people', onPress: inviteMembers },
+          {
+            icon: 'cloud-upload',
+            title: 'Import a roster',
+            onPress: () => navigation.navigate('ImportFile', { kind: 'roster', organizationId }),
+          },
           { icon: 'checkbox', title: 'Assign a checklist', onPress: () => navigation.navigate('AssignChecklist') },
           isProgram && {
             icon: 'flag',

@@ -9,6 +9,7 @@ import { useUploads } from '@/features/documents/hooks/useUploads';
 import { useSaveRecord } from '@/sync/useSaveRecord';
 
 import { type CredentialFormValues, credentialSchema, toCredentialValues } from '../credentialForm';
+import { CertificateSuggestions } from './CertificateSuggestions';
 import { CredentialIdentityFields } from './CredentialIdentityFields';
 import { CredentialTermFields } from './CredentialTermFields';
 import { credentialResource } from '../hooks/useCredentials';
@@ -50,6 +51,7 @@ export function CredentialForm({
       <CredentialIdentityFields form={form} />
       <CredentialTermFields form={form} />
       <AttachmentsField form={form} name="fileIds" label="Attachments" uploader={uploader} />
+      <CertificateSuggestions form={form} />
     </FormScreen>
   );
 }

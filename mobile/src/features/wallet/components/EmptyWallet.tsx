@@ -39,6 +39,14 @@ export function EmptyWallet({ catalog }: { catalog: CatalogEntry[] }): ReactNode
           />
         ))}
       </RowGroup>
+      <RowGroup>
+        <ListRow
+          icon="sparkles"
+          title="Start from your files"
+          subtitle="Read PDFs or a spreadsheet"
+          onPress={() => navigation.navigate('Import')}
+        />
+      </RowGroup>
     </>
   );
 }

@@ -15,17 +15,25 @@ import { useCredentials } from '../hooks/useCredentials';
 
 export function AddCredentialScreen({ route }: ScreenProps<'AddCredential'>): ReactNode {
   const target = { id: useRecordId(route.params?.credentialId), versionId: useRecordId() };
-  const initialValues = applyCatalog(
-    toFormValues(route.params?.prefill ?? {}),
-    useCatalog(),
-    useCurrentUser().homeState,
-  );
+  const { prefill = {}, isSuggested = false } = route.params ?? {};
+  const prefilledValues = toFormValues(prefill);
+  const completedValues = applyCatalog(prefilledValues, useCatalog(), useCurrentUser().homeState);
   return (
     <CredentialForm
       title="Add credential"
       successMessage="Credential added"
       target={target}
-      initialValues={initialValues}
+      initialValues={isSuggested ? prefilledValues : completedValues}
+      notice={
+        isSuggested && (
+          <Banner
+            tone="primary"
+            icon="sparkles"
+            title="Suggested from your PDF."
+            message="Check each value before you save."
+          />
+        )
+      }
     />
   );
 }

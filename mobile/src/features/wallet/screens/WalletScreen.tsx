@@ -27,8 +27,10 @@ import { useToday } from '@/hooks/useToday';
 
 import { CredentialRow } from '../components/CredentialRow';
 import { EmptyWallet } from '../components/EmptyWallet';
+import { OfferBanner } from '../components/OfferBanner';
 import { formatGreeting } from '../greeting';
 import { useCatalog } from '../hooks/useCatalog';
+import { useCredentialOffers } from '../hooks/useCredentialOffers';
 import { useCredentials } from '../hooks/useCredentials';
 import { buildPortfolioPacket } from '../portfolio';
 import { STATUS_PILLS } from '../presentation';
@@ -48,6 +50,7 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactNode {
   const { kind, organizations } = useWorkspace();
   const refreshMemberships = useRefreshMemberships();
   const catalog = useCatalog();
+  const offer = useCredentialOffers().data?.at(0);
   const today = useToday();
   const greeting = formatGreeting(useCurrentUser().name, useServices().clock.getCurrentTime());
   /** Null while the search bar is closed. */
@@ -114,7 +117,16 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactNode {
           <GroupedList
             hasFloatingButton
             onRefresh={() => Promise.all([query.refetch(), requirements.refetch(), refreshMemberships()])}
-            header={notices}
+            header={
+              offer ? (
+                <>
+                  {notices}
+                  <OfferBanner offer={offer} />
+                </>
+              ) : (
+                notices
+              )
+            }
             groups={buildWalletGroups(matches, missingMatches, kind === 'trainee' ? portfolioAction : undefined)}
             renderRow={(item) =>
               'prefill' in item ? (

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+
+import { Header } from '@/components/layout/Header';
+import { Introduction } from '@/components/layout/Introduction';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { RowGroup } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import type { ScreenProps } from '@/config/routes';
+
+export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
+  return (
+    <Screen header={<Header title="Import" />}>
+      <ScrollBody>
+        <Introduction
+          title="Never type it twice"
+          message="Start from the files you already have. You check everything before it’s saved."
+        />
+        <SectionHeader title="From PDFs" />
+        <RowGroup>
+          <ListRow
+            icon="sparkles"
+            title="Read certificates"
+            subtitle="Pick several, and get a draft for each"
+            onPress={() => navigation.navigate('CertificateDrafts')}
+          />
+        </RowGroup>
+        <SectionHeader title="From a spreadsheet" />
+        <RowGroup>
+          <ListRow
+            icon="id-card"
+            title="Import credentials"
+            subtitle="Licenses, cards, vaccines and CE"
+            onPress={() => navigation.navigate('ImportFile', { kind: 'credentials' })}
+          />
+          <ListRow
+            icon="pulse"
+            title="Import cases"
+            subtitle="From your own sheet or another log"
+            onPress={() => navigation.navigate('ImportFile', { kind: 'case_log' })}
+          />
+        </RowGroup>
+      </ScrollBody>
+    </Screen>
+  );
+}
