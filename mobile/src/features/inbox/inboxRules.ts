@@ -13,7 +13,6 @@ const KIND_ICONS: Record<string, IconName> = {
   member: 'people',
   request: 'cloud-upload',
   review: 'shield-checkmark',
-  milestone: 'flag',
   form: 'create',
   message: 'chatbubble',
   milestone: 'flag',
