@@ -60,7 +60,7 @@ function WorkHistoryForm({ record, gap }: { record?: WorkHistory; gap?: Period }
           <Banner
             tone="primary"
             icon="information-circle"
-            message="Packets that include your work history show this reason. Your resume doesn’t."
+            message="Packets with your work history show this reason, and so does a resume you share with an organization. Your resume PDF doesn’t."
           />
           <TextField
             form={form}
