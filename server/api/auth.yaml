@@ -60,6 +60,9 @@ paths:
         '200':
           description: A new session.
           content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        '202':
+          description: The account has two-step sign-in. Continue with POST /auth/two-step/verify.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TwoStepChallenge' } } }
         default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
   /auth/login:
     post:
@@ -76,6 +79,28 @@ paths:
                 email: { $ref: 'common.yaml#/components/schemas/EmailAddress' }
                 password: { type: string }
                 deviceName: { $ref: 'common.yaml#/components/schemas/Name' }
+      responses:
+        '200':
+          description: A new session.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        '202':
+          description: The account has two-step sign-in. Continue with POST /auth/two-step/verify.
+          content: { application/json: { schema: { $ref: '#/components/schemas/TwoStepChallenge' } } }
+        default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
+  /auth/two-step/verify:
+    post:
+      operationId: verifySecondStep
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              required: [twoStepToken, code]
+              properties:
+                twoStepToken: { type: string, maxLength: 200 }
+                code: { $ref: 'twostep.yaml#/components/schemas/TwoStepCode' }
       responses:
         '200':
           description: A new session.
@@ -207,6 +232,11 @@ components:
       required: [challengeId]
       properties:
         challengeId: { type: string, format: uuid }
+    TwoStepChallenge:
+      type: object
+      required: [twoStepToken]
+      properties:
+        twoStepToken: { type: string, description: Valid for 10 minutes and one sign-in. }
     Session:
       type: object
       required: [accessToken, refreshToken, user]

@@ -22,6 +22,7 @@ paths:
   /auth/code/request: { $ref: 'auth.yaml#/paths/~1auth~1code~1request' }
   /auth/code/verify: { $ref: 'auth.yaml#/paths/~1auth~1code~1verify' }
   /auth/login: { $ref: 'auth.yaml#/paths/~1auth~1login' }
+  /auth/two-step/verify: { $ref: 'auth.yaml#/paths/~1auth~1two-step~1verify' }
   /auth/refresh: { $ref: 'auth.yaml#/paths/~1auth~1refresh' }
   /auth/logout: { $ref: 'auth.yaml#/paths/~1auth~1logout' }
   /me/password: { $ref: 'auth.yaml#/paths/~1me~1password' }
@@ -180,6 +181,12 @@ paths:
   /organizations/{id}/timesheet-approvals: { $ref: 'timeclock.yaml#/paths/~1organizations~1{id}~1timesheet-approvals' }
   /organizations/{id}/timesheet-backlog: { $ref: 'timeclock.yaml#/paths/~1organizations~1{id}~1timesheet-backlog' }
   /organizations/{id}/payroll.csv: { $ref: 'timeclock.yaml#/paths/~1organizations~1{id}~1payroll.csv' }
+  /me/two-step: { $ref: 'twostep.yaml#/paths/~1me~1two-step' }
+  /me/two-step/setup: { $ref: 'twostep.yaml#/paths/~1me~1two-step~1setup' }
+  /me/two-step/enable: { $ref: 'twostep.yaml#/paths/~1me~1two-step~1enable' }
+  /me/two-step/disable: { $ref: 'twostep.yaml#/paths/~1me~1two-step~1disable' }
+  /me/two-step/recovery-codes: { $ref: 'twostep.yaml#/paths/~1me~1two-step~1recovery-codes' }
+  /organizations/{id}/two-step-policy: { $ref: 'twostep.yaml#/paths/~1organizations~1{id}~1two-step-policy' }
   /organizations/{id}/files: { $ref: 'vault.yaml#/paths/~1organizations~1{id}~1files' }
   /organizations/{id}/files/{fileId}: { $ref: 'vault.yaml#/paths/~1organizations~1{id}~1files~1{fileId}' }
   /organizations/{id}/files/{fileId}/download: { $ref: 'vault.yaml#/paths/~1organizations~1{id}~1files~1{fileId}~1download' }

@@ -200,6 +200,7 @@ components:
         timeZone: { type: string }
         leadTimeDays: { type: integer, description: Days before expiry from which admins see a credential as expiring. }
         createdBy: { type: string, format: uuid }
+        requiresTwoStep: { type: boolean, description: Whether admins need two-step sign-in. }
     OrganizationInput:
       type: object
       required: [name, type, timeZone]

@@ -32,6 +32,7 @@ func mountMailbox(instance *localapp.Instance) {
 		}
 	}
 	instance.Router.Get("/dev/mail", httpserver.HandleErrors(func(w http.ResponseWriter, _ *http.Request) error {
+		w.Header().Set("Content-Security-Policy", "default-src 'none'; style-src 'unsafe-inline'; img-src data:")
 		return mailboxPage.Execute(w, lo.Slice(instance.Mailbox.ListMessages(), 0, shownMessageCount))
 	}))
 	instance.Router.Get("/dev/mail.json", httpserver.HandleErrors(func(w http.ResponseWriter, _ *http.Request) error {

@@ -12,6 +12,7 @@ import (
 	"capnora.app/server/internal/db"
 	"capnora.app/server/internal/feature"
 	"capnora.app/server/internal/feature/auth"
+	"capnora.app/server/internal/feature/ratelimit"
 	"capnora.app/server/internal/platform/clock"
 	"capnora.app/server/internal/platform/config"
 	"capnora.app/server/internal/platform/converter"
@@ -52,7 +53,7 @@ func New(options Options) (*App, error) {
 	}
 	router := httpserver.NewRouter(options.Config, options.Logger)
 	registry := &feature.Registry{
-		Router:  router.With(httpserver.EnforceContract(contract, auth.NewAuthenticator(dependencies))),
+		Router:  router.With(httpserver.EnforceContract(contract, auth.NewAuthenticator(dependencies)), ratelimit.EnforceLimits(contract, dependencies)),
 		Workers: river.NewWorkers(),
 	}
 	registerFeatures(registry, dependencies)

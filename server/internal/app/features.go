@@ -25,6 +25,7 @@ import (
 	"capnora.app/server/internal/feature/onboarding"
 	"capnora.app/server/internal/feature/organization"
 	"capnora.app/server/internal/feature/packet"
+	"capnora.app/server/internal/feature/ratelimit"
 	"capnora.app/server/internal/feature/reminder"
 	"capnora.app/server/internal/feature/report"
 	"capnora.app/server/internal/feature/requirement"
@@ -32,6 +33,7 @@ import (
 	"capnora.app/server/internal/feature/sharelink"
 	"capnora.app/server/internal/feature/target"
 	"capnora.app/server/internal/feature/timeclock"
+	"capnora.app/server/internal/feature/twostep"
 	"capnora.app/server/internal/feature/vault"
 )
 
@@ -61,6 +63,7 @@ func registerFeatures(registry *feature.Registry, dependencies feature.Dependenc
 	onboarding.Register(registry, dependencies)
 	organization.Register(registry, dependencies)
 	packet.Register(registry, dependencies, packetBuilder)
+	ratelimit.Register(registry, dependencies)
 	report.Register(registry, dependencies)
 	requirement.Register(registry, dependencies)
 	reminder.Register(registry, dependencies)
@@ -68,5 +71,6 @@ func registerFeatures(registry *feature.Registry, dependencies feature.Dependenc
 	sharelink.Register(registry, dependencies, packetBuilder)
 	target.Register(registry, dependencies)
 	timeclock.Register(registry, dependencies)
+	twostep.Register(registry, dependencies, auth.NewIdentityVerifier(dependencies))
 	vault.Register(registry, dependencies)
 }

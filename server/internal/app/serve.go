@@ -48,7 +48,7 @@ func (a *App) Serve(ctx context.Context) error {
 		server.RegisterOnShutdown(hook)
 	}
 	serveErrors := make(chan error, 1)
-	go func() { serveErrors <- server.Serve(listener) }()
+	go func() { serveErrors <- a.acceptConnections(server, listener) }()
 	a.Logger.InfoContext(ctx, "server started", "address", listener.Addr().String())
 
 	select {

@@ -11,11 +11,23 @@ import (
 	"capnora.app/server/internal/platform/problem"
 )
 
-var errSelfReview = problem.New(http.StatusForbidden, "self_review", "Another admin has to review your own records.")
+var (
+	errSelfReview      = problem.New(http.StatusForbidden, "self_review", "Another admin has to review your own records.")
+	errTwoStepRequired = problem.New(http.StatusForbidden, "two_step_required", "This organization requires two-step sign-in. Turn it on in Settings.")
+)
 
 // RequireAdmin returns the organization, or a not-found error unless the caller is one of its admins.
+// It also enforces the organization's policy on two-step sign-in.
 func RequireAdmin(ctx context.Context, queries *db.Queries, organizationID uuid.UUID) (db.Organization, error) {
-	return queries.GetAdministeredOrganization(ctx, db.GetAdministeredOrganizationParams{ID: organizationID, UserID: GetUserID(ctx)})
+	organization, err := queries.GetAdministeredOrganization(ctx, db.GetAdministeredOrganizationParams{ID: organizationID, UserID: GetUserID(ctx)})
+	if err != nil || !organization.RequiresTwoStep {
+		return organization, err
+	}
+	hasTwoStep, err := queries.IsTwoStepEnabled(ctx, GetUserID(ctx))
+	if err == nil && !hasTwoStep {
+		return db.Organization{}, errTwoStepRequired
+	}
+	return organization, err
 }
 
 // RequireMember returns the caller's active membership of the organization, in either role.

@@ -55,10 +55,15 @@ func Start(t *testing.T) *Server {
 // StartWithEnvironment is Start with some settings overridden.
 func StartWithEnvironment(t *testing.T, environment map[string]string) *Server {
 	t.Helper()
+	return StartWithLogger(t, slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})), environment)
+}
+
+// StartWithLogger is StartWithEnvironment for a test that reads the log.
+func StartWithLogger(t *testing.T, logger *slog.Logger, environment map[string]string) *Server {
+	t.Helper()
 	t.Parallel()
 	fakeClock := &FakeClock{}
 	fakeClock.Set(StartTime)
-	logger := slog.New(slog.NewTextHandler(t.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
 	instance, err := localapp.Start(t.Context(), localapp.Options{Logger: logger, Clock: fakeClock, Environment: environment})
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, instance.Close()) })

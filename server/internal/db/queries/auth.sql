@@ -30,7 +30,8 @@ UPDATE sessions SET previous_refresh_token_hash = NULL WHERE id = $1 AND rotatio
 DELETE FROM sessions WHERE id = $1;
 
 -- name: DeleteUserSessions :exec
-DELETE FROM sessions WHERE user_id = $1;
+WITH pending AS (DELETE FROM pending_sign_ins p WHERE p.user_id = $1)
+DELETE FROM sessions s WHERE s.user_id = $1;
 
 -- name: DeleteExpiredSessions :exec
 DELETE FROM sessions WHERE refreshed_at <= $1;

@@ -59,17 +59,20 @@ func (h *handler) RequestCode(ctx context.Context, request RequestCodeRequestObj
 }
 
 func (h *handler) VerifyCode(ctx context.Context, request VerifyCodeRequestObject) (VerifyCodeResponseObject, error) {
-	var session Session
+	var result firstStepResult
 	answer := codeAnswer{purpose: purposeSignIn, challengeID: request.Body.ChallengeID, code: request.Body.Code}
 	err := h.consumeCode(ctx, answer, func(tx *db.Tx, challenge db.CodeChallenge) error {
 		user, err := findOrCreateUser(ctx, tx, challenge)
 		if err != nil {
 			return err
 		}
-		session, err = h.startSession(ctx, tx, user, signInByCode, request.Body.DeviceName)
+		result, err = h.completeFirstStep(ctx, tx, user, signInByCode, request.Body.DeviceName)
 		return err
 	})
-	return VerifyCode200JSONResponse(session), err
+	if result.challenge != nil {
+		return VerifyCode202JSONResponse(*result.challenge), err
+	}
+	return VerifyCode200JSONResponse(result.session), err
 }
 
 // createChallenge never looks the address up, so neither its reply nor its duration reveals a registration.

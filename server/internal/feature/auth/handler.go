@@ -34,6 +34,7 @@ func (h *handler) deleteExpiredRows(ctx context.Context, _ deleteExpiredRowsArgs
 	now := h.Clock.Now()
 	return errors.Join(
 		h.Database.DeleteExpiredChallenges(ctx, now),
+		h.Database.DeleteExpiredPendingSignIns(ctx, now),
 		h.Database.DeleteExpiredSessions(ctx, now.Add(-refreshTokenLifetime)),
 		h.Database.DeleteAttemptsBefore(ctx, now.Add(-attemptRetention)),
 	)

@@ -36,7 +36,7 @@ func (h *handler) LogIn(ctx context.Context, request LogInRequestObject) (LogInR
 	if err != nil {
 		return nil, err
 	}
-	var session Session
+	var result firstStepResult
 	err = h.Database.Transact(ctx, func(tx *db.Tx) error {
 		// A password change that commits during the comparison must not leave this session behind.
 		user, err := tx.GetUserForUpdate(ctx, verified.ID)
@@ -46,10 +46,13 @@ func (h *handler) LogIn(ctx context.Context, request LogInRequestObject) (LogInR
 		if !bytes.Equal(user.PasswordHash, verified.PasswordHash) {
 			return errWrongPassword
 		}
-		session, err = h.startSession(ctx, tx, user, signInByPassword, request.Body.DeviceName)
+		result, err = h.completeFirstStep(ctx, tx, user, signInByPassword, request.Body.DeviceName)
 		return err
 	})
-	return LogIn200JSONResponse(session), err
+	if result.challenge != nil {
+		return LogIn202JSONResponse(*result.challenge), err
+	}
+	return LogIn200JSONResponse(result.session), err
 }
 
 func (h *handler) SetPassword(ctx context.Context, request SetPasswordRequestObject) (SetPasswordResponseObject, error) {

@@ -12,6 +12,6 @@ func declarePersonalData(registry *personaldata.Registry) {
 		personaldata.Table{Name: "sessions", ExportCondition: "user_id = $1", OmittedColumns: []string{"refresh_token_hash", "previous_refresh_token_hash"}},
 		personaldata.Table{Name: "email_changes", ExportCondition: "user_id = $1"},
 	)
-	registry.ExemptTables("Sign-in state that a periodic job removes within hours.", "code_challenges", "auth_attempts")
+	registry.ExemptTables("Sign-in state that a periodic job removes within hours.", "code_challenges", "auth_attempts", "pending_sign_ins")
 	registry.AddDeletionHook(func(ctx context.Context, tx *db.Tx, user db.User) error { return tx.DeleteUserSessions(ctx, user.ID) })
 }

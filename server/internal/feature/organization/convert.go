@@ -33,6 +33,7 @@ func convertMembership(row db.ListUserMembershipsRow) Membership {
 func convertOrganization(row db.Organization) Organization {
 	return Organization{
 		ID: row.ID, Name: row.Name, Type: OrganizationType(row.Type), TimeZone: row.TimeZone, LeadTimeDays: row.LeadTimeDays, CreatedBy: row.CreatedBy,
+		RequiresTwoStep: &row.RequiresTwoStep,
 	}
 }
 

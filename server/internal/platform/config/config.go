@@ -27,6 +27,8 @@ type Config struct {
 	CORSOrigins      []string       `env:"CORS_ORIGINS"`
 	TrustedProxies   []netip.Prefix `env:"TRUSTED_PROXIES"`
 	LogLevel         slog.Level     `env:"LOG_LEVEL" envDefault:"info"`
+	TLS              TLS            `envPrefix:"TLS_"`
+	RateLimits       RateLimits     `envPrefix:"RATE_LIMIT_"`
 	SMTP             SMTP           `envPrefix:"SMTP_"`
 	APNs             APNs           `envPrefix:"APNS_"`
 	FCM              FCM            `envPrefix:"FCM_"`
@@ -64,7 +66,7 @@ func (c Config) UsesHTTPS() bool {
 }
 
 func (c Config) validate() error {
-	var violations []error
+	violations := []error{c.validateTransport()}
 	publicURL, err := url.Parse(c.PublicURL)
 	if err != nil || publicURL.Host == "" || publicURL.Path != "" || !slices.Contains([]string{"http", "https"}, publicURL.Scheme) {
 		violations = append(violations, fmt.Errorf("PUBLIC_URL %q is not an http or https origin", c.PublicURL))

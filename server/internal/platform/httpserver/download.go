@@ -32,6 +32,7 @@ func (d Download) SetHeaders(w http.ResponseWriter) {
 	disposition := "attachment"
 	if d.Inline {
 		disposition = "inline"
+		w.Header().Set("Content-Security-Policy", inlineContentSecurityPolicy)
 	}
 	w.Header().Set("Content-Disposition", mime.FormatMediaType(disposition, map[string]string{"filename": d.FileName}))
 }

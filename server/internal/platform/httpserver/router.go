@@ -25,10 +25,7 @@ func NewRouter(settings config.Config, logger *slog.Logger) *chi.Mux {
 		logRequests(logger),
 		recoverPanics,
 		middleware.GetHead,
-		middleware.SetHeader("Cache-Control", "no-store"),
-		middleware.SetHeader("Referrer-Policy", "no-referrer"),
-		middleware.SetHeader("X-Content-Type-Options", "nosniff"),
-		middleware.SetHeader("X-Robots-Tag", "noindex, nofollow"),
+		setSecurityHeaders(settings),
 	)
 	// The cors package treats an empty list as "every origin".
 	if len(settings.CORSOrigins) > 0 {

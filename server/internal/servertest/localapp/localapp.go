@@ -117,6 +117,10 @@ func (i *Instance) prepareEnvironment(ctx context.Context, overrides map[string]
 		"SMTP_HOST": "127.0.0.1",
 		"SMTP_FROM": "capnora@example.com",
 	}
+	// Seeds, tests and benchmarks send every request from one address.
+	for _, name := range []string{"SIGN_INS", "CODES", "SHARED_DOWNLOADS", "INVITATIONS", "UPLOADS", "PACKET_BUILDS"} {
+		i.Environment["RATE_LIMIT_"+name] = "1000000"
+	}
 	maps.Copy(i.Environment, GenerateKeys())
 	maps.Copy(i.Environment, overrides)
 	if i.Environment["DATABASE_URL"] == "" {
