@@ -5,6 +5,7 @@ import type { CodeRequest } from './hooks/useAuthentication';
 import { CodeEntryScreen } from './screens/CodeEntryScreen';
 import { CodeRequestScreen } from './screens/CodeRequestScreen';
 import { NewPasswordScreen } from './screens/NewPasswordScreen';
+import { SecondStepScreen } from './screens/SecondStepScreen';
 import { SignInScreen } from './screens/SignInScreen';
 import { SignUpScreen } from './screens/SignUpScreen';
 import { WelcomeScreen } from './screens/WelcomeScreen';
@@ -16,6 +17,7 @@ declare global {
     SignIn: undefined;
     CodeRequest: { purpose: 'signIn' | 'passwordReset'; email: string };
     CodeEntry: { request: CodeRequest; challengeId: string };
+    SecondStep: { twoStepToken: string; isPasswordReset: boolean };
     NewPassword: { session: Session };
   }
 }
@@ -26,5 +28,6 @@ export const signedOutScreens: ScreenMap = {
   SignIn: SignInScreen,
   CodeRequest: CodeRequestScreen,
   CodeEntry: CodeEntryScreen,
+  SecondStep: SecondStepScreen,
   NewPassword: NewPasswordScreen,
 };

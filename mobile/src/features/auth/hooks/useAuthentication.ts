@@ -1,18 +1,22 @@
 import { readBody } from '@/api/client';
-import type { AccountType, Session } from '@/api/schema.gen';
+import type { AccountType, Session, TwoStepChallenge } from '@/api/schema.gen';
 import { useApi, useServices, useSession } from '@/contexts/RuntimeContext';
 
 export type CodeRequest =
   | { purpose: 'signIn' | 'passwordReset'; email: string }
   | { purpose: 'signUp'; email: string; accountType: AccountType; password?: string };
 
+/** A challenge for a user with two-step sign-in, and a session for any other. */
+type FirstStepResult = Session | TwoStepChallenge;
+
 interface Authentication {
   /** Resolves to the id of the challenge that the code answers. */
   requestCode: (request: CodeRequest) => Promise<string>;
-  verifyCode: (challengeId: string, code: string) => Promise<Session>;
+  verifyCode: (challengeId: string, code: string) => Promise<FirstStepResult>;
+  verifyPassword: (credentials: { email: string; password: string }) => Promise<FirstStepResult>;
+  verifySecondStep: (twoStepToken: string, code: string) => Promise<Session>;
   startSession: (session: Session) => Promise<void>;
-  logIn: (credentials: { email: string; password: string }) => Promise<void>;
-  /** `codeSession` comes from verifyCode. The user is signed in only once the password is replaced. */
+  /** `codeSession` began with an emailed code. The user is signed in only once the password is replaced. */
   resetPassword: (codeSession: Session, newPassword: string) => Promise<void>;
 }
 
@@ -32,8 +36,9 @@ export function useAuthentication(): Authentication {
     },
     verifyCode: (challengeId, code) =>
       readBody(api.POST('/auth/code/verify', { body: { challengeId, code, deviceName } })),
-    logIn: async (credentials) =>
-      startSession(await readBody(api.POST('/auth/login', { body: { ...credentials, deviceName } }))),
+    verifyPassword: (credentials) => readBody(api.POST('/auth/login', { body: { ...credentials, deviceName } })),
+    verifySecondStep: (twoStepToken, code) =>
+      readBody(api.POST('/auth/two-step/verify', { body: { twoStepToken, code } })),
     async resetPassword({ accessToken }, newPassword) {
       const headers = { Authorization: `Bearer ${accessToken}` };
       await startSession(await readBody(api.PUT('/me/password', { headers, body: { newPassword } })));

@@ -25,9 +25,11 @@ export function CodeEntryScreen({ navigation, route }: ScreenProps<'CodeEntry'>)
   });
 
   async function submitCode({ code }: { code: string }): Promise<void> {
-    const session = await verifyCode(challengeId, code);
-    if (request.purpose === 'passwordReset') navigation.replace('NewPassword', { session });
-    else await startSession(session);
+    const result = await verifyCode(challengeId, code);
+    const isPasswordReset = request.purpose === 'passwordReset';
+    if ('twoStepToken' in result) navigation.replace('SecondStep', { ...result, isPasswordReset });
+    else if (isPasswordReset) navigation.replace('NewPassword', { session: result });
+    else await startSession(result);
   }
 
   return (

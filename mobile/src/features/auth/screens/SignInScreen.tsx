@@ -16,8 +16,14 @@ import { emailSchema } from '../schemas';
 const schema = z.object({ email: emailSchema, password: z.string().min(1, 'Enter your password.') });
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
-  const { logIn } = useAuthentication();
+  const { verifyPassword, startSession } = useAuthentication();
   const form = useZodForm(schema, { email: '', password: '' });
+
+  async function logIn(credentials: z.infer<typeof schema>): Promise<void> {
+    const result = await verifyPassword(credentials);
+    if ('twoStepToken' in result) navigation.navigate('SecondStep', { ...result, isPasswordReset: false });
+    else await startSession(result);
+  }
 
   function openCodeRequest(purpose: RouteParams['CodeRequest']['purpose']): void {
     navigation.navigate('CodeRequest', { purpose, email: form.getValues('email') });
