@@ -70,5 +70,6 @@ export function createFakeServices(server: InMemoryServer) {
     },
     sharing: { shareFile: jest.fn(), shareText: jest.fn(), copyText: jest.fn() },
     systemSettings: { openAppSettings: jest.fn() },
+    viewCapture: { capturePng: jest.fn() },
   } satisfies Services;
 }

@@ -5,6 +5,7 @@ import type { SessionStore } from '@/store/sessionStore';
 
 import { type Authorize, createAuthorizer } from './authorization';
 import { Connectivity } from './connectivity';
+import { createEventStreamReader, type ReadEventStream } from './eventStream';
 import type { paths } from './schema.gen';
 import { ServerClock } from './serverClock';
 import { createTransfers, type Transfers } from './transfers';
@@ -16,6 +17,7 @@ export type Api = Client<paths> & Transfers;
 export interface SessionApi extends Api {
   /** Returns a client that rejects every request unless `userId` is the signed-in user. */
   restrictToUser: (userId: string) => Api;
+  readEventStream: ReadEventStream;
 }
 
 export function createApi(
@@ -28,6 +30,8 @@ export function createApi(
   const authorize: Authorize = (send) => connectivity.observeRequest(authorizeSession(send));
   return {
     ...createAuthorizedApi(services, serverClock, authorize),
+    // A stream can fail while requests work, so it says nothing about connectivity.
+    readEventStream: createEventStreamReader(services, authorizeSession),
     restrictToUser: (userId) =>
       createAuthorizedApi(services, serverClock, async (send) => {
         if (sessionStore.getState().session?.user.id !== userId) throw new Error(`userId ${userId} is not signed in`);

@@ -20,6 +20,7 @@ import { nativeScreenPrivacy } from './screenPrivacy';
 import { nativeSecureStore } from './secureStore';
 import type { Services } from './services';
 import { nativeSharing } from './sharing';
+import { nativeViewCapture } from './viewCapture';
 
 export function createNativeServices(apiUrl: string, reporter: Reporter): Services {
   const baseUrl = apiUrl.replace(/\/$/, '');
@@ -47,5 +48,6 @@ export function createNativeServices(apiUrl: string, reporter: Reporter): Servic
     secureStore: nativeSecureStore,
     sharing: nativeSharing,
     systemSettings: { openAppSettings: openSettings },
+    viewCapture: nativeViewCapture,
   };
 }

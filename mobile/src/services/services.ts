@@ -15,6 +15,7 @@ import type { Reporter } from './reporter';
 import type { ScreenPrivacy } from './screenPrivacy';
 import type { SecureStore } from './secureStore';
 import type { Sharing } from './sharing';
+import type { ViewCapture } from './viewCapture';
 
 /** Everything that the app needs from the device. An entry point supplies it. */
 export interface Services {
@@ -43,4 +44,5 @@ export interface Services {
   secureStore: SecureStore;
   sharing: Sharing;
   systemSettings: { openAppSettings: () => Promise<void> };
+  viewCapture: ViewCapture;
 }

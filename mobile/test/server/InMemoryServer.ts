@@ -14,6 +14,7 @@ interface RouteRequest<Body> {
   params: Record<string, string>;
   query: URLSearchParams;
   body: Body;
+  signal?: AbortSignal | null;
 }
 
 type RouteHandler<Operation> = (request: RouteRequest<RequestOf<Operation>>) => ReplyOf<Operation> | Response | undefined;
@@ -68,13 +69,13 @@ export class InMemoryServer {
     return this.requests.filter((request) => request.route === route).map(({ body }) => body);
   }
 
-  fetch = async (url: string, { method, body }: RequestInit) => {
+  fetch = async (url: string, { method, body, signal }: RequestInit) => {
     const { pathname, searchParams } = new URL(url);
     const { route, params, handler } = this.findRoute(`${method} ${pathname}`);
     const failure = this.failures.get(route);
     this.failures.delete(route);
     if (!this.isReachable || failure === 'disconnect') throw new TypeError('Network request failed');
-    const request = { params, query: searchParams, body: body && JSON.parse(body as string) };
+    const request = { params, query: searchParams, body: body && JSON.parse(body as string), signal };
     this.requests.push({ route, body: request.body });
     const reply = failure instanceof Response ? failure : handler(request as RouteRequest<never>);
     if (failure === 'loseReply') throw new TypeError('Network request failed');

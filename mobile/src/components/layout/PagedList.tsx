@@ -11,6 +11,7 @@ interface PagedListProps<Item> {
   getGroupTitle?: (item: Item) => string;
   renderRow: (item: Item) => ReactNode;
   header?: ReactNode;
+  hasFloatingButton?: boolean;
   emptyState: ReactNode;
 }
 

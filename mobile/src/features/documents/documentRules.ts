@@ -8,6 +8,7 @@ export const ACCEPTED_MIME_TYPES = ['application/pdf', 'image/jpeg', 'image/png'
 const REFERENCE_PREFIXES: Partial<Record<DocumentReference['kind'], string>> = {
   earlier_version: 'an earlier version of ',
   expense: 'your expense for ',
+  message: 'your messages at ',
 };
 
 export function describeDocument({ pageCount, sizeBytes }: Document): string {

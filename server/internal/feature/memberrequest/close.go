@@ -17,7 +17,7 @@ import (
 )
 
 var (
-	errCancelled       = problem.New(http.StatusConflict, "request_cancelled", "This request was cancelled, so there’s nothing left to do.")
+	errCancelled       = problem.New(http.StatusConflict, "request_cancelled", "This request was canceled, so there’s nothing left to do.")
 	errCompleted       = problem.New(http.StatusConflict, "request_completed", "This request has already been completed.")
 	errWrongKind       = problem.New(http.StatusConflict, "wrong_request_kind", "This request asks for something else.")
 	errConsentRequired = problem.New(http.StatusConflict, "consent_required", "Turn on sharing with this organization to send it a credential.")
@@ -34,7 +34,7 @@ func CancelRequests(ctx context.Context, tx *db.Tx, ids ...uuid.UUID) error {
 	return audit.RecordOrganizationEvents(ctx, tx, lo.Map(cancelled, func(row db.MemberRequest, _ int) audit.Event {
 		return audit.Event{
 			OrganizationID: row.OrganizationID, MemberID: row.MemberID, TargetID: row.ID,
-			Action: "request.cancelled", Summary: "Cancelled a request", Detail: row.Title,
+			Action: "request.cancelled", Summary: "Canceled a request", Detail: row.Title,
 		}
 	})...)
 }

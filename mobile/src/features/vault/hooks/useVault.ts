@@ -2,8 +2,8 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { readBody } from '@/api/client';
-import type { Document, VaultEntry, VaultEntryKind } from '@/api/schema.gen';
-import { useApi, useServices } from '@/contexts/RuntimeContext';
+import type { VaultEntry, VaultEntryKind } from '@/api/schema.gen';
+import { useApi } from '@/contexts/RuntimeContext';
 import { checkFileSize } from '@/features/documents/hooks/useUploads';
 import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
@@ -60,17 +60,8 @@ export function useUploadMemberFile(memberId: string): (file: LocalFile) => Prom
   }).mutateAsync;
 }
 
-export function useVaultFileOperations({ id: fileId, name }: Document): {
-  shareFile: () => Promise<void>;
-  deleteFile: () => Promise<unknown>;
-} {
+export function useDeleteVaultFile(fileId: string): () => Promise<unknown> {
   const api = useApi();
-  const { sharing } = useServices();
   const params = { path: { id: useOrganization().id, fileId } };
-  const downloadPath = `${useVaultPath()}/${fileId}/download`;
-  return {
-    shareFile: async () => sharing.shareFile(await api.downloadFile(downloadPath, { name })),
-    deleteFile: useMutation({ mutationFn: () => api.DELETE('/organizations/{id}/files/{fileId}', { params }) })
-      .mutateAsync,
-  };
+  return useMutation({ mutationFn: () => api.DELETE('/organizations/{id}/files/{fileId}', { params }) }).mutateAsync;
 }

@@ -1,0 +1,21 @@
+import type { MemberRequest, Onboarding } from '@/api/schema.gen';
+import { useOwnOnboardings } from '@/features/onboarding/hooks/useOnboardings';
+import { useOpenRequests } from '@/features/requests/hooks/useRequests';
+import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
+import { combineLoadables } from '@/utils/loadable';
+
+export interface InboxTasks {
+  onboardings: Onboarding[];
+  requests: MemberRequest[];
+  error: unknown;
+  refetch: () => Promise<unknown>;
+}
+
+/** Returns what organizations await from the user. An admin workspace lists none of it. */
+export function useInboxTasks(): InboxTasks {
+  const { data = [[], []], error, refetch } = combineLoadables(useOwnOnboardings(), useOpenRequests());
+  const [onboardings, requests] = data;
+  const { organization } = useWorkspace();
+  if (organization) return { onboardings: [], requests: [], error: null, refetch };
+  return { onboardings: onboardings.filter(({ stage }) => stage !== 'complete'), requests, error, refetch };
+}

@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+
+import { LoadedContent } from '@/components/feedback/LoadedContent';
+import { GroupedList } from '@/components/layout/GroupedList';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { FloatingButton } from '@/components/ui/FloatingButton';
+import { ListRow } from '@/components/ui/ListRow';
+import type { ScreenProps } from '@/config/routes';
+import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
+
+import { NoPlans } from '../components/NoPlans';
+import { useOnboardingPlans } from '../hooks/useOnboardingPlans';
+import { describePlan } from '../onboardingRules';
+
+export function PlansScreen({ navigation }: ScreenProps<'OnboardingPlans'>): ReactNode {
+  const query = useOnboardingPlans();
+  return (
+    <Screen header={<Header eyebrow={useOrganization().name} title="Onboarding plans" />}>
+      <LoadedContent query={query}>
+        {(plans) => (
+          <GroupedList
+            hasFloatingButton
+            onRefresh={query.refetch}
+            groups={[{ items: plans }]}
+            renderRow={(plan) => (
+              <ListRow
+                icon="albums"
+                title={plan.name}
+                subtitle={describePlan(plan)}
+                onPress={() => navigation.navigate('OnboardingPlanForm', { planId: plan.id })}
+              />
+            )}
+            emptyState={<NoPlans />}
+          />
+        )}
+      </LoadedContent>
+      {Boolean(query.data?.length) && (
+        <FloatingButton label="New plan" onPress={() => navigation.navigate('OnboardingPlanForm')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+
+import type { MemberRequestDetail } from '@/api/schema.gen';
+import { Footer } from '@/components/layout/Footer';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Button } from '@/components/ui/Button';
+import { RowGroup } from '@/components/ui/Card';
+import { DetailRow } from '@/components/ui/DetailRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
+import { useToday } from '@/hooks/useToday';
+import { formatDate, formatDateTime } from '@/utils/dates';
+
+import { RequestCard } from './RequestCard';
+import { SubmissionSummary } from './SubmissionSummary';
+import { useRequestOperations } from '../hooks/useRequests';
+import { getRequestPill } from '../requestRules';
+
+interface RequestSummaryProps {
+  detail: MemberRequestDetail;
+  isModal?: boolean;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** A request that the user cannot answer here: a closed one, or an open one that an admin can cancel. */
+export function RequestSummary({
+  detail: { request, submission, isRecipient },
+  isModal,
+  onRefresh,
+}: RequestSummaryProps): ReactNode {
+  const { title, createdAt, dueOn, followUpAt, closedAt } = request;
+  const pill = getRequestPill(request, useToday());
+  const { cancelRequest } = useRequestOperations(request.id);
+  const cancellation = useConfirmedAction(
+    {
+      title: 'Cancel this request?',
+      message: `${request.memberName} will no longer be asked for ${title}.`,
+      confirmLabel: 'Cancel request',
+      cancelLabel: 'Keep it',
+      successMessage: 'Request canceled',
+    },
+    cancelRequest,
+  );
+
+  return (
+    <Screen header={<Header isModal={isModal} title={title} />}>
+      <ScrollBody onRefresh={onRefresh}>
+        <RequestCard request={request} isRecipient={isRecipient} />
+        {submission?.state === 'signed' && <SubmissionSummary submission={submission} />}
+        <SectionHeader title="History" />
+        <RowGroup>
+          <DetailRow label="Requested" value={formatDateTime(createdAt)} />
+          {dueOn && <DetailRow label="Due" value={formatDate(dueOn)} />}
+          {followUpAt && <DetailRow label="Next reminder" value={formatDate(followUpAt)} />}
+          {closedAt && <DetailRow label={pill.label} value={formatDateTime(closedAt)} />}
+          {submission?.signerName && <DetailRow label="By" value={submission.signerName} />}
+        </RowGroup>
+      </ScrollBody>
+      {request.state === 'open' && (
+        <Footer>
+          <Button
+            isFlexible
+            label="Cancel request"
+            variant="danger"
+            isLoading={cancellation.isRunning}
+            onPress={cancellation.run}
+          />
+        </Footer>
+      )}
+    </Screen>
+  );
+}
