@@ -96,7 +96,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
-    columnGap: spacing.xl,
+    gap: spacing.xxl,
     paddingVertical: spacing.xs,
   },
   ring: {

@@ -24,6 +24,7 @@ const ICONS_BY_VERB: Record<string, IconName> = {
   revoked: 'unlink',
   saved: 'create',
   sent: 'mail',
+  uploaded: 'cloud-upload',
   viewed: 'eye',
   withdrawn: 'lock-closed',
 };

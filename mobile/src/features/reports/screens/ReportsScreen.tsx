@@ -34,20 +34,20 @@ export function ReportsScreen(): ReactNode {
           report="compliance"
           icon="shield-checkmark"
           title="Compliance"
-          description="Every member and requirement, as of today"
+          description="Every member and requirement"
         />
         <ReportCard
           report="expirations"
           icon="calendar"
           title="Upcoming expirations"
-          description="What has expired, and what will within"
+          description="What has expired or soon will"
           periodOptions={PERIOD_OPTIONS}
         />
         <ReportCard
           report="activity"
           icon="time"
           title="Activity log"
-          description="Reviews, views and exports of the last"
+          description="Reviews, views and exports"
           periodOptions={[...PERIOD_OPTIONS.slice(1), { value: 3650, label: '10 years' }]}
         />
       </ScrollBody>
@@ -59,7 +59,7 @@ function ReportCard({ report, icon, title, description, periodOptions }: ReportC
   const [periodDays, setPeriodDays] = useState(90);
   const download = useReportExport(report, periodOptions && periodDays);
   return (
-    <Card style={{ paddingTop: spacing.xs, gap: spacing.xs }}>
+    <Card style={{ paddingTop: spacing.xs, gap: spacing.sm }}>
       <ListRow icon={icon} title={title} subtitle={description} />
       {periodOptions && <ChipGroup options={periodOptions} selectedValues={[periodDays]} onPress={setPeriodDays} />}
       <Button

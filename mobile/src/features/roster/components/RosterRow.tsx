@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 
 import type { RosterEntry } from '@/api/schema.gen';
 import { StatusPill } from '@/components/ui/StatusPill';
-import { Text } from '@/components/ui/Text';
 import { MemberRow } from '@/features/organization/components/MemberRow';
+import { describeMember } from '@/features/organization/memberRules';
 import { type CalendarDate, formatDate } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
 
 import { COMPLIANCE_PILLS, describeCompliance } from '../rosterRules';
 
@@ -21,14 +22,9 @@ export function RosterRow({
   return (
     <MemberRow
       member={member}
+      subtitle={joinDetails(describeMember(member), detail)}
       trailing={<StatusPill {...COMPLIANCE_PILLS[summary.state]} />}
       onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })}
-    >
-      {detail !== '' && (
-        <Text variant="caption" color="secondaryText" numberOfLines={2}>
-          {detail}
-        </Text>
-      )}
-    </MemberRow>
+    />
   );
 }

@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import type { VaultEntry, VaultEntryKind } from '@/api/schema.gen';
 import { DocumentRow } from '@/features/documents/components/DocumentRow';
 import { describeDocument } from '@/features/documents/documentRules';
-import { joinDetails } from '@/utils/text';
 
 import { useVaultPath } from '../hooks/useVault';
 
@@ -22,7 +21,7 @@ export function VaultRow({ entry }: { entry: Pick<VaultEntry, 'document'> & Part
     <DocumentRow
       document={document}
       collectionPath={useVaultPath()}
-      subtitle={joinDetails(credentialTitle ?? (kind && KIND_LABELS[kind]), describeDocument(document))}
+      subtitle={kind ? (credentialTitle ?? KIND_LABELS[kind]) : describeDocument(document)}
       onPress={() => navigation.navigate('VaultFile', { fileId: document.id })}
     />
   );

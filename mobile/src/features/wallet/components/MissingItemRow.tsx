@@ -14,7 +14,7 @@ export function MissingItemRow({ item: { prefill, organizationNames } }: { item:
       icon="add"
       tone="neutral"
       title={formatCredentialTitle(prefill)}
-      subtitle={`Asked for by ${organizationNames.join(', ')}`}
+      subtitle={`Asked for by ${organizationNames.length > 1 ? `${organizationNames.length} organizations` : organizationNames[0]}`}
       trailing={<StatusPill {...REQUIREMENT_PILLS.missing} />}
       onPress={() => navigation.navigate('AddCredential', { prefill })}
     />
