@@ -38,17 +38,18 @@ type sampleMember struct {
 	path string
 }
 
-// deviation is how one generated member differs from being compliant.
+// deviation is how one generated member differs from a compliant one without files.
 type deviation struct {
 	title         string
 	expiresInDays int
 	isUnreviewed  bool
 	isNotSharing  bool
+	hasAllFiles   bool
 }
 
 // deviations is keyed by a member's index in the list of names.
 var deviations = map[int]deviation{
-	2: {title: "BLS", expiresInDays: 19}, 4: {title: "ACLS", expiresInDays: 700, isUnreviewed: true}, 6: {title: "ACLS", expiresInDays: -6},
+	0: {hasAllFiles: true}, 2: {title: "BLS", expiresInDays: 19}, 4: {title: "ACLS", expiresInDays: 700, isUnreviewed: true}, 6: {title: "ACLS", expiresInDays: -6},
 	11: {title: "Medical license", expiresInDays: 12}, 14: {title: "APRN license", expiresInDays: 690, isUnreviewed: true},
 	17: {title: "PALS", expiresInDays: 33}, 22: {title: "TB screening", expiresInDays: 41}, 29: {isNotSharing: true},
 	33: {title: "TB screening", expiresInDays: 355, isUnreviewed: true}, 38: {title: "ACLS", expiresInDays: 54},
@@ -80,7 +81,7 @@ func (s *seeder) addGeneratedMembers(owner *sampleOrganization, names, professio
 	})...)
 }
 
-// generateCredential attaches a file only to a deviating credential, because converting files dominates the seeding time.
+// generateCredential attaches few files, because converting files dominates the seeding time.
 func (s *seeder) generateCredential(account localapp.Account, entry catalog.CatalogEntry, variation int, exception deviation) {
 	const minDaysLeft = 65
 	termDays := lo.FromPtrOr(entry.TermMonths, 24) * 365 / 12
@@ -90,6 +91,8 @@ func (s *seeder) generateCredential(account localapp.Account, entry catalog.Cata
 	}
 	if entry.Title == exception.title {
 		sample.expiresInDays = exception.expiresInDays
+	}
+	if entry.Title == exception.title || exception.hasAllFiles {
 		s.putCredential(account, uuid.New(), sample)
 		return
 	}
