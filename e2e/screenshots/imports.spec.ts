@@ -86,9 +86,7 @@ test('applications', async ({ page }) => {
 });
 
 test('an application without fields', async ({ page }) => {
-  await openApp(page, await createAccount());
-  await openTab(page, 'More');
-  await findRow(page, 'Applications').click();
+  await openImport(page, await createAccount(), 'Fill an application');
   await pickFile(page, 'Choose a PDF', await buildPdf(page, 'Scanned application'));
   await expectText(page, /has no fields/);
   await saveScreenshot(page, 'imports-application-no-fields');

@@ -31,10 +31,10 @@ export function buildFillableForm(fieldNames: string[]): TestFile {
   };
 }
 
+/** Starts from the empty wallet of a new account. */
 export async function openImport(page: Page, account: Account, title: string) {
   await openApp(page, account);
-  await openTab(page, 'More');
-  await pressButton(page, /^Import PDFs/);
+  await findRow(page, 'Start from your files').click();
   await findRow(page, title).click();
 }
 

@@ -1,7 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { createAccount, generateEmail, getDateFromToday } from '../support/api';
-import { expectText, fillField, findRow, openApp, openTab, pickFile, pressButton, selectOption } from '../support/app';
+import { expectText, fillField, findRow, openTab, pickFile, pressButton, selectOption } from '../support/app';
 import {
   buildCertificate,
   buildCsv,
@@ -80,9 +80,7 @@ test('several certificates become drafts, and only the confirmed one is saved', 
 });
 
 test('an application is filled and its answers are remembered', async ({ page }) => {
-  await openApp(page, await createAccount());
-  await openTab(page, 'More');
-  await findRow(page, 'Applications').click();
+  await openImport(page, await createAccount(), 'Fill an application');
   await pickFile(page, 'Choose a PDF', buildFillableForm(['Last name', 'Home address']));
   await expectText(page, 'Whitfield');
   await findRow(page, 'Home address').click();

@@ -14,7 +14,7 @@ interface ImportWording {
   exampleRows: string[][];
 }
 
-/** Android reports a CSV file as any of the first four. */
+/** Android gives a CSV file one of the first four types. */
 export const SPREADSHEET_MIME_TYPES = [
   'text/csv',
   'text/comma-separated-values',

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildLocalFile } from '@test/factories';
-import { fillField, openTab, pressControl, renderApp } from '@test/renderApp';
+import { fillField, pressControl, renderApp } from '@test/renderApp';
 
 const SUGGESTIONS = {
   '/suggestions': [{ id: 'card', category: 'certification', title: 'ACLS', number: '2554', expiresOn: '2028-02-29' }],
@@ -31,8 +31,7 @@ async function renderWithPickedFiles(records, files = [buildLocalFile()]) {
 
 async function pickSpreadsheet(records = {}, files?) {
   const server = await renderWithPickedFiles({ '/imports': [READY_IMPORT], ...records }, files);
-  await openTab('More');
-  await pressControl('Import');
+  await pressControl('Start from your files');
   await pressControl('Import credentials');
   await pressControl('Choose a file');
   return server;
@@ -55,8 +54,7 @@ it('fills empty fields from a certificate and keeps what was typed', async () =>
 
 it('opens a draft with its suggestions and saves nothing yet', async () => {
   const server = await renderWithPickedFiles(SUGGESTIONS);
-  await openTab('More');
-  await pressControl('Import');
+  await pressControl('Start from your files');
   await pressControl('Read certificates');
   await pressControl('Choose PDFs');
 

@@ -25,6 +25,12 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
             subtitle="Pick several, and get a draft for each"
             onPress={() => navigation.navigate('CertificateDrafts')}
           />
+          <ListRow
+            icon="create"
+            title="Fill an application"
+            subtitle="Put your records on a facility’s form"
+            onPress={() => navigation.navigate('Applications')}
+          />
         </RowGroup>
         <SectionHeader title="From a spreadsheet" />
         <RowGroup>
