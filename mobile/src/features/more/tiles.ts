@@ -13,6 +13,8 @@ const TILES: (Tile & { workspaces: WorkspaceKind[] })[] = [
   { workspaces: ['provider'], screen: 'ContinuingEducation', icon: 'book', title: 'Continuing education', description: 'Credits this cycle' },
   { workspaces: PERSONAL, screen: 'Career', icon: 'briefcase', title: 'Career', description: 'Resume and history' },
   { workspaces: PERSONAL, screen: 'Expenses', icon: 'receipt', title: 'Expenses', description: 'Mileage and receipts' },
+  { workspaces: PERSONAL, screen: 'Applications', icon: 'create', title: 'Applications', description: 'Fill a facility’s PDF' },
+  { workspaces: PERSONAL, screen: 'Import', icon: 'cloud-upload', title: 'Import', description: 'PDFs and spreadsheets' },
   { workspaces: PERSONAL, screen: 'Requirements', icon: 'checkbox', title: 'Requirements', description: 'What’s asked of you' },
   { workspaces: PERSONAL, screen: 'Memberships', icon: 'business', title: 'Organizations', description: 'Who sees what' },
   { workspaces: ADMIN, screen: 'Vault', icon: 'file-tray-full', title: 'Vault', description: 'Every document' },
