@@ -21,7 +21,9 @@ import { offlineRoutes } from '@/features/offline/routes';
 import { packetRoutes } from '@/features/packets/routes';
 import { progressRoutes } from '@/features/progress/routes';
 import { reminderRoutes } from '@/features/reminders/routes';
+import { scheduleRoutes } from '@/features/schedule/routes';
 import { settingsRoutes } from '@/features/settings/routes';
+import { timeclockRoutes } from '@/features/timeclock/routes';
 import { walletRoutes } from '@/features/wallet/routes';
 
 const featureRoutes: FeatureRoutes[] = [
@@ -46,7 +48,9 @@ const featureRoutes: FeatureRoutes[] = [
   reportRoutes,
   rosterRoutes,
   reminderRoutes,
+  scheduleRoutes,
   settingsRoutes,
+  timeclockRoutes,
   vaultRoutes,
   walletRoutes,
 ];

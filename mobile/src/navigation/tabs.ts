@@ -17,12 +17,15 @@ const TABS = {
   inbox: { label: 'Inbox', firstScreen: 'Inbox', icon: 'mail-outline', selectedIcon: 'mail' },
   dashboard: { label: 'Dashboard', firstScreen: 'Dashboard', icon: 'stats-chart-outline', selectedIcon: 'stats-chart' },
   roster: { label: 'Roster', firstScreen: 'Roster', icon: 'people-outline', selectedIcon: 'people' },
+  schedule: { label: 'Schedule', firstScreen: 'Schedule', icon: 'calendar-outline', selectedIcon: 'calendar' },
+  scheduler: { label: 'Schedule', firstScreen: 'Scheduler', icon: 'calendar-outline', selectedIcon: 'calendar' },
+  rotations: { label: 'Rotations', firstScreen: 'Assignments', icon: 'calendar-outline', selectedIcon: 'calendar' },
   more: { label: 'More', firstScreen: 'More', icon: 'grid-outline', selectedIcon: 'grid' },
 } satisfies Record<string, TabDefinition>;
 
 export const WORKSPACE_TABS: Record<WorkspaceKind, TabDefinition[]> = {
-  provider: [TABS.wallet, TABS.packets, TABS.inbox, TABS.more],
+  provider: [TABS.wallet, TABS.packets, TABS.schedule, TABS.inbox, TABS.more],
   trainee: [TABS.wallet, TABS.cases, TABS.progress, TABS.inbox, TABS.more],
-  organization: [TABS.dashboard, TABS.roster, TABS.inbox, TABS.more],
-  program: [TABS.dashboard, TABS.roster, TABS.inbox, TABS.more],
+  organization: [TABS.dashboard, TABS.roster, TABS.scheduler, TABS.inbox, TABS.more],
+  program: [TABS.dashboard, TABS.roster, TABS.rotations, TABS.inbox, TABS.more],
 };

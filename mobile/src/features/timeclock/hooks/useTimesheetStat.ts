@@ -7,17 +7,15 @@ import { useTimesheetBacklog } from './useTimesheets';
 import { getBacklogPeriod } from '../timesheetRules';
 
 /** Returns the header stat that counts the members whose hours await an admin. A program has none. */
-export function useTimesheetStats(): { label: string; value: number | string; onPress: () => void }[] {
+export function useTimesheetStat(): { label: string; value: number | string; onPress: () => void } | undefined {
   const navigation = useNavigation();
   const today = useToday();
   const { data: backlog } = useTimesheetBacklog();
-  if (useWorkspace().kind === 'program') return [];
+  if (useWorkspace().kind === 'program') return undefined;
   const period = getBacklogPeriod(backlog?.earliestDate ?? today, today);
-  return [
-    {
-      label: 'Timesheets',
-      value: backlog?.memberCount ?? '–',
-      onPress: () => navigation.navigate('Timesheets', { period }),
-    },
-  ];
+  return {
+    label: 'Timesheets',
+    value: backlog?.memberCount ?? '–',
+    onPress: () => navigation.navigate('Timesheets', { period }),
+  };
 }
