@@ -32,8 +32,9 @@ export function toTimeOfDay(date: Date): TimeOfDay {
   return format(date, 'HH:mm');
 }
 
+/** A no-break space keeps AM or PM on the line of its time. */
 export function formatTimeOfDay(time: TimeOfDay): string {
-  return format(parseTimeOfDay(time), 'h:mm a');
+  return format(parseTimeOfDay(time), 'h:mm\u00A0a');
 }
 
 export function formatWeekday(date: CalendarDate): string {

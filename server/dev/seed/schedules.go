@@ -48,13 +48,13 @@ type placement struct {
 func (s *seeder) createSchedules() {
 	group, agency, program := s.organizations["group"], s.organizations["agency"], s.organizations["program"]
 	placeInGroup := func(index int) placement {
-		isOutpatient := samplePatterns[index].label == "Endoscopy" || samplePatterns[index].label == "Ortho"
+		isOutpatient := index == 0 || samplePatterns[index].label == "Endoscopy" || samplePatterns[index].label == "Ortho"
 		return placement{group, group.members[index].id, group.facilityIDs[lo.Ternary(isOutpatient, 1, 0)]}
 	}
 	for index, pattern := range samplePatterns {
 		s.createSeries(placeInGroup(index), pattern)
 	}
-	s.createSeries(placeInGroup(0), samplePattern{"OB", "call", "07:00", "07:00", []int{2}})
+	s.createSeries(placement{group, group.members[0].id, group.facilityIDs[0]}, samplePattern{"OB", "call", "07:00", "07:00", []int{2}})
 	for index, startedAgo := range []time.Duration{3 * time.Hour, 3 * time.Hour, 15 * time.Minute, 2 * time.Hour} {
 		s.createCurrentShift(placeInGroup(index), samplePatterns[index].label, startedAgo)
 	}

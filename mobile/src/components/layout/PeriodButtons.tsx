@@ -2,12 +2,21 @@ import type { ReactNode } from 'react';
 
 import { HeaderButton } from '@/components/ui/IconButton';
 
-/** The previous and next buttons of a header. `unit` names the step for screen readers, such as "week". */
-export function PeriodButtons({ unit, onMove }: { unit: string; onMove: (direction: 1 | -1) => void }): ReactNode {
+interface PeriodButtonsProps {
+  /** Names the step for screen readers, such as "week". */
+  unit: string;
+  /** Uses carets, so that Previous does not look like the header's Back button. */
+  isBesideBack?: boolean;
+  onMove: (direction: 1 | -1) => void;
+}
+
+/** The previous and next buttons of a header. */
+export function PeriodButtons({ unit, isBesideBack, onMove }: PeriodButtonsProps): ReactNode {
+  const shape = isBesideBack ? 'caret' : 'chevron';
   return (
     <>
-      <HeaderButton icon="chevron-back" label={`Previous ${unit}`} onPress={() => onMove(-1)} />
-      <HeaderButton icon="chevron-forward" label={`Next ${unit}`} onPress={() => onMove(1)} />
+      <HeaderButton icon={`${shape}-back`} label={`Previous ${unit}`} onPress={() => onMove(-1)} />
+      <HeaderButton icon={`${shape}-forward`} label={`Next ${unit}`} onPress={() => onMove(1)} />
     </>
   );
 }

@@ -51,7 +51,7 @@ export function describeLateness({ lateMinuteCount }: Shift): string | undefined
 
 /** Returns text such as "3 shifts at Mercy Regional from Jan 13". */
 export function describeRisk({ firstShift, shiftCount }: ShiftRisk): string {
-  const [location, date] = [getLocationName(firstShift), formatMonthAndDay(firstShift.date)];
+  const [location, date] = [getLocationName(firstShift), formatMonthAndDay(firstShift.date).replace(' ', '\u00A0')];
   return shiftCount === 1 ? `1 shift at ${location} on ${date}` : `${shiftCount} shifts at ${location} from ${date}`;
 }
 

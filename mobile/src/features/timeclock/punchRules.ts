@@ -20,7 +20,7 @@ export function describePunchTimes({ inAt, outAt, date }: TimePunch): string {
 export function describeOverlongPunch({ isWithinShift }: TimePunch): string {
   return isWithinShift
     ? 'It’s inside the scheduled shift.'
-    : 'It runs outside the scheduled shift, so an admin reviews it by itself.';
+    : 'It runs outside the scheduled shift, so it needs a closer look.';
 }
 
 /** Says what the clock recorded for a corrected punch. */

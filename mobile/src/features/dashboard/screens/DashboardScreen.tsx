@@ -9,6 +9,7 @@ import { HeaderButton } from '@/components/ui/IconButton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { ScreenProps } from '@/config/routes';
 import { RosterRow } from '@/features/roster/components/RosterRow';
+import { ShiftRiskSection } from '@/features/schedule/components/ShiftRiskSection';
 import { InvitationBanners, useInvitations } from '@/features/workspace/components/InvitationBanners';
 import { WorkspaceSwitcher } from '@/features/workspace/components/WorkspaceSwitcher';
 import { useToday } from '@/hooks/useToday';
@@ -46,6 +47,7 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
               <SetupSteps dashboard={dashboard} />
             )}
             {dashboard.memberCount > 0 && <ComplianceChart dashboard={dashboard} />}
+            <ShiftRiskSection />
             {dashboard.expirationsByMonth.some(({ count }) => count > 0) && (
               <ExpirationChart months={dashboard.expirationsByMonth} />
             )}

@@ -11,6 +11,7 @@ import { MemberRecordSection } from '@/features/memberRecord/components/MemberRe
 import { describeMember } from '@/features/organization/memberRules';
 import { ActivityList } from '@/features/reports/components/ActivityList';
 import { useActivity } from '@/features/reports/hooks/useReports';
+import { MemberSchedule } from '@/features/schedule/components/MemberSchedule';
 import { MemberFiles } from '@/features/vault/components/MemberFiles';
 import { joinDetails } from '@/utils/text';
 
@@ -47,6 +48,7 @@ function MemberDetail({
     { label: 'Credentials', body: <MemberCredentials compliance={compliance} onRefresh={onRefresh} /> },
     { label: 'Checklists', body: <MemberChecklists compliance={compliance} onRefresh={onRefresh} /> },
     { label: 'Record', body: <MemberRecordSection member={member} onRefresh={onRefresh} /> },
+    { label: 'Schedule', body: <MemberSchedule member={member} /> },
     { label: 'Files', body: <MemberFiles memberId={member.id} /> },
     { label: 'Activity', body: <MemberActivity memberId={member.id} /> },
   ];

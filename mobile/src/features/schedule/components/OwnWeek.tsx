@@ -24,7 +24,7 @@ export function OwnWeek({ shifts, clockShifts, selectedDate, isToday, onShowToda
   const navigation = useNavigation();
   const listed = shifts.filter(({ id }) => !clockShifts.some((shift) => shift.id === id));
   const onSelectedDay = listed.filter(({ date }) => date === selectedDate);
-  const hasClockShift = clockShifts.some(({ date }) => date <= selectedDate);
+  const hasClockShift = clockShifts.some(({ date }) => (isToday ? date <= selectedDate : date === selectedDate));
   const todayAction = isToday ? undefined : { label: 'Go to today', onPress: onShowToday };
   const sections = [
     { title: 'Later this week', items: listed.filter(({ date }) => date > selectedDate) },

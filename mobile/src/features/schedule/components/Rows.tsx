@@ -12,27 +12,37 @@ import { useToday } from '@/hooks/useToday';
 import { formatPeriod } from '@/utils/periods';
 import { joinDetails } from '@/utils/text';
 
-import { AT_RISK_PILL, describeRisk, describeShiftHours, getShiftPill, getShiftTitle, isAtRisk } from '../shiftRules';
+import { AT_RISK_PILL, describeRisk, describeShiftHours, getLocationName, getShiftPill, isAtRisk } from '../shiftRules';
+
+interface ShiftRowProps extends Partial<ListRowProps> {
+  shift: Shift;
+  /** The line under the hours. The default is the shift's label. */
+  details?: string;
+}
 
 /** A shift under its date and facility. Other row props replace those defaults. */
-export function ShiftRow({ shift, children, ...rowProps }: Partial<ListRowProps> & { shift: Shift }): ReactNode {
+export function ShiftRow({ shift, details = shift.label, ...rowProps }: ShiftRowProps): ReactNode {
   const pill = getShiftPill(shift);
   return (
     <ListRow
       leading={<DateTile date={shift.date} tone={shift.state === 'cancelled' ? 'neutral' : 'primary'} />}
-      title={getShiftTitle(shift)}
+      title={getLocationName(shift)}
       subtitle={describeShiftHours(shift, useCurrentUser().timeZone)}
       trailing={pill && <StatusPill {...pill} />}
       {...rowProps}
     >
-      {children}
+      {details !== '' && (
+        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          {details}
+        </Text>
+      )}
       <RiskReasons reasons={shift.riskReasons} />
     </ListRow>
   );
 }
 
 /** A shift under its member's name, for admins. */
-export function MemberShiftRow({ shift, details }: { shift: Shift; details: string }): ReactNode {
+export function MemberShiftRow({ shift, details }: Pick<ShiftRowProps, 'shift' | 'details'>): ReactNode {
   const navigation = useNavigation();
   return (
     <ShiftRow
@@ -40,13 +50,7 @@ export function MemberShiftRow({ shift, details }: { shift: Shift; details: stri
       leading={<Avatar name={shift.memberName} />}
       title={shift.memberName}
       onPress={() => navigation.navigate('ManagedShift', { shiftId: shift.id })}
-    >
-      {details !== '' && (
-        <Text variant="caption" color="secondaryText" numberOfLines={2}>
-          {details}
-        </Text>
-      )}
-    </ShiftRow>
+    />
   );
 }
 
@@ -73,15 +77,19 @@ interface AssignmentRowProps {
 }
 
 export function AssignmentRow({ assignment, showsMember, onPress }: AssignmentRowProps): ReactNode {
-  const location = joinDetails(assignment.facilityName, assignment.label);
+  const { facilityName, label } = assignment;
   const dates = formatPeriod({ from: assignment.startsOn, to: assignment.endsOn }, useToday());
   const content: ListRowProps = showsMember
     ? {
         leading: <Avatar name={assignment.memberName} />,
         title: assignment.memberName,
-        subtitle: `${location}\n${dates}`,
+        subtitle: `${facilityName}\n${joinDetails(dates, label)}`,
       }
-    : { icon: assignment.isRotation ? 'school' : 'briefcase', title: location, subtitle: dates };
+    : {
+        icon: assignment.isRotation ? 'school' : 'briefcase',
+        title: facilityName,
+        subtitle: joinDetails(dates, label),
+      };
   return (
     <ListRow
       {...content}

@@ -13,9 +13,9 @@ import { useOwnPunches } from '@/features/timeclock/hooks/usePunches';
 import { useTimeclock } from '@/features/timeclock/hooks/useTimeclock';
 import { useOpenPath } from '@/hooks/useOpenPath';
 import { useToday } from '@/hooks/useToday';
-import { toCalendarDate } from '@/utils/dates';
+import { type CalendarDate, toCalendarDate } from '@/utils/dates';
 import { combineLoadables } from '@/utils/loadable';
-import { getWeek } from '@/utils/periods';
+import { getWeek, isSamePeriod } from '@/utils/periods';
 
 import { ClockCard } from '../components/ClockCard';
 import { OwnWeek } from '../components/OwnWeek';
@@ -39,8 +39,15 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>): 
   const [schedule, punches = []] = weekQuery.data ?? [];
   const closedPunches = punches.filter(({ outAt }) => outAt !== undefined);
   const clockShifts = timeclock && (selectedDate === today || timeclock.openPunch) ? timeclock.shifts : [];
-  const selectDate = (date: string): void => navigation.setParams({ date: date === today ? undefined : date });
   const openShift = (shiftId: string): void => navigation.navigate('OwnShift', { shiftId });
+
+  /** Another week opens on today if it has it, and otherwise on its first day, so that it reads in order. */
+  function selectDate(date: CalendarDate): void {
+    const target = getWeek(date);
+    const openingDate = isSamePeriod(target, getWeek(today)) ? today : target.from;
+    const selected = isSamePeriod(target, week) ? date : openingDate;
+    navigation.setParams({ date: selected === today ? undefined : selected });
+  }
 
   return (
     <Screen

@@ -125,7 +125,7 @@ export function SchedulerScreen({ navigation }: ScreenProps<'Scheduler'>): React
           {...listProps}
           key={view}
           groups={rows.map((row) => ({ header: { title: row.name, summary: row.shifts.length }, items: row.shifts }))}
-          renderRow={(shift) => <MemberShiftRow shift={shift} details={shift.label} />}
+          renderRow={(shift) => <MemberShiftRow shift={shift} />}
         />
       ) : (
         <GroupedList

@@ -49,7 +49,7 @@ export function WeekShiftsScreen({ navigation, route }: ScreenProps<'WeekShifts'
         <Header
           eyebrow={formatPeriod(week, today)}
           title={title}
-          actions={<PeriodButtons unit="week" onMove={moveWeek} />}
+          actions={<PeriodButtons isBesideBack unit="week" onMove={moveWeek} />}
         />
       }
     >
@@ -63,7 +63,7 @@ export function WeekShiftsScreen({ navigation, route }: ScreenProps<'WeekShifts'
               memberId ? (
                 <ShiftRow shift={shift} onPress={() => navigation.navigate('ManagedShift', { shiftId: shift.id })} />
               ) : (
-                <MemberShiftRow shift={shift} details={shift.label} />
+                <MemberShiftRow shift={shift} />
               )
             }
             emptyState={

@@ -38,7 +38,7 @@ export function ManagedTimecard({ shift, timecard }: { shift: Shift; timecard: T
         <ListRow
           icon="stopwatch"
           title="Add a missed punch"
-          subtitle="For time worked without clocking in"
+          subtitle="For time off the clock"
           onPress={openCorrectionForm}
         />
       </RowGroup>

@@ -39,7 +39,7 @@ export function OwnTimecard({ shift, timecard }: { shift: Shift; timecard: Timec
         <ListRow
           icon="stopwatch"
           title="Report a missed punch"
-          subtitle="Ask an admin to add time you worked"
+          subtitle="An admin adds the time"
           onPress={openRequestForm}
         />
       </RowGroup>

@@ -86,7 +86,7 @@ export function RequestCard({ request, children }: { request: CorrectionRequest;
           request.punchId ? 'Correction' : 'Missed punch',
           formatMonthAndDay(getLocalDate(request.inAt)),
         )}
-        subtitle={joinDetails(formatTimeRange(request.inAt, request.outAt), formatDuration(request.minuteCount))}
+        subtitle={`${formatTimeRange(request.inAt, request.outAt)}\n${formatDuration(request.minuteCount)}`}
         pill={request.state === 'declined' ? DECLINED_PILL : REQUESTED_PILL}
       />
       <Text color="secondaryText">“{request.reason}”</Text>

@@ -27,7 +27,13 @@ export function TimesheetHeader({ title, period, timesheets, onChange }: Timeshe
     <Header
       title={title}
       eyebrow={formatPeriod(period, useToday())}
-      actions={<PeriodButtons unit="period" onMove={(direction) => onChange(getAdjacentPeriod(period, direction))} />}
+      actions={
+        <PeriodButtons
+          isBesideBack
+          unit="period"
+          onMove={(direction) => onChange(getAdjacentPeriod(period, direction))}
+        />
+      }
     >
       <HeaderStats stats={timesheets ? stats : stats.map(({ label }) => ({ label, value: '–' }))} />
     </Header>
