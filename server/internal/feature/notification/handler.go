@@ -5,6 +5,7 @@ import (
 	"context"
 	"math"
 
+	"github.com/google/uuid"
 	"github.com/samber/lo"
 
 	"capnora.app/server/internal/authorization"
@@ -34,6 +35,9 @@ func Register(registry *feature.Registry, dependencies feature.Dependencies) {
 }
 
 func (h *handler) ListNotifications(ctx context.Context, request ListNotificationsRequestObject) (ListNotificationsResponseObject, error) {
+	if err := h.requireWorkspace(ctx, request.Params.OrganizationID); err != nil {
+		return nil, err
+	}
 	rows, nextCursor, err := paging.LoadPage(paging.Query[db.Notification, int64]{
 		Cursor: request.Params.Cursor, Limit: request.Params.Limit, StartKey: math.MaxInt64,
 		GetKey: func(row db.Notification) int64 { return row.SequenceNumber },
@@ -51,6 +55,9 @@ func (h *handler) ListNotifications(ctx context.Context, request ListNotificatio
 }
 
 func (h *handler) CountUnreadNotifications(ctx context.Context, request CountUnreadNotificationsRequestObject) (CountUnreadNotificationsResponseObject, error) {
+	if err := h.requireWorkspace(ctx, request.Params.OrganizationID); err != nil {
+		return nil, err
+	}
 	unreadCount, err := h.Database.CountUnreadNotifications(ctx, db.CountUnreadNotificationsParams{
 		UserID: authorization.GetUserID(ctx), OrganizationID: request.Params.OrganizationID,
 	})
@@ -63,7 +70,19 @@ func (h *handler) MarkNotificationRead(ctx context.Context, request MarkNotifica
 }
 
 func (h *handler) MarkAllNotificationsRead(ctx context.Context, request MarkAllNotificationsReadRequestObject) (MarkAllNotificationsReadResponseObject, error) {
+	if err := h.requireWorkspace(ctx, request.Params.OrganizationID); err != nil {
+		return nil, err
+	}
 	return MarkAllNotificationsRead204Response{}, h.Database.MarkAllNotificationsRead(ctx, db.MarkAllNotificationsReadParams{
 		UserID: authorization.GetUserID(ctx), OrganizationID: request.Params.OrganizationID, Now: h.Clock.Now(),
 	})
+}
+
+// requireWorkspace keeps an organization's entries from a caller who no longer administers it. A nil id is the personal Inbox.
+func (h *handler) requireWorkspace(ctx context.Context, organizationID *uuid.UUID) error {
+	if organizationID == nil {
+		return nil
+	}
+	_, err := authorization.RequireAdmin(ctx, h.Database.Queries, *organizationID)
+	return err
 }

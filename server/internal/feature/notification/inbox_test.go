@@ -3,7 +3,6 @@ package notification_test
 import (
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -44,8 +43,11 @@ func startWithEntries(t *testing.T) (*servertest.Server, *servertest.Client) {
 
 // addAdminEntry returns the query string of the entry's workspace.
 func addAdminEntry(t *testing.T, server *servertest.Server, user *servertest.Client) string {
+	organization := server.CreateOrganization(nil)
+	organization.InviteUser(user, "admin").AcceptInvitation()
+	server.ExecSQL("DELETE FROM notifications WHERE kind <> $1", notification.KindReminder)
 	entry := buildEntry(user, "For the admin")
-	entry.OrganizationID = new(uuid.New())
+	entry.OrganizationID = &organization.ID
 	createEntries(t, server, entry)
 	return "?organizationId=" + entry.OrganizationID.String()
 }
