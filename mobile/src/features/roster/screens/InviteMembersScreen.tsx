@@ -67,7 +67,7 @@ export function InviteMembersScreen({ navigation, route }: ScreenProps<'InviteMe
         name="emails"
         kind="emailList"
         label="Email addresses"
-        placeholder="dana@example.com"
+        placeholder="name@example.com"
         hint="Paste a list or a spreadsheet column."
       />
       <ChipField
