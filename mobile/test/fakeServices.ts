@@ -69,6 +69,7 @@ export function createFakeServices(server: InMemoryServer) {
       deleteItem: jest.fn(async (key) => void secrets.delete(key)),
     },
     sharing: { shareFile: jest.fn(), shareText: jest.fn(), copyText: jest.fn() },
+    outgoingLinks: { openUrl: jest.fn() },
     systemSettings: { openAppSettings: jest.fn() },
     viewCapture: { capturePng: jest.fn() },
   } satisfies Services;

@@ -24,6 +24,7 @@ import { reminderRoutes } from '@/features/reminders/routes';
 import { scheduleRoutes } from '@/features/schedule/routes';
 import { settingsRoutes } from '@/features/settings/routes';
 import { timeclockRoutes } from '@/features/timeclock/routes';
+import { twoStepRoutes } from '@/features/twoStep/routes';
 import { walletRoutes } from '@/features/wallet/routes';
 
 const featureRoutes: FeatureRoutes[] = [
@@ -51,6 +52,7 @@ const featureRoutes: FeatureRoutes[] = [
   scheduleRoutes,
   settingsRoutes,
   timeclockRoutes,
+  twoStepRoutes,
   vaultRoutes,
   walletRoutes,
 ];

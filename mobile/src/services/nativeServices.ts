@@ -1,5 +1,5 @@
 import { modelName } from 'expo-device';
-import { openSettings } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 import { Appearance } from 'react-native';
 
 import { nativeBlobStore } from './blobStore';
@@ -47,6 +47,7 @@ export function createNativeServices(apiUrl: string, reporter: Reporter): Servic
     screenPrivacy: nativeScreenPrivacy,
     secureStore: nativeSecureStore,
     sharing: nativeSharing,
+    outgoingLinks: { openUrl: openURL },
     systemSettings: { openAppSettings: openSettings },
     viewCapture: nativeViewCapture,
   };

@@ -37,6 +37,8 @@ export interface Services {
   keyValueStore: KeyValueStore;
   network: Network;
   notifications: Notifications;
+  /** `openUrl` rejects when no installed app handles the URL. */
+  outgoingLinks: { openUrl: (url: string) => Promise<unknown> };
   printing: Printing;
   random: Random;
   reporter: Reporter;

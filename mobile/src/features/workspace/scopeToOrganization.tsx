@@ -4,6 +4,7 @@ import { LoadedContent } from '@/components/feedback/LoadedContent';
 import { Header } from '@/components/layout/Header';
 import type { ScreenMap } from '@/config/routes';
 
+import { TwoStepGuard } from './components/TwoStepGuard';
 import { useMemberships } from './hooks/useMemberships';
 import { useWorkspace } from './hooks/useWorkspace';
 
@@ -43,7 +44,10 @@ function wrapScreen(AdminScreen: ComponentType<ScopedProps>): ComponentType<Scop
         query={{ data: isPending ? undefined : (target ?? null), error, refetch }}
         fallbackHeader={<Header title="Organization" />}
       >
-        {({ id }) => <AdminScreen key={id} {...props} />}
+        {({ id, name, requiresTwoStep }) => {
+          const screen = <AdminScreen key={id} {...props} />;
+          return requiresTwoStep ? <TwoStepGuard organizationName={name}>{screen}</TwoStepGuard> : screen;
+        }}
       </LoadedContent>
     );
   };

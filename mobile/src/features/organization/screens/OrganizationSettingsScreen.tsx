@@ -41,6 +41,7 @@ export function OrganizationSettingsScreen({ navigation }: ScreenProps<'Organiza
             onPress={() => navigation.navigate('People', { group: 'invited' })}
           />
           <ListRow icon="key" title="Admins" onPress={() => navigation.navigate('People', { group: 'admins' })} />
+          <ListRow icon="shield-checkmark" title="Admin sign-in" onPress={() => navigation.navigate('TwoStepPolicy')} />
           {membership && (
             <ListRow
               icon="person"

@@ -1,6 +1,4 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import type { CreatedShareLink } from '@/api/schema.gen';
 import { Sheet } from '@/components/feedback/Sheet';
@@ -9,14 +7,11 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import { IconTile } from '@/components/ui/IconTile';
+import { QrCode } from '@/components/ui/QrCode';
 import { useServices } from '@/contexts/RuntimeContext';
 import { useAction } from '@/hooks/useAction';
 import { useCopyText } from '@/hooks/useCopyText';
-import { radii, spacing } from '@/theme/metrics';
-import { createThemedStyles, useTheme } from '@/theme/useTheme';
 import { formatDate } from '@/utils/dates';
-
-const QR_CODE_SIZE = 150;
 
 export interface ReadyLink extends CreatedShareLink {
   passcode: string | undefined;
@@ -29,8 +24,6 @@ interface LinkReadySheetProps {
 }
 
 export function LinkReadySheet({ link, contentsSummary, onClose }: LinkReadySheetProps): ReactNode {
-  const styles = useStyles();
-  const { colors } = useTheme();
   const { sharing } = useServices();
   const copyText = useCopyText();
   const share = useAction(() => sharing.shareText(link.url));
@@ -44,9 +37,7 @@ export function LinkReadySheet({ link, contentsSummary, onClose }: LinkReadyShee
       }
       onClose={onClose}
     >
-      <View accessible role="img" aria-label="QR code of the link" style={styles.qrCode}>
-        <QRCode value={link.url} size={QR_CODE_SIZE} color={colors.onPaper} backgroundColor={colors.paper} />
-      </View>
+      <QrCode value={link.url} label="QR code of the link" />
       <RowGroup isInset>
         <DetailRow label="Expires" value={formatDate(link.expiresAt)} />
         <DetailRow label="Passcode" value={link.passcode ?? 'None'} isCopyable={link.passcode !== undefined} />
@@ -65,14 +56,3 @@ export function LinkReadySheet({ link, contentsSummary, onClose }: LinkReadyShee
     </Sheet>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  qrCode: {
-    alignSelf: 'center',
-    padding: spacing.lg,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.paper,
-  },
-}));

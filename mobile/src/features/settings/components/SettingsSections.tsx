@@ -68,6 +68,12 @@ export function SecuritySection(): ReactNode {
           onPress={() => navigate('ChangePassword')}
         />
         <ListRow
+          icon="shield-checkmark"
+          title="Two-step sign-in"
+          subtitle="With an authenticator app"
+          onPress={() => navigate('TwoStep')}
+        />
+        <ListRow
           icon="finger-print"
           title="App lock"
           subtitle="Face, fingerprint or passcode"
