@@ -18,6 +18,8 @@ test('offline changes and the Sync screen', async ({ page }) => {
   await expectText(page, /open without signal/);
   await saveScreenshot(page, 'offline-sync-empty');
 
+  await page.reload();
+  await expectText(page, 'Needs attention');
   await page.context().setOffline(true);
   await editCredentialNumber(page, 'ACLS', '2701-4482');
   await findRow(page, 'APRN license').click();

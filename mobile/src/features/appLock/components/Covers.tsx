@@ -9,7 +9,7 @@ import { Logo } from '@/components/ui/Logo';
 import { Text } from '@/components/ui/Text';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { radii, readableWidth, spacing } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/useTheme';
+import { createThemedStyles, useTheme } from '@/theme/useTheme';
 
 import { useAppLock } from '../hooks/useAppLock';
 
@@ -46,6 +46,7 @@ export function PrivacyCover({ title, message, action }: PrivacyCoverProps): Rea
 
 export function LockCover(): ReactNode {
   const { unlockApp } = useAppLock();
+  const { isDark } = useTheme();
   useHardwareBack(BackHandler.exitApp);
   useEffect(() => {
     Keyboard.dismiss();
@@ -55,7 +56,7 @@ export function LockCover(): ReactNode {
     <PrivacyCover
       title="Capnora is locked"
       message="Use Face ID, your fingerprint or your phone’s passcode."
-      action={<Button label="Unlock" icon="lock-open" variant="secondary" onPress={unlockApp} />}
+      action={<Button label="Unlock" icon="lock-open" variant={isDark ? 'primary' : 'secondary'} onPress={unlockApp} />}
     />
   );
 }
