@@ -32,6 +32,6 @@ export function DraftRow({ draft, isAdded, onReview }: DraftRowProps): ReactNode
 
 function describeDraft({ name, suggestion: { data, error } }: CertificateDraft): string {
   if (!data) return error ? 'We couldn’t read this file.' : 'Reading…';
-  if (Object.keys(data).length === 0) return 'Nothing to suggest. Tap to enter it.';
+  if (Object.keys(data).length === 0) return 'Nothing to suggest. Type it in.';
   return joinDetails(data.expiresOn && `Expires ${formatDate(data.expiresOn)}`, data.number) || name;
 }

@@ -31,7 +31,8 @@ export function ImportColumnsScreen({ route }: ScreenProps<'ImportColumns'>): Re
 function ColumnsForm({ current: { id, fields, settings, preview } }: { current: SpreadsheetImport }): ReactNode {
   const navigation = useNavigation();
   const { saveSettings } = useImportOperations(id);
-  const form = useForm<ImportSettings>({ defaultValues: settings });
+  const initialDateOrder = settings.dateOrder ?? (preview.message === undefined ? 'month_first' : undefined);
+  const form = useForm<ImportSettings>({ defaultValues: { ...settings, dateOrder: initialDateOrder } });
   const [sheetName, mappings = []] = useWatch({ control: form.control, name: ['sheetName', 'mappings'] });
   const { sheetNames = [], columns = [], message } = preview;
   const isSameSheet = sheetName === settings.sheetName;
@@ -50,7 +51,9 @@ function ColumnsForm({ current: { id, fields, settings, preview } }: { current: 
     const chosenMappings = values.mappings?.map((mapping) =>
       belongsToCredential(mapping.field) ? mapping : { field: mapping.field },
     );
-    await saveSettings({ ...values, mappings: isSameSheet ? chosenMappings : undefined });
+    // Until the user chooses an order, the server keeps checking for day-first dates.
+    const dateOrder = values.dateOrder === initialDateOrder ? settings.dateOrder : values.dateOrder;
+    await saveSettings({ ...values, dateOrder, mappings: isSameSheet ? chosenMappings : undefined });
     navigation.goBack();
   }
 

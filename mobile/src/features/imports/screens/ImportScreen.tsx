@@ -22,7 +22,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
           <ListRow
             icon="sparkles"
             title="Read certificates"
-            subtitle="Pick several, and get a draft for each"
+            subtitle="Get a draft for each file"
             onPress={() => navigation.navigate('CertificateDrafts')}
           />
           <ListRow
@@ -43,7 +43,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>): ReactNode {
           <ListRow
             icon="pulse"
             title="Import cases"
-            subtitle="From your own sheet or another log"
+            subtitle="From any case log export"
             onPress={() => navigation.navigate('ImportFile', { kind: 'case_log' })}
           />
         </RowGroup>
