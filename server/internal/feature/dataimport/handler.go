@@ -36,7 +36,10 @@ func Register(registry *feature.Registry, dependencies feature.Dependencies) {
 	registry.PersonalData.AddTables(
 		personaldata.Table{Name: "imports", ExportException: exportException},
 		personaldata.Table{Name: "import_entries", ExportException: exportException},
-		personaldata.Table{Name: "imported_credentials", ExportCondition: organization.MemberExportCondition},
+		personaldata.Table{
+			Name: "imported_credentials", ExportCondition: organization.MemberExportCondition,
+			DeletionException: "A trigger deletes the rows when the membership ends. Those of an open invitation are the organization's.",
+		},
 	)
 }
 
