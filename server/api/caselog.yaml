@@ -87,7 +87,7 @@ components:
         ageBand: { $ref: '#/components/schemas/AgeBand' }
         role: { $ref: '#/components/schemas/CaseLabel' }
         hours: { type: number, format: double, minimum: 0, maximum: 48, description: Rounded to hundredths. }
-        techniques: { type: array, uniqueItems: true, items: { $ref: '#/components/schemas/Technique' } }
+        techniques: { type: array, maxItems: 20, uniqueItems: true, items: { $ref: '#/components/schemas/Technique' } }
         updatedAt: { type: string, format: date-time }
         baseUpdatedAt: { type: string, format: date-time }
     CaseLabel:

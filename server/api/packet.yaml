@@ -112,7 +112,7 @@ components:
         name: { $ref: 'common.yaml#/components/schemas/Name' }
         credentialIds: { type: array, maxItems: 200, uniqueItems: true, items: { type: string, format: uuid } }
         documentIds: { type: array, maxItems: 200, uniqueItems: true, items: { type: string, format: uuid } }
-        sections: { type: array, uniqueItems: true, items: { $ref: '#/components/schemas/PacketSection' } }
+        sections: { type: array, maxItems: 20, uniqueItems: true, items: { $ref: '#/components/schemas/PacketSection' } }
         updatedAt: { type: string, format: date-time }
         baseUpdatedAt: { type: string, format: date-time }
     PacketSection:

@@ -138,6 +138,7 @@ components:
         professions:
           type: array
           description: The item applies to everyone when this is empty.
+          maxItems: 20
           uniqueItems: true
           items: { $ref: 'common.yaml#/components/schemas/Profession' }
     RequirementSet:
