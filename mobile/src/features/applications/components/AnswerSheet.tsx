@@ -31,8 +31,25 @@ interface AnswerSheetProps extends AnswerInputProps {
 
 /** Edits one answer under the part of the page that holds its field. */
 export function AnswerSheet({ documentId, fieldIndex, onMove, ...inputProps }: AnswerSheetProps): ReactNode {
-  const { application, field } = inputProps;
+  const { application, field, answer, onChange } = inputProps;
+  const { sources } = application;
+  const sourceSheet = useDisclosure();
   const isLast = fieldIndex === application.fields.length - 1;
+
+  // Two modal sheets would hide each other from screen readers.
+  if (sourceSheet.isOpen) {
+    return (
+      <OptionSheet
+        title="From your records"
+        options={sources.map(({ key, label, value }) => ({ value: key, label, description: value, keywords: [value] }))}
+        selectedValue={answer.sourceKey}
+        onSelect={(sourceKey) =>
+          onChange({ sourceKey, value: sources.find(({ key }) => key === sourceKey)?.value ?? '' })
+        }
+        onClose={sourceSheet.close}
+      />
+    );
+  }
   return (
     <Sheet
       title={field.label}
@@ -40,7 +57,11 @@ export function AnswerSheet({ documentId, fieldIndex, onMove, ...inputProps }: A
       onClose={() => onMove(null)}
     >
       <FieldLocator documentId={documentId} position={field.position} />
-      {field.options.length === 0 ? <TextAnswer key={fieldIndex} {...inputProps} /> : <ChoiceAnswer {...inputProps} />}
+      {field.options.length === 0 ? (
+        <TextAnswer key={fieldIndex} {...inputProps} onChooseSource={sourceSheet.open} />
+      ) : (
+        <ChoiceAnswer {...inputProps} />
+      )}
       <Row>
         <Button
           isFlexible
@@ -59,8 +80,13 @@ export function AnswerSheet({ documentId, fieldIndex, onMove, ...inputProps }: A
   );
 }
 
-function TextAnswer({ application: { sources }, field, answer, onChange }: AnswerInputProps): ReactNode {
-  const sourceSheet = useDisclosure();
+function TextAnswer({
+  application: { sources },
+  field,
+  answer,
+  onChange,
+  onChooseSource,
+}: AnswerInputProps & { onChooseSource: () => void }): ReactNode {
   // Props reach a sheet one render late, which would move the caret of a controlled input.
   const [draft, setDraft] = useState(answer);
 
@@ -88,24 +114,8 @@ function TextAnswer({ application: { sources }, field, answer, onChange }: Answe
         placeholder="Choose a value"
         icon="chevron-down"
         displayValue={sources.find(({ key }) => key === draft.sourceKey)?.label}
-        onPress={sourceSheet.open}
+        onPress={onChooseSource}
       />
-      {sourceSheet.isOpen && (
-        <OptionSheet
-          title="From your records"
-          options={sources.map(({ key, label, value }) => ({
-            value: key,
-            label,
-            description: value,
-            keywords: [value],
-          }))}
-          selectedValue={draft.sourceKey}
-          onSelect={(sourceKey) =>
-            updateAnswer({ sourceKey, value: sources.find(({ key }) => key === sourceKey)?.value ?? '' })
-          }
-          onClose={sourceSheet.close}
-        />
-      )}
     </>
   );
 }
