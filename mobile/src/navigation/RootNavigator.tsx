@@ -7,6 +7,7 @@ import { useSession } from '@/contexts/RuntimeContext';
 import { UserContext } from '@/contexts/UserContext';
 import { WorkspaceProvider } from '@/contexts/WorkspaceContext';
 import { signedOutScreens } from '@/features/auth/routes';
+import { LiveUpdates } from '@/features/live/LiveUpdates';
 import { OfflineDownloader } from '@/features/offline/components/OfflineDownloader';
 import { NotificationSetup } from '@/features/reminders/components/NotificationSetup';
 import type { Theme } from '@/theme/colors';
@@ -26,6 +27,7 @@ export function RootNavigator(): ReactNode {
       <UserContext value={user}>
         <LinksContext value={featureLinks}>
           {user && <OfflineDownloader />}
+          {user && <LiveUpdates />}
           <WorkspaceProvider>
             <PortalProvider>
               {user ? (

@@ -1,9 +1,3 @@
-import { dashboardRoutes } from '@/features/dashboard/routes';
-import { membershipRoutes } from '@/features/memberships/routes';
-import { organizationRoutes } from '@/features/organization/routes';
-import { reportRoutes } from '@/features/reports/routes';
-import { rosterRoutes } from '@/features/roster/routes';
-import { vaultRoutes } from '@/features/vault/routes';
 import type { FeatureRoutes, LinkMap, ScreenMap } from '@/config/routes';
 import { accountRoutes } from '@/features/account/routes';
 import { applicationRoutes } from '@/features/applications/routes';
@@ -11,20 +5,30 @@ import { appLockRoutes } from '@/features/appLock/routes';
 import { careerRoutes } from '@/features/career/routes';
 import { caseLogRoutes } from '@/features/caselog/routes';
 import { creditRoutes } from '@/features/credits/routes';
+import { dashboardRoutes } from '@/features/dashboard/routes';
 import { documentRoutes } from '@/features/documents/routes';
 import { expenseRoutes } from '@/features/expenses/routes';
+import { formRoutes } from '@/features/forms/routes';
 import { importRoutes } from '@/features/imports/routes';
 import { inboxRoutes } from '@/features/inbox/routes';
 import { memberRecordRoutes } from '@/features/memberRecord/routes';
+import { membershipRoutes } from '@/features/memberships/routes';
+import { messageRoutes } from '@/features/messages/routes';
 import { moreRoutes } from '@/features/more/routes';
 import { offlineRoutes } from '@/features/offline/routes';
+import { onboardingRoutes } from '@/features/onboarding/routes';
+import { organizationRoutes } from '@/features/organization/routes';
 import { packetRoutes } from '@/features/packets/routes';
 import { progressRoutes } from '@/features/progress/routes';
 import { reminderRoutes } from '@/features/reminders/routes';
+import { reportRoutes } from '@/features/reports/routes';
+import { requestRoutes } from '@/features/requests/routes';
+import { rosterRoutes } from '@/features/roster/routes';
 import { scheduleRoutes } from '@/features/schedule/routes';
 import { settingsRoutes } from '@/features/settings/routes';
 import { timeclockRoutes } from '@/features/timeclock/routes';
 import { twoStepRoutes } from '@/features/twoStep/routes';
+import { vaultRoutes } from '@/features/vault/routes';
 import { walletRoutes } from '@/features/wallet/routes';
 
 const featureRoutes: FeatureRoutes[] = [
@@ -38,15 +42,19 @@ const featureRoutes: FeatureRoutes[] = [
   documentRoutes,
   expenseRoutes,
   importRoutes,
+  formRoutes,
   inboxRoutes,
   memberRecordRoutes,
   membershipRoutes,
+  messageRoutes,
   moreRoutes,
   offlineRoutes,
+  onboardingRoutes,
   organizationRoutes,
   packetRoutes,
   progressRoutes,
   reportRoutes,
+  requestRoutes,
   rosterRoutes,
   reminderRoutes,
   scheduleRoutes,

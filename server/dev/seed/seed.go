@@ -42,6 +42,7 @@ func CreateSampleData(ctx context.Context, instance *localapp.Instance) error {
 	s.createReminderHistory()
 	s.createProfessionalRecords()
 	s.createOrganizations()
+	s.createOnboardings()
 	s.createSchedules()
 	s.grantProfessionalRecords()
 	s.createApplication()

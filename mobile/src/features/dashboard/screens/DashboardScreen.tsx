@@ -8,6 +8,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { HeaderButton } from '@/components/ui/IconButton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { ScreenProps } from '@/config/routes';
+import { PipelineSummary } from '@/features/onboarding/components/PipelineSummary';
 import { RosterRow } from '@/features/roster/components/RosterRow';
 import { ShiftRiskSection } from '@/features/schedule/components/ShiftRiskSection';
 import { InvitationBanners, useInvitations } from '@/features/workspace/components/InvitationBanners';
@@ -51,6 +52,7 @@ export function DashboardScreen({ navigation }: ScreenProps<'Dashboard'>): React
             {dashboard.expirationsByMonth.some(({ count }) => count > 0) && (
               <ExpirationChart months={dashboard.expirationsByMonth} />
             )}
+            <PipelineSummary />
             {dashboard.needsAttention.length > 0 && (
               <SectionHeader
                 title="Needs attention"

@@ -1,4 +1,3 @@
-import { InvitationBanners, useInvitations } from '@/features/workspace/components/InvitationBanners';
 import { type ReactNode, useState } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -9,12 +8,15 @@ import { HeaderTabs } from '@/components/layout/HeaderTabs';
 import { Screen } from '@/components/layout/Screen';
 import { HeaderButton } from '@/components/ui/IconButton';
 import type { ScreenProps } from '@/config/routes';
+import { InvitationBanners, useInvitations } from '@/features/workspace/components/InvitationBanners';
 import { WorkspaceSwitcher } from '@/features/workspace/components/WorkspaceSwitcher';
 import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useToday';
 
+import { InboxTaskList } from '../components/InboxTaskList';
 import { NotificationRow } from '../components/NotificationRow';
+import { useInboxTasks } from '../hooks/useInboxTasks';
 import { useMarkAllRead, useNotifications, useUnreadCount } from '../hooks/useNotifications';
 import { useOpenNotification } from '../hooks/useOpenNotification';
 import { groupByAge } from '../inboxRules';
@@ -27,6 +29,8 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
   const markAllRead = useAction(useMarkAllRead());
   const openNotification = useOpenNotification();
   const invitations = useInvitations();
+  const tasks = useInboxTasks();
+  const hasTasks = tasks.onboardings.length + tasks.requests.length > 0;
   const today = useToday();
   const openSettings = (): void => navigation.navigate('ReminderSettings');
 
@@ -78,7 +82,12 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
       <LoadedContent query={query}>
         {(entries) => (
           <GroupedList
-            header={invitations.length > 0 && <InvitationBanners invitations={invitations} />}
+            header={
+              <>
+                <InvitationBanners invitations={invitations} />
+                {filter === 'all' && <InboxTaskList tasks={tasks} />}
+              </>
+            }
             groups={groupByAge(entries, today)}
             renderRow={(entry) => (
               <NotificationRow
@@ -86,8 +95,8 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
                 onPress={() => openNotification({ notificationId: entry.id, path: entry.path })}
               />
             )}
-            emptyState={emptyState}
-            onRefresh={query.refetch}
+            emptyState={filter === 'all' && hasTasks ? null : emptyState}
+            onRefresh={() => Promise.all([query.refetch(), tasks.refetch()])}
             onEndReached={query.loadNextPage}
           />
         )}

@@ -32,6 +32,8 @@ export function OrganizationSettingsScreen({ navigation }: ScreenProps<'Organiza
         <RowGroup>
           <ListRow icon="business" title="Facilities" onPress={() => navigation.navigate('Facilities')} />
           <ListRow icon="list" title="Requirement sets" onPress={() => navigation.navigate('RequirementSets')} />
+          <ListRow icon="create" title="Forms" onPress={() => navigation.navigate('FormTemplates')} />
+          <ListRow icon="albums" title="Onboarding plans" onPress={() => navigation.navigate('OnboardingPlans')} />
         </RowGroup>
         <SectionHeader title="People" />
         <RowGroup>

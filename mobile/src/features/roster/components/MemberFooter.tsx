@@ -41,6 +41,24 @@ export function MemberFooter({ member }: { member: Member }): ReactNode {
               subtitle: 'Credentials to share and keep current',
               onPress: () => navigation.navigate('AssignChecklist', { memberId: member.id }),
             },
+            {
+              icon: 'create',
+              title: 'A form',
+              subtitle: 'To fill in or sign',
+              onPress: () => navigation.navigate('SendRequest', { memberIds: [member.id] }),
+            },
+            {
+              icon: 'cloud-upload',
+              title: 'A document request',
+              subtitle: 'One file that you need',
+              onPress: () => navigation.navigate('SendRequest', { kind: 'upload', memberIds: [member.id] }),
+            },
+            {
+              icon: 'rocket',
+              title: 'An onboarding plan',
+              subtitle: 'Credentials and forms together',
+              onPress: () => navigation.navigate('StartOnboarding', { memberIds: [member.id] }),
+            },
           ]}
           onClose={assignSheet.close}
         />

@@ -5,11 +5,15 @@ import { z } from 'zod';
 import type { MemberRole } from '@/api/schema.gen';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { ChipField } from '@/components/form/ChipField';
+import { DateField } from '@/components/form/DateField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import type { ScreenProps } from '@/config/routes';
+import { useOnboardingPlans } from '@/features/onboarding/hooks/useOnboardingPlans';
+import { useStartOnboardings } from '@/features/onboarding/hooks/useOnboardings';
+import { toPlanOption } from '@/features/onboarding/onboardingRules';
 import { useInviteMembers } from '@/features/organization/hooks/useMembers';
 import { useRequirementSources } from '@/features/organization/hooks/useRequirementSources';
 import { toOptions } from '@/utils/collections';
@@ -30,6 +34,8 @@ const schema = z.object({
   }),
   role: z.custom<MemberRole>(),
   sourceId: z.string(),
+  planId: z.string(),
+  dueOn: z.string(),
 });
 
 export function InviteMembersScreen({ navigation, route }: ScreenProps<'InviteMembers'>): ReactNode {
@@ -37,14 +43,24 @@ export function InviteMembersScreen({ navigation, route }: ScreenProps<'InviteMe
   const inviteMembers = useInviteMembers();
   const { assignChecklist } = useChecklistOperations();
   const sources = useRequirementSources().data ?? [];
-  const form = useZodForm(schema, { emails: '', role: route.params?.role ?? 'member', sourceId: '' });
-  const [emailText, role] = useWatch({ control: form.control, name: ['emails', 'role'] });
+  const startOnboardings = useStartOnboardings();
+  const plans = useOnboardingPlans().data ?? [];
+  const form = useZodForm(schema, {
+    emails: '',
+    role: route.params?.role ?? 'member',
+    sourceId: '',
+    planId: '',
+    dueOn: '',
+  });
+  const [emailText, role, planId] = useWatch({ control: form.control, name: ['emails', 'role', 'planId'] });
+  const hasPlan = role === 'member' && planId !== '';
   const { emails } = parseEmailList(emailText);
 
-  async function sendInvitations({ sourceId }: z.infer<typeof schema>): Promise<void> {
+  async function sendInvitations({ sourceId, dueOn }: z.infer<typeof schema>): Promise<void> {
     const { memberIds, invitedCount } = await inviteMembers({ emails, role });
     const checklist = sources.find(({ value }) => value === sourceId);
     if (checklist && role === 'member') await assignChecklist({ ...checklist.source, memberIds });
+    if (hasPlan) await startOnboardings({ planId, memberIds, dueOn: dueOn || undefined });
     const skippedCount = memberIds.length - invitedCount;
     showToast(
       joinDetails(
@@ -81,6 +97,15 @@ export function InviteMembersScreen({ navigation, route }: ScreenProps<'InviteMe
             : 'They choose what to share after they accept.'
         }
       />
+      {role === 'member' && plans.length > 0 && (
+        <SelectField
+          form={form}
+          name="planId"
+          label="Onboarding plan (optional)"
+          options={[{ value: '', label: 'None' }, ...plans.map(toPlanOption)]}
+        />
+      )}
+      {hasPlan && <DateField form={form} name="dueOn" label="Due date" isOptional />}
       {role === 'member' && sources.length > 0 && (
         <SelectField
           form={form}

@@ -8,6 +8,8 @@ import { PersonSummary } from '@/components/layout/PersonSummary';
 import { Screen } from '@/components/layout/Screen';
 import type { ScreenProps } from '@/config/routes';
 import { MemberRecordSection } from '@/features/memberRecord/components/MemberRecordSection';
+import { MessageButton } from '@/features/messages/components/MessageButton';
+import { MemberForms } from '@/features/onboarding/components/MemberForms';
 import { describeMember } from '@/features/organization/memberRules';
 import { ActivityList } from '@/features/reports/components/ActivityList';
 import { useActivity } from '@/features/reports/hooks/useReports';
@@ -49,6 +51,7 @@ function MemberDetail({
     { label: 'Checklists', body: <MemberChecklists compliance={compliance} onRefresh={onRefresh} /> },
     { label: 'Record', body: <MemberRecordSection member={member} onRefresh={onRefresh} /> },
     { label: 'Schedule', body: <MemberSchedule member={member} /> },
+    { label: 'Forms', body: <MemberForms member={member} /> },
     { label: 'Files', body: <MemberFiles memberId={member.id} /> },
     { label: 'Activity', body: <MemberActivity memberId={member.id} /> },
   ];
@@ -56,7 +59,14 @@ function MemberDetail({
   return (
     <Screen
       header={
-        <Header actions={<MemberMenu member={member} />}>
+        <Header
+          actions={
+            <>
+              {member.status === 'active' && <MessageButton memberId={member.id} />}
+              <MemberMenu member={member} />
+            </>
+          }
+        >
           <PersonSummary name={member.name} details={details} />
         </Header>
       }

@@ -63,6 +63,9 @@ export function RosterScreen({ navigation, route }: ScreenProps<'Roster'>): Reac
             onPress: () => navigation.navigate('ImportFile', { kind: 'roster', organizationId }),
           },
           { icon: 'checkbox', title: 'Assign a checklist', onPress: () => navigation.navigate('AssignChecklist') },
+          { icon: 'create', title: 'Request a form or a document', onPress: () => navigation.navigate('SendRequest') },
+          { icon: 'rocket', title: 'Start onboarding', onPress: () => navigation.navigate('StartOnboarding') },
+          { icon: 'megaphone', title: 'Send an announcement', onPress: () => navigation.navigate('Announcement') },
           isProgram && {
             icon: 'flag',
             title: 'Assign a milestone',
