@@ -50,3 +50,6 @@ func (s *Service) StartEngine(cacheDirectory string, _ *struct{}) (err error) {
 	debug.SetMemoryLimit(softMemoryLimit)
 	return err
 }
+
+// Ping succeeds while the child is running.
+func (*Service) Ping(bool, *struct{}) error { return nil }

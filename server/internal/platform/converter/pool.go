@@ -66,7 +66,7 @@ func (p *Pool) Close() {
 
 // call invokes a method of Service. It kills a child that does not answer, which is the only way to interrupt PDFium.
 func (p *Pool) call(ctx context.Context, method string, request, reply any) error {
-	resource, err := p.children.Acquire(ctx)
+	resource, err := p.acquireChild(ctx)
 	if err != nil {
 		return fmt.Errorf("acquire converter process: %w", err)
 	}
@@ -85,6 +85,17 @@ func (p *Pool) call(ctx context.Context, method string, request, reply any) erro
 		return ctx.Err()
 	}
 	return fmt.Errorf("call %s: %w", method, errors.Join(errChildAborted, err))
+}
+
+// acquireChild skips children that exited while idle, since a failed call is attributed to the caller's file.
+func (p *Pool) acquireChild(ctx context.Context) (*puddle.Resource[*child], error) {
+	for {
+		resource, err := p.children.Acquire(ctx)
+		if err != nil || resource.Value().client.Call("Service.Ping", true, &struct{}{}) == nil {
+			return resource, err
+		}
+		resource.Destroy()
+	}
 }
 
 func startChild(ctx context.Context, cacheDirectory string) (*child, error) {

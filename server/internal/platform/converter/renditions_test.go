@@ -103,3 +103,16 @@ func TestCreateRenditions_RejectsAFileThatExceedsTheTimeout(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, converter.RejectionTooComplex, renditions.Rejection)
 }
+
+func TestCreateRenditions_ReplacesAChildThatExitedWhileIdle(t *testing.T) {
+	t.Parallel()
+	pool, err := converter.NewPool(converter.Options{ProcessCount: 1, CacheDirectory: localapp.GetCacheDirectory()})
+	require.NoError(t, err)
+	defer pool.Close()
+	pool.KillIdleChild(t)
+
+	renditions, err := pool.CreateRenditions(t.Context(), converter.Source{Content: samplefile.BuildPhoto(200, 100), MIMEType: "image/jpeg"})
+
+	require.NoError(t, err)
+	assert.Empty(t, renditions.Rejection, renditions.Cause)
+}
