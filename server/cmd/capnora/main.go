@@ -1,65 +1,53 @@
-// Command capnora is the production server. It reads its settings from the environment.
+// Command capnora is the production server and its maintenance commands. It reads its settings from the environment.
 package main
 
 import (
+	"cmp"
 	"context"
 	"fmt"
-	"log/slog"
 	"os"
 	"os/signal"
+	"strings"
 	"syscall"
 
-	"github.com/caarlos0/env/v11"
-
-	"capnora.app/server/internal/app"
-	"capnora.app/server/internal/platform/clock"
-	"capnora.app/server/internal/platform/config"
 	"capnora.app/server/internal/platform/converter"
-	"capnora.app/server/internal/platform/mail"
-	"capnora.app/server/internal/platform/postgres"
 )
+
+const usage = `Usage: capnora [COMMAND]
+
+  serve    Migrate the database, then serve requests and run jobs (the default)
+  migrate  Migrate the database and exit
+  verify   Check every stored file against the database
+
+Settings are read from the environment.`
+
+var commands = map[string]func(ctx context.Context) error{
+	"serve": runServer, "migrate": migrateDatabase, "verify": verifyFiles,
+	"help": printUsage, "--help": printUsage, "-h": printUsage,
+}
 
 func main() {
 	converter.ServeIfChild()
 	configureGarbageCollector()
-	if err := run(); err != nil {
+	name := cmp.Or(strings.Join(os.Args[1:], " "), "serve")
+	command, isKnown := commands[name]
+	if !isKnown {
+		fmt.Fprintf(os.Stderr, "capnora: unknown command %q\n\n%s\n", name, usage)
+		os.Exit(2)
+	}
+	if err := runUntilSignal(command); err != nil {
 		fmt.Fprintln(os.Stderr, "capnora:", err)
 		os.Exit(1)
 	}
 }
 
-func run() error {
+func runUntilSignal(command func(ctx context.Context) error) error {
 	ctx, stop := signal.NotifyContext(context.Background(), syscall.SIGINT, syscall.SIGTERM)
 	defer stop()
-	settings, err := config.Load(env.ToMap(os.Environ()))
-	if err != nil {
-		return err
-	}
-	pool, err := postgres.Connect(ctx, settings.DatabaseURL)
-	if err != nil {
-		return err
-	}
-	defer pool.Close()
-	if err := postgres.Migrate(ctx, pool); err != nil {
-		return err
-	}
-	converterPool, err := converter.NewPool(converter.Options{
-		ProcessCount: settings.ConverterProcesses, CacheDirectory: settings.ConverterCacheDirectory,
-	})
-	if err != nil {
-		return err
-	}
-	defer converterPool.Close()
-	server, err := app.New(app.Options{
-		Converter: converterPool,
-		Config:    settings,
-		Logger:    slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: settings.LogLevel})),
-		Pool:      pool,
-		Clock:     clock.System{},
-		Mailer:    mail.SMTPSender{Settings: settings.SMTP},
-	})
-	if err != nil {
-		return err
-	}
-	return server.Serve(ctx)
+	return command(ctx)
+}
+
+func printUsage(context.Context) error {
+	_, err := fmt.Println(usage)
+	return err
 }

@@ -10,6 +10,7 @@ import (
 	"net/url"
 	"slices"
 	"strings"
+	"time"
 
 	"github.com/caarlos0/env/v11"
 )
@@ -32,6 +33,9 @@ type Config struct {
 	SMTP             SMTP           `envPrefix:"SMTP_"`
 	APNs             APNs           `envPrefix:"APNS_"`
 	FCM              FCM            `envPrefix:"FCM_"`
+
+	MetricsAddress  string        `env:"METRICS_ADDRESS"`
+	ShutdownTimeout time.Duration `env:"SHUTDOWN_TIMEOUT" envDefault:"20s"`
 
 	ConverterProcesses      int32  `env:"CONVERTER_PROCESSES" envDefault:"2"`
 	ConverterCacheDirectory string `env:"CONVERTER_CACHE_DIRECTORY"`

@@ -49,7 +49,7 @@ func New(directory, storageKey string) (*Store, error) {
 // Write stores content under key durably. After an error, nothing remains on disk.
 func (s *Store) Write(key uuid.UUID, content io.Reader) (Info, error) {
 	hash := sha256.New()
-	sizeBytes, err := s.writeAtomically(s.getPath(key), io.TeeReader(content, hash))
+	sizeBytes, err := s.writeAtomically(s.GetPath(key), io.TeeReader(content, hash))
 	if err != nil {
 		return Info{}, errors.Join(fmt.Errorf("write file %s: %w", key, err), s.Delete(key))
 	}
@@ -58,7 +58,7 @@ func (s *Store) Write(key uuid.UUID, content io.Reader) (Info, error) {
 
 // Open returns the plaintext of key.
 func (s *Store) Open(key uuid.UUID) (*File, error) {
-	file, err := os.Open(s.getPath(key))
+	file, err := os.Open(s.GetPath(key))
 	if err != nil {
 		return nil, err
 	}
@@ -81,10 +81,11 @@ func (s *Store) ReadAll(key uuid.UUID) ([]byte, error) {
 
 // Delete removes key and any interrupted write of it. A missing file is not an error.
 func (s *Store) Delete(key uuid.UUID) error {
-	return errors.Join(os.RemoveAll(s.getPath(key)), os.RemoveAll(s.getPath(key)+partialSuffix))
+	return errors.Join(os.RemoveAll(s.GetPath(key)), os.RemoveAll(s.GetPath(key)+partialSuffix))
 }
 
-func (s *Store) getPath(key uuid.UUID) string {
+// GetPath returns where the ciphertext of key is kept.
+func (s *Store) GetPath(key uuid.UUID) string {
 	name := key.String()
 	return filepath.Join(s.directory, name[:2], name)
 }

@@ -3,8 +3,10 @@ package postgres
 
 import (
 	"context"
+	"crypto/rand"
 	"errors"
 	"fmt"
+	"io/fs"
 	"time"
 
 	"github.com/golang-migrate/migrate/v4"
@@ -26,6 +28,7 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
+	config.ConnConfig.RuntimeParams["application_name"] = "capnora-" + rand.Text()
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
 		uuidType := &pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}}
 		connection.TypeMap().RegisterType(uuidType)
@@ -44,6 +47,11 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		return nil, fmt.Errorf("connect to DATABASE_URL: %w", err)
 	}
 	return pool, nil
+}
+
+// GetApplicationName returns the name under which pg_stat_activity lists the connections of pool, and of no other pool.
+func GetApplicationName(pool *pgxpool.Pool) string {
+	return pool.Config().ConnConfig.RuntimeParams["application_name"]
 }
 
 // Migrate brings River's tables and the application's schema to the newest version.
@@ -82,7 +90,11 @@ func migrateSchema(pool *pgxpool.Pool) (err error) {
 	if err != nil {
 		return fmt.Errorf("create schema migrator: %w", err)
 	}
-	if err := migrator.Up(); err != nil && !errors.Is(err, migrate.ErrNoChange) {
+	err = migrator.Up()
+	if errors.Is(err, fs.ErrNotExist) {
+		return fmt.Errorf("migrate schema: the database was migrated by a newer release: %w", err)
+	}
+	if err != nil && !errors.Is(err, migrate.ErrNoChange) {
 		return fmt.Errorf("migrate schema: %w", err)
 	}
 	return nil
