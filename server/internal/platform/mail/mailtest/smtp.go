@@ -4,6 +4,7 @@ import (
 	"context"
 	"io"
 	"net"
+	"sync/atomic"
 
 	"github.com/emersion/go-smtp"
 
@@ -13,7 +14,8 @@ import (
 // SMTPServer is a relay on a loopback port, without TLS or authentication.
 type SMTPServer struct {
 	io.Closer
-	Settings config.SMTP
+	Settings      config.SMTP
+	isUnavailable *atomic.Bool
 }
 
 type smtpSession struct {
@@ -26,10 +28,21 @@ func StartSMTPServer(ctx context.Context, onMessage func(content string)) (SMTPS
 	if err != nil {
 		return SMTPServer{}, err
 	}
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return smtpSession{onMessage}, nil }))
+	var isUnavailable atomic.Bool
+	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
+		if isUnavailable.Load() {
+			return nil, &smtp.SMTPError{Code: 421, Message: "Service not available"}
+		}
+		return smtpSession{onMessage}, nil
+	}))
 	go func() { _ = server.Serve(listener) }()
 	settings := config.SMTP{Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, Security: "none", From: "hello@capnora.example"}
-	return SMTPServer{Closer: server, Settings: settings}, nil
+	return SMTPServer{Closer: server, Settings: settings, isUnavailable: &isUnavailable}, nil
+}
+
+// SetAvailable starts or ends an outage, during which the relay keeps its port and refuses every session.
+func (s SMTPServer) SetAvailable(isAvailable bool) {
+	s.isUnavailable.Store(!isAvailable)
 }
 
 func (smtpSession) Reset()                               {}

@@ -34,15 +34,26 @@ func CreateDatabaseIfMissing(ctx context.Context) error {
 
 // CreateTemporaryDatabase returns the URL of a new, migrated database and the function that drops it.
 func CreateTemporaryDatabase(ctx context.Context) (databaseURL string, drop func() error, err error) {
-	name := "capnora_temp_" + strings.ToLower(rand.Text())
-	err = useServer(ctx, func(server databaseServer) error {
+	return createWithRandomName(ctx, func(server databaseServer, name string) error {
 		templateName, err := server.prepareTemplate(ctx)
 		if err != nil {
 			return err
 		}
-		databaseURL = server.getURL(name)
 		_, err = server.connection.Exec(ctx, "CREATE DATABASE "+name+" TEMPLATE "+templateName)
 		return err
+	})
+}
+
+// CreateEmptyDatabase is CreateTemporaryDatabase without the migrations.
+func CreateEmptyDatabase(ctx context.Context) (databaseURL string, drop func() error, err error) {
+	return createWithRandomName(ctx, func(server databaseServer, name string) error { return server.createIfMissing(ctx, name) })
+}
+
+func createWithRandomName(ctx context.Context, create func(server databaseServer, name string) error) (databaseURL string, drop func() error, err error) {
+	name := "capnora_temp_" + strings.ToLower(rand.Text())
+	err = useServer(ctx, func(server databaseServer) error {
+		databaseURL = server.getURL(name)
+		return create(server, name)
 	})
 	drop = func() error {
 		ctx := context.WithoutCancel(ctx)
