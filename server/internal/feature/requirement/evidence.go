@@ -73,12 +73,23 @@ func (s Snapshot) loadCandidates(ctx context.Context, queries *db.Queries, membe
 	if err != nil {
 		return err
 	}
+	for memberID, rowCount := range lo.CountValuesBy(rows, func(row db.ListSharedCandidatesRow) uuid.UUID { return row.MemberID }) {
+		s.Evidence[memberID].Candidates = make([]Candidate, 0, rowCount)
+	}
+	// Members hold the same few titles, so each spelling is folded once.
+	kindsBySpelling := map[credentialKind]credentialKind{}
 	var renewals db.ListApprovedEarlierVersionsParams
 	for _, row := range rows {
+		spelling := credentialKind{category: row.Category, title: row.Title}
+		kind, isKnown := kindsBySpelling[spelling]
+		if !isKnown {
+			kind = identifyKind(row.Category, row.Title)
+			kindsBySpelling[spelling] = kind
+		}
 		evidence := s.Evidence[row.MemberID]
 		evidence.Candidates = append(evidence.Candidates, Candidate{
 			CredentialID: row.ID, Category: row.Category, Title: row.Title, State: row.State, ExpiresOn: row.ExpiresOn,
-			ReviewState: RequirementState(row.ReviewState), ReviewerNote: row.ReviewerNote, kind: identifyKind(row.Category, row.Title),
+			ReviewState: RequirementState(row.ReviewState), ReviewerNote: row.ReviewerNote, kind: kind,
 		})
 		if row.VersionNumber > 1 && RequirementState(row.ReviewState) == RequirementStateSubmitted {
 			renewals.MemberIds = append(renewals.MemberIds, row.MemberID)
