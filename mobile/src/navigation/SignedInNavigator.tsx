@@ -1,9 +1,9 @@
-import { OrganizationSetupScreen } from '@/features/organization/screens/OrganizationSetupScreen';
 import type { ReactNode } from 'react';
 
 import { useCurrentUser } from '@/contexts/UserContext';
 import { useProfileRefresh } from '@/features/account/hooks/useProfile';
 import { ProfileSetupScreen } from '@/features/account/screens/ProfileSetupScreen';
+import { OrganizationSetupScreen } from '@/features/organization/screens/OrganizationSetupScreen';
 
 import { collectScreens } from './routes';
 import { renderScreens, Stack, useStackOptions } from './stack';

@@ -1,8 +1,8 @@
-import type { MissingItem } from '@/features/requirements/requirementRules';
 import type { Credential, CredentialStatus } from '@/api/schema.gen';
 import type { ListGroup } from '@/components/layout/GroupedList';
 import type { TextButtonProps } from '@/components/ui/TextButton';
 import { STATE_NAMES } from '@/config/states';
+import type { MissingItem } from '@/features/requirements/requirementRules';
 import { compareText, matchesSearch } from '@/utils/text';
 
 import { selectPortfolio } from './portfolio';

@@ -1,6 +1,3 @@
-import { RequirementProgress } from '../components/RequirementProgress';
-import { SharedItems } from '../components/SharedItems';
-import { useDeleteMemberPacket } from '../hooks/useFilledPackets';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
@@ -24,7 +21,10 @@ import { formatCount, joinDetails } from '@/utils/text';
 import { CreateLinkSheet } from '../components/CreateLinkSheet';
 import { IncludedItems } from '../components/IncludedItems';
 import { LinkReadySheet, type ReadyLink } from '../components/LinkReadySheet';
+import { RequirementProgress } from '../components/RequirementProgress';
+import { SharedItems } from '../components/SharedItems';
 import { ShareLinkList } from '../components/ShareLinkList';
+import { useDeleteMemberPacket } from '../hooks/useFilledPackets';
 import { useDeletePacket, usePacket, usePacketContents } from '../hooks/usePackets';
 import { useShareLinks } from '../hooks/useShareLinks';
 import { useWaitForItems } from '../hooks/useWaitForItems';

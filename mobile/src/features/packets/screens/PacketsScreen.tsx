@@ -1,4 +1,3 @@
-import { useNewPacket } from '../hooks/useNewPacket';
 import type { ReactNode } from 'react';
 
 import { EmptyState } from '@/components/feedback/EmptyState';
@@ -13,6 +12,7 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import type { ScreenProps } from '@/config/routes';
 import { formatCount, joinDetails } from '@/utils/text';
 
+import { useNewPacket } from '../hooks/useNewPacket';
 import { usePackets } from '../hooks/usePackets';
 import { countItems, describeViews } from '../packetRules';
 

@@ -1,4 +1,3 @@
-import { SharedWithRow } from '../components/SharedWithRow';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
@@ -25,6 +24,7 @@ import { findLoadedRecord } from '@/utils/loadable';
 import { formatCount } from '@/utils/text';
 
 import { CredentialFacts } from '../components/CredentialFacts';
+import { SharedWithRow } from '../components/SharedWithRow';
 import { useCredentialActions } from '../hooks/useCredentialActions';
 import { useCredentials, usePrefetchEarlierVersions } from '../hooks/useCredentials';
 import { CATEGORIES, describeTimeLeft, formatCredentialTitle, getStatusPill } from '../presentation';

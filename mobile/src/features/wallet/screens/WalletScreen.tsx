@@ -1,12 +1,3 @@
-import { useOwnRequirements } from '@/features/requirements/hooks/useOwnRequirements';
-import { listMissingItems, REQUIREMENT_PILLS } from '@/features/requirements/requirementRules';
-import { WorkspaceSwitcher } from '@/features/workspace/components/WorkspaceSwitcher';
-import { useRefreshMemberships } from '@/features/workspace/hooks/useMemberships';
-import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
-import { matchesSearch } from '@/utils/text';
-
-import { MissingItemRow } from '../components/MissingItemRow';
-import { useOrganizationNotices } from '../hooks/useOrganizationNotices';
 import { type ReactNode, useState } from 'react';
 
 import type { CredentialStatus } from '@/api/schema.gen';
@@ -23,15 +14,23 @@ import type { ScreenProps } from '@/config/routes';
 import { useServices } from '@/contexts/RuntimeContext';
 import { useCurrentUser } from '@/contexts/UserContext';
 import { ProfileButton } from '@/features/account/components/ProfileButton';
+import { useOwnRequirements } from '@/features/requirements/hooks/useOwnRequirements';
+import { listMissingItems, REQUIREMENT_PILLS } from '@/features/requirements/requirementRules';
+import { WorkspaceSwitcher } from '@/features/workspace/components/WorkspaceSwitcher';
+import { useRefreshMemberships } from '@/features/workspace/hooks/useMemberships';
+import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
 import { useToday } from '@/hooks/useToday';
+import { matchesSearch } from '@/utils/text';
 
 import { CredentialRow } from '../components/CredentialRow';
 import { EmptyWallet } from '../components/EmptyWallet';
+import { MissingItemRow } from '../components/MissingItemRow';
 import { OfferBanner } from '../components/OfferBanner';
 import { formatGreeting } from '../greeting';
 import { useCatalog } from '../hooks/useCatalog';
 import { useCredentialOffers } from '../hooks/useCredentialOffers';
 import { useCredentials } from '../hooks/useCredentials';
+import { useOrganizationNotices } from '../hooks/useOrganizationNotices';
 import { buildPortfolioPacket } from '../portfolio';
 import { STATUS_PILLS } from '../presentation';
 import { buildWalletGroups, filterByStatus, searchCredentials } from '../walletGroups';
