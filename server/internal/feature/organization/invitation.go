@@ -35,7 +35,7 @@ func CreateInvitations(ctx context.Context, tx *db.Tx, organizationID uuid.UUID,
 	if err := Lock(ctx, tx, organizationID); err != nil {
 		return Invitations{}, err
 	}
-	emails = lo.UniqMap(emails, func(email string, _ int) string { return account.NormalizeEmail(email) })
+	emails = lo.Uniq(lo.Map(emails, func(email string, _ int) string { return account.NormalizeEmail(email) }))
 	existing, err := findMembersByEmail(ctx, tx.Queries, organizationID, emails)
 	if err != nil {
 		return Invitations{}, err
