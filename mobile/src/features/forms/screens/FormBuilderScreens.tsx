@@ -74,7 +74,7 @@ function FormBuilder({ source, isCopy }: { source: FormTemplate | undefined; isC
         form={form}
         name="introduction"
         label="Introduction (optional)"
-        hint="Shown above the fields and printed in the signed PDF."
+        hint="Shown above the fields and in the PDF."
         kind="paragraph"
         maxLength={20_000}
       />

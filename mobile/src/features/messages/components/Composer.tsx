@@ -63,7 +63,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
           maxLength={MAX_BODY_LENGTH}
           value={field.value}
           onChangeText={field.onChange}
-          style={styles.input}
+          style={[styles.input, field.value === '' && styles.emptyInput]}
         />
         <Touchable
           aria-label={buttonLabel}
@@ -90,5 +90,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.inputBorder,
   },
+  emptyInput: { height: sizes.touchTarget },
   sendButton: { alignItems: 'center', borderRadius: radii.round, backgroundColor: colors.brand },
 }));

@@ -47,7 +47,7 @@ export function AnnouncementScreen({ navigation }: ScreenProps<'Announcement'>):
           form={form}
           name="body"
           label="Message"
-          hint="Each person gets it privately. Only admins see replies."
+          hint="Replies go only to your admins."
           kind="paragraph"
           maxLength={MAX_BODY_LENGTH}
         />

@@ -7,7 +7,6 @@ import { Banner } from '@/components/feedback/Banner';
 import { LoadedContent } from '@/components/feedback/LoadedContent';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { DateField } from '@/components/form/DateField';
-import { FieldRow } from '@/components/form/Field';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { useZodForm } from '@/components/form/useZodForm';
@@ -66,10 +65,8 @@ function OnboardingForm({ plans, memberIds }: { plans: OnboardingPlan[]; memberI
   return (
     <FormScreen hasOwnScrolling title={TITLE} form={form} submitLabel="Send plan" onSubmit={submitOnboarding}>
       <MemberSelectionList form={form} name="memberIds" includesInvited>
-        <FieldRow>
-          <SelectField form={form} name="planId" label="Plan" options={plans.map(toPlanOption)} />
-          <DateField form={form} name="dueOn" label="Due date" isOptional />
-        </FieldRow>
+        <SelectField form={form} name="planId" label="Plan" options={plans.map(toPlanOption)} />
+        <DateField form={form} name="dueOn" label="Due date" isOptional />
         <Banner
           tone="primary"
           icon="person-add"

@@ -49,9 +49,9 @@ function MemberDetail({
   const tabs = [
     { label: 'Credentials', body: <MemberCredentials compliance={compliance} onRefresh={onRefresh} /> },
     { label: 'Checklists', body: <MemberChecklists compliance={compliance} onRefresh={onRefresh} /> },
+    { label: 'Forms', body: <MemberForms member={member} /> },
     { label: 'Record', body: <MemberRecordSection member={member} onRefresh={onRefresh} /> },
     { label: 'Schedule', body: <MemberSchedule member={member} /> },
-    { label: 'Forms', body: <MemberForms member={member} /> },
     { label: 'Files', body: <MemberFiles memberId={member.id} /> },
     { label: 'Activity', body: <MemberActivity memberId={member.id} /> },
   ];
