@@ -49,5 +49,8 @@ func runServer(ctx context.Context) error {
 	if err := server.Files.CheckSettings(ctx); err != nil {
 		return err
 	}
+	if !settings.HasTLSTermination() {
+		server.Logger.WarnContext(ctx, "serving plain HTTP; a deployment needs TLS_CERTIFICATE_FILE, or a TLS proxy named in TRUSTED_PROXIES")
+	}
 	return server.Serve(ctx)
 }

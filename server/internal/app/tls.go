@@ -8,9 +8,6 @@ import (
 
 // acceptConnections blocks until server stops. It terminates TLS when a certificate is configured.
 func (a *App) acceptConnections(server *http.Server, listener net.Listener) error {
-	if !a.Config.HasTLSTermination() {
-		a.Logger.Warn("serving plain HTTP; a deployment needs TLS_CERTIFICATE_FILE, or a TLS proxy named in TRUSTED_PROXIES")
-	}
 	if a.Config.TLS.CertificateFile == "" {
 		return server.Serve(listener)
 	}
