@@ -11,7 +11,6 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/pquerna/otp/totp"
 	"github.com/samber/lo"
-	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"capnora.app/server/internal/platform/mail"
@@ -29,7 +28,7 @@ func (f *fixture) runAsAuthorizedCallers(t *testing.T) []string {
 	secrets := []string{password, passcode, f.values["feedToken"], f.values["passcodeToken"], f.values["orgToken"]}
 	for _, request := range listCases() {
 		response := f.sendRequest(f.startSession(t, f.getAuthorizedClient(request.audience)), request.requestLine, request.body)
-		assert.NoError(t, response.CheckSuccess(), request.requestLine)
+		require.NoError(t, response.CheckSuccess(), request.requestLine)
 		if request.requestLine == ownershipTransfer.requestLine {
 			f.Admin = f.secondAdmin.Client
 		}

@@ -9,8 +9,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatCount } from '@/utils/text';
 
-import { useTwoStepActions } from '../hooks/useTwoStep';
 import { TwoStepCodeSheet } from './TwoStepCodeSheet';
+import { useTwoStepActions } from '../hooks/useTwoStep';
 
 const LOW_RECOVERY_CODE_COUNT = 3;
 
