@@ -3,7 +3,7 @@ import type { Member, Organization } from './organizations';
 const MS_PER_MINUTE = 60_000;
 
 /** Returns the date and HH:MM in Chicago, `minuteCount` minutes from now. */
-export function getLocalTimeFromNow(minuteCount: number) {
+function getLocalTimeFromNow(minuteCount: number) {
   const instant = new Date(Date.now() + minuteCount * MS_PER_MINUTE);
   const [date, time] = instant.toLocaleString('sv-SE', { timeZone: 'America/Chicago' }).split(' ');
   return { date, time: time.slice(0, 5) };

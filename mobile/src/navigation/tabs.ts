@@ -14,7 +14,7 @@ const TABS = {
   packets: { label: 'Packets', firstScreen: 'Packets', icon: 'folder-open-outline', selectedIcon: 'folder-open' },
   cases: { label: 'Cases', firstScreen: 'CaseLog', icon: 'pulse-outline', selectedIcon: 'pulse' },
   progress: { label: 'Progress', firstScreen: 'Progress', icon: 'flag-outline', selectedIcon: 'flag' },
-  inbox: { label: 'Inbox', firstScreen: 'Inbox', icon: 'mail-outline', selectedIcon: 'mail' },
+  inbox: { label: 'Inbox', firstScreen: 'Inbox', icon: 'file-tray-outline', selectedIcon: 'file-tray' },
   dashboard: { label: 'Dashboard', firstScreen: 'Dashboard', icon: 'stats-chart-outline', selectedIcon: 'stats-chart' },
   roster: { label: 'Roster', firstScreen: 'Roster', icon: 'people-outline', selectedIcon: 'people' },
   schedule: { label: 'Schedule', firstScreen: 'Schedule', icon: 'calendar-outline', selectedIcon: 'calendar' },

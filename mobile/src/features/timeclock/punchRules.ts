@@ -3,7 +3,7 @@ import type { StatusPillProps } from '@/components/ui/StatusPill';
 import { formatLocalTime, formatTimeRange, getLocalDate, getLocalTime } from '@/utils/localTime';
 
 export const CLOCKED_IN_PILL: StatusPillProps = { label: 'Clocked in', icon: 'checkmark-circle', tone: 'success' };
-export const APPROVED_PILL: StatusPillProps = { label: 'Approved', icon: 'checkmark-circle', tone: 'success' };
+const APPROVED_PILL: StatusPillProps = { label: 'Approved', icon: 'checkmark-circle', tone: 'success' };
 export const REQUESTED_PILL: StatusPillProps = { label: 'Requested', icon: 'create', tone: 'warning' };
 
 export function getPunchPill(punch: TimePunch): StatusPillProps {

@@ -13,15 +13,15 @@ import (
 
 var education = record.Resource[db.EducationEntry, db.ListEducationParams, Education]{
 	Collection: record.Collection[db.EducationEntry]{
-		Name: "education",
-		GetRow: (*db.Queries).GetEducation,
+		Name:      "education",
+		GetRow:    (*db.Queries).GetEducation,
 		DeleteRow: (*db.Queries).DeleteEducation,
 		GetMetadata: func(row db.EducationEntry) record.Metadata {
 			return record.Metadata{OwnerID: row.OwnerID, UpdatedAt: row.UpdatedAt}
 		},
 	},
-	ListRows: (*db.Queries).ListEducation,
-	GetID: func(row db.EducationEntry) uuid.UUID { return row.ID },
+	ListRows:   (*db.Queries).ListEducation,
+	GetID:      func(row db.EducationEntry) uuid.UUID { return row.ID },
 	ConvertRow: convertEducation,
 }
 

@@ -12,15 +12,15 @@ import (
 
 var resumes = record.Resource[db.Resume, db.ListResumesParams, Resume]{
 	Collection: record.Collection[db.Resume]{
-		Name: "resume",
-		GetRow: (*db.Queries).GetResume,
+		Name:      "resume",
+		GetRow:    (*db.Queries).GetResume,
 		DeleteRow: (*db.Queries).DeleteResume,
 		GetMetadata: func(row db.Resume) record.Metadata {
 			return record.Metadata{OwnerID: row.OwnerID, UpdatedAt: row.UpdatedAt}
 		},
 	},
-	ListRows: (*db.Queries).ListResumes,
-	GetID: func(row db.Resume) uuid.UUID { return row.ID },
+	ListRows:   (*db.Queries).ListResumes,
+	GetID:      func(row db.Resume) uuid.UUID { return row.ID },
 	ConvertRow: convertResume,
 }
 

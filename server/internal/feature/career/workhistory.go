@@ -14,15 +14,15 @@ import (
 
 var workHistory = record.Resource[db.WorkHistoryEntry, db.ListWorkHistoryParams, WorkHistory]{
 	Collection: record.Collection[db.WorkHistoryEntry]{
-		Name: "work_history",
-		GetRow: (*db.Queries).GetWorkHistory,
+		Name:      "work_history",
+		GetRow:    (*db.Queries).GetWorkHistory,
 		DeleteRow: (*db.Queries).DeleteWorkHistory,
 		GetMetadata: func(row db.WorkHistoryEntry) record.Metadata {
 			return record.Metadata{OwnerID: row.OwnerID, UpdatedAt: row.UpdatedAt}
 		},
 	},
-	ListRows: (*db.Queries).ListWorkHistory,
-	GetID: func(row db.WorkHistoryEntry) uuid.UUID { return row.ID },
+	ListRows:   (*db.Queries).ListWorkHistory,
+	GetID:      func(row db.WorkHistoryEntry) uuid.UUID { return row.ID },
 	ConvertRow: convertWorkHistory,
 }
 

@@ -35,7 +35,7 @@ func buildRow(id uuid.UUID, input CaseLogInput, metadata record.Metadata) db.Cas
 		AnesthesiaType: string(input.AnesthesiaType), AsaClass: input.AsaClass, Emergency: input.Emergency,
 		AgeBand: string(input.AgeBand), Role: strings.TrimSpace(input.Role), HourHundredths: int(math.Round(input.Hours * 100)),
 		Techniques: lo.Map(input.Techniques, func(technique Technique, _ int) string { return string(technique) }),
-		UpdatedAt: metadata.UpdatedAt,
+		UpdatedAt:  metadata.UpdatedAt,
 	}
 }
 
@@ -45,6 +45,6 @@ func convertCaseLog(row db.CaseLog) CaseLog {
 		AnesthesiaType: AnesthesiaType(row.AnesthesiaType), AsaClass: row.AsaClass, Emergency: row.Emergency,
 		AgeBand: AgeBand(row.AgeBand), Role: row.Role, Hours: float64(row.HourHundredths) / 100,
 		Techniques: lo.Map(row.Techniques, func(technique string, _ int) Technique { return Technique(technique) }),
-		UpdatedAt: row.UpdatedAt,
+		UpdatedAt:  row.UpdatedAt,
 	}
 }

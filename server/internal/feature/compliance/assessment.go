@@ -40,7 +40,7 @@ func AssessMember(evidence *requirement.Evidence) Assessment {
 			assessment.MetCount++
 		}
 		state := classifyResult(result, lastExpiringDate)
-		expiresSooner := state == ComplianceStateExpiring && state == assessment.State && result.MetUntil.Before(*assessment.Cause.MetUntil)
+		expiresSooner := state == ComplianceStateExpiring && assessment.State == ComplianceStateExpiring && result.MetUntil.Before(*assessment.Cause.MetUntil)
 		if expiresSooner || slices.Index(statesByUrgency, state) < slices.Index(statesByUrgency, assessment.State) {
 			assessment.State, assessment.Cause = state, &results[index]
 		}
