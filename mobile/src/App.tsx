@@ -6,7 +6,6 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect, useState } from 'react';
-import { SystemBars } from 'react-native-edge-to-edge';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -23,7 +22,6 @@ import { RootNavigator } from '@/navigation/RootNavigator';
 import type { Services } from '@/services/services';
 import { SyncProvider } from '@/sync/SyncProvider';
 import { SYNCED_RESOURCES } from '@/syncedResources';
-import { useTheme } from '@/theme/useTheme';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -32,7 +30,6 @@ export function App({ services }: { services: Services }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ Inter_400Regular, Inter_600SemiBold, Inter_700Bold });
   const isSessionRestored = useStore(runtime.sessionStore, (state) => state.isRestored);
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
-  const { isDark } = useTheme();
 
   useEffect(() => startRuntime(runtime), [runtime]);
   useEffect(() => {
@@ -46,7 +43,6 @@ export function App({ services }: { services: Services }): ReactNode {
           <RuntimeContext value={runtime}>
             <QueryClientProvider client={runtime.queryClient}>
               <StatusBar style="light" />
-              <SystemBars style={{ navigationBar: isDark ? 'light' : 'dark' }} />
               <SyncProvider resources={SYNCED_RESOURCES}>
                 <AppearanceProvider>
                   <AppLockProvider>
