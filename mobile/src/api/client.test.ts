@@ -79,3 +79,18 @@ it('treats a captive portal page as no connection', async () => {
 
   await expect(api.GET('/me')).rejects.toBeInstanceOf(ConnectionError);
 });
+
+it.each(['{"id":', ''])('treats the truncated JSON body %j as no connection', async (body) => {
+  const { server, api } = await createSignedInApi();
+  server.failOnce('GET /me', new Response(body, { headers: { 'Content-Type': 'application/json' } }));
+
+  await expect(api.GET('/me')).rejects.toBeInstanceOf(ConnectionError);
+});
+
+it('treats an image shorter than its Content-Length as no connection', async () => {
+  const { services, api } = await createSignedInApi();
+  const headers = { 'Content-Type': 'image/jpeg', 'Content-Length': '100' };
+  services.fetch.mockResolvedValue(new Response('partial', { headers }));
+
+  await expect(api.downloadImageBytes('/files/1/thumbnail')).rejects.toBeInstanceOf(ConnectionError);
+});

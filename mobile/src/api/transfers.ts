@@ -55,7 +55,12 @@ export function createTransfers({ apiUrl, fetch, files }: Services, authorize: A
       const mimeType = response.headers.get('Content-Type') ?? '';
       // A captive portal answers 200 with its own page.
       if (!mimeType.startsWith('image/')) throw new Error(`Content-Type ${mimeType} is not an image`);
-      return { mimeType, content: new Uint8Array(await response.arrayBuffer()) };
+      const content = new Uint8Array(await response.arrayBuffer());
+      // On Android, expo/fetch resolves to a truncated body when the connection fails.
+      const expectedBytes = Number(response.headers.get('Content-Length'));
+      if (content.length < expectedBytes)
+        throw new Error(`body has ${content.length} bytes, expected ${expectedBytes}`);
+      return { mimeType, content };
     });
 
   return {

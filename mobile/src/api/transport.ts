@@ -47,8 +47,11 @@ export function sendJsonRequest(fetch: Services['fetch'], { url, ...options }: J
     const body = await response.text();
     if (!response.ok) throw new HttpError(response.status, body);
     const contentType = response.headers.get('Content-Type');
+    const isJson = contentType?.includes('json');
     // A captive portal answers 200 with its own page.
-    if (body !== '' && !contentType?.includes('json')) throw new Error(`Content-Type ${contentType} is not JSON`);
+    if (body !== '' && !isJson) throw new Error(`Content-Type ${contentType} is not JSON`);
+    // On Android, expo/fetch resolves to a truncated body when the connection fails. Parsing it throws.
+    if (isJson && response.status !== 204) JSON.parse(body);
     return new Response(body || null, { status: response.status, headers: Object.fromEntries(response.headers) });
   });
 }
