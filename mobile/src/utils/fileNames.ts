@@ -15,7 +15,8 @@ const EXTENSIONS: Record<string, string> = {
 export function buildFileName(name: string, mimeType: string): string {
   const cleaned = name
     .replace(/\.(pdf|zip|hei[cf]|jpe?g|png|csv)$/i, '')
-    .replace(/[\s\p{Cc}/\\:*?"<>|#%]+/gu, ' ')
+    // expo-file-system leaves [, ] and ^ unescaped in a file's URI, which Android then cannot parse.
+    .replace(/[\s\p{Cc}/\\:*?"<>|#%[\]^]+/gu, ' ')
     .replace(/^[. ]+/, '');
   const baseName = [...cleaned].slice(0, MAX_NAME_LENGTH).join('').trim();
   return (baseName || 'Document') + (EXTENSIONS[mimeType] ?? '');
