@@ -137,7 +137,7 @@ func (b batch) publishChanges(ctx context.Context, changes ...change) error {
 // describeShifts names one shift by its times, and several by their count and dates. shifts are in date order.
 func (b batch) describeShifts(shifts ...db.Shift) (string, error) {
 	first, last := shifts[0], shifts[len(shifts)-1]
-	names := lo.Compact(lo.UniqMap(shifts, func(shift db.Shift, _ int) string { return b.facilities[lo.FromPtr(shift.FacilityID)].Name }))
+	names := lo.Compact(lo.Uniq(lo.Map(shifts, func(shift db.Shift, _ int) string { return b.facilities[lo.FromPtr(shift.FacilityID)].Name })))
 	suffix := lo.Ternary(len(names) == 0, "", " at "+strings.Join(names, ", "))
 	if len(shifts) > 1 {
 		return text.FormatCount(len(shifts), "shift") + " from " + Period{From: first.StartsOn, To: last.StartsOn}.FormatForDisplay() + suffix, nil

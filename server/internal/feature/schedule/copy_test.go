@@ -1,6 +1,7 @@
 package schedule_test
 
 import (
+	"fmt"
 	"testing"
 
 	"github.com/samber/lo"
@@ -80,4 +81,15 @@ func TestCopyWeek_SkipsAFormerMemberEvenWithAnOverride(t *testing.T) {
 	actual := copyWeek(s, Object{"overrideReason": "Short staffed"})
 
 	assert.Equal(t, []schedule.ShiftConflict{{Code: "not_member", Detail: "Dana Whitfield isn’t an active member."}}, actual.Conflicts)
+}
+
+func TestCopyWeek_NamesFacilitiesInDateOrder(t *testing.T) {
+	s := servertest.StartScheduler(t)
+	for index, name := range []string{"North", "East", "South", "West", "Central"} {
+		s.CreateShift(Object{"date": fmt.Sprintf("2027-01-%d", 11+index), "facilityId": s.CreateFacility(Object{"name": name}).ID})
+	}
+
+	copyWeek(s, nil)
+
+	assert.Contains(t, lo.LastOrEmpty(s.ListAuditDetails("shift.created")), " at North, East, South, West, Central")
 }
