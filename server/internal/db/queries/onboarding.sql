@@ -87,3 +87,13 @@ UPDATE onboardings SET completed_at = @now::timestamptz WHERE id = ANY (@ids::uu
 
 -- name: DeleteOnboarding :exec
 DELETE FROM onboardings WHERE id = $1;
+
+-- name: ListPlanNamesUsingRequirementSet :many
+-- Includes the unfinished onboardings of a plan that has since been edited or deleted.
+SELECT p.name FROM onboarding_plans p
+WHERE p.organization_id = @organization_id AND p.requirement_set_id = @requirement_set_id::uuid
+UNION
+SELECT o.plan_name FROM onboardings o JOIN checklists c ON c.id = o.checklist_id JOIN memberships m ON m.id = o.member_id
+WHERE m.organization_id = @organization_id AND c.requirement_set_id = @requirement_set_id::uuid
+  AND o.completed_at IS NULL AND m.status <> 'removed'
+ORDER BY 1;

@@ -82,6 +82,14 @@ func (h *handler) DeleteRequirementSet(ctx context.Context, request DeleteRequir
 		if facilities := policy.listFacilitiesUsing(request.SetID); len(facilities) > 0 {
 			return problem.New(http.StatusConflict, "set_in_use", facilities[0].Name+" uses this set. Give it another one first.")
 		}
+		// An onboarding that silently lost its set would complete without any credential.
+		planNames, err := tx.ListPlanNamesUsingRequirementSet(ctx, db.ListPlanNamesUsingRequirementSetParams{OrganizationID: request.ID, RequirementSetID: request.SetID})
+		if err != nil {
+			return err
+		}
+		if len(planNames) > 0 {
+			return problem.New(http.StatusConflict, "set_in_use", "The plan "+planNames[0]+" uses this set. Edit the plan and finish or remove its onboardings first.")
+		}
 		set, err := tx.DeleteRequirementSet(ctx, db.DeleteRequirementSetParams{ID: request.SetID, OrganizationID: request.ID})
 		if err != nil {
 			return err
