@@ -73,10 +73,14 @@ WHERE id = @id;
 
 -- name: EndMembership :exec
 WITH deleted_grants AS (DELETE FROM credential_grants g WHERE g.member_id = @id),
-deleted_waivers AS (DELETE FROM requirement_waivers w WHERE w.member_id = @id)
+deleted_waivers AS (DELETE FROM requirement_waivers w WHERE w.member_id = @id),
+deleted_packet_items AS (
+    DELETE FROM packet_credentials p USING organization_packets o WHERE o.packet_id = p.packet_id AND o.member_id = @id)
 UPDATE memberships
 SET status = 'removed', share_consent = false, shares_resume = false, shares_case_totals = false,
-    shares_milestones = false, allows_packets = false
+    shares_milestones = false, allows_packets = false,
+    -- The address that the organization last saw, which payroll and a later invitation use.
+    invite_email = (SELECT r.email FROM member_records r WHERE r.id = @id)
 WHERE memberships.id = @id;
 
 -- name: DeleteMembership :exec
@@ -115,3 +119,6 @@ SELECT * FROM member_records WHERE user_id = @user_id::uuid AND status = 'active
 SELECT m.id, u.id AS user_id, o.name AS organization_name
 FROM memberships m JOIN users u ON u.email = m.invite_email JOIN organizations o ON o.id = m.organization_id
 WHERE m.id = ANY (@ids::uuid[]);
+
+-- name: ListActiveNonOwnerMembers :many
+SELECT * FROM member_records WHERE organization_id = $1 AND status = 'active' AND NOT is_owner;

@@ -1,9 +1,10 @@
 -- name: CreateNotifications :exec
-INSERT INTO notifications (id, user_id, organization_id, kind, title, body, path, created_at)
-SELECT id, user_id, nullif(organization_id, '00000000-0000-0000-0000-000000000000'), kind, title, body, path, @now
+INSERT INTO notifications (id, user_id, organization_id, subject_id, kind, title, body, path, created_at)
+SELECT id, user_id, nullif(organization_id, '00000000-0000-0000-0000-000000000000'),
+       nullif(subject_id, '00000000-0000-0000-0000-000000000000'), kind, title, body, path, @now
 FROM (SELECT unnest(@ids::uuid[]) AS id, unnest(@user_ids::uuid[]) AS user_id, unnest(@organization_ids::uuid[]) AS organization_id,
              unnest(@kinds::text[]) AS kind, unnest(@titles::text[]) AS title, unnest(@bodies::text[]) AS body,
-             unnest(@paths::text[]) AS path) entries;
+             unnest(@paths::text[]) AS path, unnest(@subject_ids::uuid[]) AS subject_id) entries;
 
 -- name: ListNotificationRecipients :many
 SELECT u.id, coalesce(n.email_enabled, true)::boolean AS email_enabled, coalesce(n.push_enabled, true)::boolean AS push_enabled,

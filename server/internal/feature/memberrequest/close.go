@@ -132,7 +132,7 @@ func completeRequest(ctx context.Context, tx *db.Tx, row db.MemberRequestRecord,
 	}
 	err := organization.NotifyOtherAdmins(ctx, tx, row.OrganizationID, notification.Entry{
 		Kind: lo.Ternary(row.FormVersionID == nil, "request_completed", "form_completed"), Title: row.MemberName + " " + strings.ToLower(summary),
-		Body: row.Title, Path: "/organizations/" + row.OrganizationID.String() + formatMemberPath(row.ID),
+		Body: row.Title, Path: "/organizations/" + row.OrganizationID.String() + formatMemberPath(row.ID), SubjectID: row.UserID,
 		// One request to a whole roster would otherwise send each admin an email per member.
 		SkipEmail: true,
 	})

@@ -38,7 +38,7 @@ func (h *handler) SendMessage(ctx context.Context, request SendMessageRequestObj
 		}
 		if current.isOwn {
 			return organization.NotifyOtherAdmins(ctx, tx, member.OrganizationID, notification.Entry{
-				Kind: "message", Title: "New message from " + member.Name, Body: notificationBody, Path: formatAdminPath(member),
+				Kind: "message", Title: "New message from " + member.Name, Body: notificationBody, Path: formatAdminPath(member), SubjectID: member.UserID,
 			})
 		}
 		return organization.NotifyMembers(ctx, tx, notification.Entry{

@@ -26,6 +26,8 @@ type Entry struct {
 	Path string
 	// OrganizationID lists the entry in that organization's admin workspace instead of the personal one.
 	OrganizationID *uuid.UUID
+	// SubjectID is the user, other than UserID, whom Title or Body names. The entry is purged with that user.
+	SubjectID *uuid.UUID
 	// SkipEmail is for a feature that sends an email of its own.
 	SkipEmail bool
 }
@@ -61,6 +63,7 @@ func insertEntries(ctx context.Context, tx *db.Tx, entries []storedEntry) error 
 		params.Ids = append(params.Ids, entry.id)
 		params.UserIds = append(params.UserIds, entry.UserID)
 		params.OrganizationIds = append(params.OrganizationIds, lo.FromPtr(entry.OrganizationID))
+		params.SubjectIds = append(params.SubjectIds, lo.FromPtr(entry.SubjectID))
 		params.Kinds = append(params.Kinds, entry.Kind)
 		params.Titles = append(params.Titles, entry.Title)
 		params.Bodies = append(params.Bodies, entry.Body)

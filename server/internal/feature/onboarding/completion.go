@@ -71,7 +71,7 @@ func buildCompletionEntries(row db.Onboarding, member db.MemberRecord, adminIDs 
 	for _, adminID := range lo.Without(adminIDs, *member.UserID) {
 		entries = append(entries, notification.Entry{
 			UserID: adminID, OrganizationID: &member.OrganizationID, Kind: kind, Title: member.Name + " completed onboarding",
-			Body: row.PlanName, Path: "/organizations/" + member.OrganizationID.String() + formatMemberPath(row.ID),
+			Body: row.PlanName, Path: "/organizations/" + member.OrganizationID.String() + formatMemberPath(row.ID), SubjectID: member.UserID,
 		})
 	}
 	return entries

@@ -1,6 +1,7 @@
 package onboarding_test
 
 import (
+	"net/http"
 	"strings"
 	"testing"
 	"time"
@@ -216,4 +217,38 @@ func TestCloseOrganization_RemovesItsOnboardings(t *testing.T) {
 	f.Admin.Delete(f.Path).RequireSuccess()
 
 	assert.Equal(t, "[]", f.server.DumpTable("onboardings"))
+}
+
+func TestDeleteRequirementSet_RefusesTheSetOfAPlan(t *testing.T) {
+	f := startWithPlan(t)
+
+	f.Admin.Delete(f.Path+"/requirement-sets/"+f.plan.RequirementSetID.String()).AssertProblem(http.StatusConflict, "set_in_use")
+}
+
+func TestDeleteRequirementSet_WaitsForUnfinishedOnboardings(t *testing.T) {
+	f := startWithPlan(t)
+	setPath := f.Path + "/requirement-sets/" + f.plan.RequirementSetID.String()
+	_, onboardingPath := f.addHire()
+	f.Admin.Delete(f.Path + "/onboarding-plans/" + f.plan.ID.String()).RequireSuccess()
+
+	f.Admin.Delete(setPath).AssertProblem(http.StatusConflict, "set_in_use")
+	f.Admin.Delete(onboardingPath).RequireSuccess()
+	f.Admin.Delete(setPath).RequireSuccess()
+}
+
+func TestPurge_RemovesTheMembersNameFromAdminNotifications(t *testing.T) {
+	f := startWithPlan(t)
+	member := f.AddUser(f.server.CreateUserWith(servertest.Profile{Name: "Priya Raman", Password: "correct horse"}))
+	f.assignPlan(member)
+	submitEverything(member)
+	member.Post("/conversations/"+member.ID.String()+"/messages", object{"id": uuid.New(), "body": "All sent."}).RequireSuccess()
+	f.ApproveCredentials(member)
+	f.server.RunPeriodicJobs()
+	assert.Equal(t, 3, strings.Count(f.server.DumpTable("notifications"), "Priya Raman"))
+
+	member.Send(http.MethodDelete, "/me", object{"password": "correct horse"}).RequireSuccess()
+	f.server.Clock.Advance(30 * 24 * time.Hour)
+	f.server.RunPeriodicJobs()
+
+	assert.NotContains(t, f.server.DumpTable("notifications"), "Priya Raman")
 }

@@ -14,6 +14,7 @@ import (
 	"capnora.app/server/internal/authorization"
 	"capnora.app/server/internal/db"
 	"capnora.app/server/internal/feature"
+	"capnora.app/server/internal/feature/notification"
 	"capnora.app/server/internal/personaldata"
 	"capnora.app/server/internal/platform/calendar"
 	"capnora.app/server/internal/platform/problem"
@@ -77,7 +78,11 @@ func (h *handler) PutOrganization(ctx context.Context, request PutOrganizationRe
 
 func (h *handler) CloseOrganization(ctx context.Context, request CloseOrganizationRequestObject) (CloseOrganizationResponseObject, error) {
 	return CloseOrganization204Response{}, h.transactExclusively(ctx, request.ID, func(tx *db.Tx) error {
-		if _, err := requireOwner(ctx, tx.Queries, request.ID); err != nil {
+		owner, err := requireOwner(ctx, tx.Queries, request.ID)
+		if err != nil {
+			return err
+		}
+		if err := announceClosure(ctx, tx, owner); err != nil {
 			return err
 		}
 		// Members own these packets, so no foreign key would remove them and their links.
@@ -120,6 +125,17 @@ func requireOwner(ctx context.Context, queries *db.Queries, organizationID uuid.
 		return db.MemberRecord{}, errOwnerOnly
 	}
 	return caller, err
+}
+
+func announceClosure(ctx context.Context, tx *db.Tx, owner db.MemberRecord) error {
+	members, err := tx.ListActiveNonOwnerMembers(ctx, owner.OrganizationID)
+	if err != nil {
+		return err
+	}
+	return NotifyMembers(ctx, tx, notification.Entry{
+		Kind: "member_removed", Title: owner.OrganizationName + " closed on Capnora",
+		Body: "Its schedule, requests and messages are gone. Your wallet stays yours.", Path: "/memberships",
+	}, members...)
 }
 
 func checkTimeZone(name string) error {

@@ -141,3 +141,47 @@ func TestOwner_DeletesTheirAccountOnlyAfterClosing(t *testing.T) {
 	owner.Delete(group.Path).RequireSuccess()
 	owner.Send(http.MethodDelete, "/me", confirmation).RequireSuccess()
 }
+
+func TestInviteMembers_RestoresAFormerMemberWhoHadChangedTheirAddress(t *testing.T) {
+	server := servertest.Start(t)
+	group := server.CreateOrganization(nil)
+	member := group.AddMember()
+	server.ExecSQL("UPDATE users SET email = 'changed@example.com' WHERE id = $1", member.User.ID)
+	group.Admin.Delete(member.Path).RequireSuccess()
+
+	assert.Equal(t, []uuid.UUID{member.ID}, inviteAddresses(group, "changed@example.com").MemberIds)
+}
+
+func TestRemoveMember_EmptiesThePacketsThatTheOrganizationMade(t *testing.T) {
+	group := servertest.Start(t).CreateOrganization(nil)
+	member, permission := group.AddMember(), servertest.Object{"allowsPackets": true}
+	shared := member.ShareCredential(nil)
+	member.UpdateSharing(permission)
+	group.Admin.Post(member.Path+"/packets", servertest.Object{"requirementSetId": group.CreateRequirementSet(nil).ID}).RequireSuccess()
+	require.Contains(t, string(group.Admin.Get(group.Path+"/packets").RequireSuccess()), shared.ID.String())
+
+	group.Admin.Delete(member.Path).RequireSuccess()
+	group.AddUser(member.Client).UpdateSharing(permission)
+
+	assert.NotContains(t, string(group.Admin.Get(group.Path+"/packets").RequireSuccess()), shared.ID.String())
+}
+
+func TestCloseOrganization_NotifiesItsMembers(t *testing.T) {
+	group := servertest.Start(t).CreateOrganization(nil)
+	member := group.AddMember()
+
+	group.Admin.Delete(group.Path).RequireSuccess()
+
+	assert.Contains(t, string(member.Get("/notifications").RequireSuccess()), "Lakeside Anesthesia closed on Capnora")
+}
+
+func TestCloseOrganization_DeletesItsAdminNotifications(t *testing.T) {
+	server := servertest.Start(t)
+	group := server.CreateOrganization(nil)
+	member := group.AddMember()
+	member.Post("/conversations/"+member.ID.String()+"/messages", servertest.Object{"id": uuid.New(), "body": "Hello"}).RequireSuccess()
+
+	group.Admin.Delete(group.Path).RequireSuccess()
+
+	assert.NotContains(t, server.DumpTable("notifications"), member.User.Name)
+}

@@ -84,7 +84,10 @@ func (h *handler) TransferOwnership(ctx context.Context, request TransferOwnersh
 		if err := tx.SetMemberRole(ctx, db.SetMemberRoleParams{ID: member.ID, Role: string(MemberRoleAdmin), IsOwner: true}); err != nil {
 			return err
 		}
-		entry := notification.Entry{Kind: "member_owner", Title: "You now own " + member.OrganizationName, Body: owner.Name + " transferred it to you.", Path: "/memberships"}
+		entry := notification.Entry{
+			Kind: "member_owner", Title: "You now own " + member.OrganizationName, Body: owner.Name + " transferred it to you.",
+			Path: "/memberships", SubjectID: owner.UserID,
+		}
 		if err := NotifyMembers(ctx, tx, entry, member); err != nil {
 			return err
 		}
