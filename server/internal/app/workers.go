@@ -29,8 +29,9 @@ func (a *App) BuildWorkerConfig() *river.Config {
 		SoftStopTimeout:      a.Config.ShutdownTimeout / 4,
 		FetchCooldown:        10 * time.Millisecond,
 		Queues: map[string]river.QueueConfig{
-			river.QueueDefault:      {MaxWorkers: defaultWorkerCount},
-			feature.ConversionQueue: {MaxWorkers: int(a.Config.ConverterProcesses)},
+			river.QueueDefault: {MaxWorkers: defaultWorkerCount},
+			// While one job reads or stores files, another uses the converter process.
+			feature.ConversionQueue: {MaxWorkers: 2 * int(a.Config.ConverterProcesses)},
 		},
 		PeriodicJobs: lo.Map(a.Registry.PeriodicJobs, func(job feature.PeriodicJob, _ int) *river.PeriodicJob {
 			buildJob := func() (river.JobArgs, *river.InsertOpts) { return job.Args, nil }

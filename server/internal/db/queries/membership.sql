@@ -75,7 +75,10 @@ WHERE id = @id;
 WITH deleted_grants AS (DELETE FROM credential_grants g WHERE g.member_id = @id),
 deleted_waivers AS (DELETE FROM requirement_waivers w WHERE w.member_id = @id),
 deleted_packet_items AS (
-    DELETE FROM packet_credentials p USING organization_packets o WHERE o.packet_id = p.packet_id AND o.member_id = @id)
+    DELETE FROM packet_credentials p USING organization_packets o WHERE o.packet_id = p.packet_id AND o.member_id = @id),
+-- A later invitation reuses the membership and must not revive unfinished work.
+deleted_requests AS (DELETE FROM member_requests WHERE member_requests.member_id = @id AND member_requests.state = 'open'),
+deleted_onboardings AS (DELETE FROM onboardings WHERE onboardings.member_id = @id AND onboardings.completed_at IS NULL)
 UPDATE memberships
 SET status = 'removed', share_consent = false, shares_resume = false, shares_case_totals = false,
     shares_milestones = false, allows_packets = false,

@@ -45,3 +45,8 @@ FROM (SELECT unnest(@actions::text[]) AS action, unnest(@organization_ids::uuid[
              unnest(@credential_ids::uuid[]) AS credential_id, generate_subscripts(@actions::text[], 1) AS position) e
 LEFT JOIN memberships m ON m.id = e.member_id
 ORDER BY e.position;
+
+-- name: TransferSignedFormsToSigners :exec
+UPDATE documents d SET owner_id = m.user_id, organization_id = NULL, updated_at = @now
+FROM member_files f JOIN memberships m ON m.id = f.member_id
+WHERE f.document_id = d.id AND f.kind = 'signed_form' AND m.organization_id = @organization_id AND m.user_id IS NOT NULL;

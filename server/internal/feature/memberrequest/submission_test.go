@@ -194,12 +194,35 @@ func TestSignedPDF_StaysByteForByteTheSame(t *testing.T) {
 	}
 }
 
-func TestCloseOrganization_RemovesSignedFormsFromDisk(t *testing.T) {
+func TestCloseOrganization_RemovesThePurgedSignersFormsFromDisk(t *testing.T) {
 	f := startWithForm(t)
 	f.signForm()
+	f.member.Send(http.MethodDelete, "/me", object{"password": password}).RequireSuccess()
+	f.server.Clock.Advance(30 * 24 * time.Hour)
+	f.server.RunPeriodicJobs()
 
 	f.organization.Admin.Delete(f.organization.Path).RequireSuccess()
 	f.server.RunPeriodicJobs()
 
 	assert.Empty(t, f.server.ListStoredFiles())
+}
+
+func TestSignedPDF_MovesToTheSignersDocumentsWhenTheOrganizationCloses(t *testing.T) {
+	f := startWithForm(t)
+	expected := f.organization.Admin.Get(f.signForm()).RequireSuccess()
+
+	f.organization.Admin.Delete(f.organization.Path).RequireSuccess()
+	f.server.RunPeriodicJobs()
+
+	documents := servertest.DecodeItems[struct{ ID string }](f.member.Get("/files"))
+	require.Len(t, documents, 1)
+	assert.Equal(t, expected, f.member.Get("/files/"+documents[0].ID).RequireSuccess())
+}
+
+func TestRemoveMember_LeavesNoOpenRequestForALaterInvitation(t *testing.T) {
+	f := startWithForm(t)
+
+	f.organization.Admin.Delete(f.member.Path).RequireSuccess()
+
+	assert.Equal(t, "[]", f.server.DumpTable("member_requests"))
 }

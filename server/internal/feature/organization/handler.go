@@ -89,6 +89,10 @@ func (h *handler) CloseOrganization(ctx context.Context, request CloseOrganizati
 		if err := tx.DeleteOrganizationPackets(ctx, request.ID); err != nil {
 			return err
 		}
+		// A signer's copy is the same document, so it moves to the signer's Documents.
+		if err := tx.TransferSignedFormsToSigners(ctx, db.TransferSignedFormsToSignersParams{OrganizationID: request.ID, Now: tx.Now}); err != nil {
+			return err
+		}
 		return tx.DeleteOrganization(ctx, request.ID)
 	})
 }

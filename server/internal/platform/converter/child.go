@@ -17,6 +17,7 @@ const (
 	// A child collects garbage eagerly above softMemoryLimit, and Linux ends it at hardMemoryLimit.
 	softMemoryLimit = 256 << 20
 	hardMemoryLimit = 2 << 30
+	gcPercent       = 400
 )
 
 // Service holds the methods that run in a child. It is exported for net/rpc.
@@ -48,6 +49,7 @@ func (s *Service) StartEngine(cacheDirectory string, _ *struct{}) (err error) {
 	s.engine, err = pdf.NewEngine(cacheDirectory)
 	// Set earlier, the limit would slow compilation severalfold.
 	debug.SetMemoryLimit(softMemoryLimit)
+	debug.SetGCPercent(gcPercent)
 	return err
 }
 
