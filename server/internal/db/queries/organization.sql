@@ -43,7 +43,8 @@ FROM (SELECT unnest(@actions::text[]) AS action, unnest(@organization_ids::uuid[
              unnest(@member_ids::uuid[]) AS member_id, unnest(@target_ids::uuid[]) AS target_id,
              unnest(@summaries::text[]) AS summary, unnest(@details::text[]) AS detail,
              unnest(@credential_ids::uuid[]) AS credential_id, generate_subscripts(@actions::text[], 1) AS position) e
-LEFT JOIN memberships m ON m.id = e.member_id
+-- The planner assumes 1,000 events. Without the second condition it reads every membership.
+LEFT JOIN memberships m ON m.id = e.member_id AND m.id = ANY (@member_ids::uuid[])
 ORDER BY e.position;
 
 -- name: TransferSignedFormsToSigners :exec
