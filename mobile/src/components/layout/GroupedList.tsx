@@ -39,6 +39,7 @@ export function GroupedList<Item extends { id: string | number }>(props: Grouped
 
   return (
     <FlashList
+      tabIndex={0}
       data={entries}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.kind}

@@ -8,6 +8,7 @@ export function ScrollBody({ children, ...options }: BodyOptions & { children: R
   const { refreshControl, contentStyle } = useBodyProps(options);
   return (
     <ScrollView
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={contentStyle}

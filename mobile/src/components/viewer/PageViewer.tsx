@@ -40,6 +40,7 @@ export function PageViewer({ basePath, pageCount, version }: PageViewerProps): R
       >
         {size.width > 0 && (
           <FlatList
+            tabIndex={0}
             ref={list}
             horizontal
             pagingEnabled
