@@ -11,7 +11,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { ScreenProps } from '@/config/routes';
 import { useServices } from '@/contexts/RuntimeContext';
 import { Thumbnail } from '@/features/documents/components/Thumbnail';
-import { UploadRow } from '@/features/documents/components/UploadRow';
+import { UploadList } from '@/features/documents/components/UploadList';
 import { useUploads } from '@/features/documents/hooks/useUploads';
 import { useAction } from '@/hooks/useAction';
 import { formatDate } from '@/utils/dates';
@@ -38,16 +38,7 @@ export function ApplicationsScreen({ navigation }: ScreenProps<'Applications'>):
           message="Upload their fillable PDF. We fill in what your wallet and career already know."
           action={{ label: 'Choose a PDF', icon: 'document', isLoading: picking.isRunning, onPress: picking.run }}
         />
-        <RowGroup>
-          {uploader.uploads.map((upload) => (
-            <UploadRow
-              key={upload.id}
-              upload={upload}
-              onRetry={uploader.retryUpload}
-              onRemove={uploader.cancelUpload}
-            />
-          ))}
-        </RowGroup>
+        <UploadList uploader={uploader} />
         {!recent.data && <PendingContent query={recent} />}
         {recent.data?.at(0) && <SectionHeader title="Remembered forms" />}
         <RowGroup>

@@ -7,7 +7,6 @@ import { FilterSheet } from '@/components/form/FilterSheet';
 import { GroupedList } from '@/components/layout/GroupedList';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
-import { RowGroup } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { HeaderButton } from '@/components/ui/IconButton';
@@ -19,7 +18,7 @@ import { joinDetails } from '@/utils/text';
 
 import { DocumentRow } from '../components/DocumentRow';
 import { StorageCard } from '../components/StorageCard';
-import { UploadRow } from '../components/UploadRow';
+import { UploadList } from '../components/UploadList';
 import { describeDocument, filterDocuments, listTags } from '../documentRules';
 import { useDocuments } from '../hooks/useDocuments';
 import { useFileSources } from '../hooks/useFileSources';
@@ -66,16 +65,7 @@ export function DocumentsScreen({ navigation }: ScreenProps<'Documents'>): React
               (documents.length > 0 || uploader.uploads.length > 0) && (
                 <>
                   <StorageCard documents={documents} />
-                  <RowGroup>
-                    {uploader.uploads.map((upload) => (
-                      <UploadRow
-                        key={upload.id}
-                        upload={upload}
-                        onRetry={uploader.retryUpload}
-                        onRemove={uploader.cancelUpload}
-                      />
-                    ))}
-                  </RowGroup>
+                  <UploadList uploader={uploader} />
                 </>
               )
             }

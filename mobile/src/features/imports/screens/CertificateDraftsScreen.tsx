@@ -6,10 +6,9 @@ import { GroupedList } from '@/components/layout/GroupedList';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
-import { RowGroup } from '@/components/ui/Card';
 import type { ScreenProps } from '@/config/routes';
 import { useServices } from '@/contexts/RuntimeContext';
-import { UploadRow } from '@/features/documents/components/UploadRow';
+import { UploadList } from '@/features/documents/components/UploadList';
 import { useUploads } from '@/features/documents/hooks/useUploads';
 import { useCertificateDrafts } from '@/features/wallet/hooks/useCertificateDrafts';
 import { useCredentials } from '@/features/wallet/hooks/useCredentials';
@@ -33,20 +32,7 @@ export function CertificateDraftsScreen({ navigation, route }: ScreenProps<'Cert
   return (
     <Screen header={<Header title="Read certificates" />}>
       <GroupedList
-        header={
-          uploader.uploads.length > 0 && (
-            <RowGroup>
-              {uploader.uploads.map((upload) => (
-                <UploadRow
-                  key={upload.id}
-                  upload={upload}
-                  onRetry={uploader.retryUpload}
-                  onRemove={uploader.cancelUpload}
-                />
-              ))}
-            </RowGroup>
-          )
-        }
+        header={uploader.uploads.length > 0 && <UploadList uploader={uploader} />}
         groups={[
           { header: { title: 'Drafts to confirm', summary: openDrafts.length }, items: openDrafts },
           { header: { title: 'Added to your wallet' }, items: drafts.filter(({ id }) => attachedIds.has(id)) },
