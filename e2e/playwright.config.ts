@@ -4,6 +4,7 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 
 import { API_PORT, API_URL, APP_PORT, APP_URL } from './support/addresses';
+import { SMALL_VIEWPORT } from './support/screenshots';
 
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const STARTUP_TIMEOUT_MS = 900_000;
@@ -20,17 +21,6 @@ function findChromium() {
   }
   return executablePath;
 }
-
-const screenshotProjects = (['light', 'dark'] as const).flatMap((colorScheme) =>
-  [
-    { width: 360, height: 780 },
-    { width: 430, height: 900 },
-  ].map((viewport) => ({
-    name: `screenshots-${colorScheme}-${viewport.width}`,
-    testDir: 'screenshots',
-    use: { colorScheme, viewport, deviceScaleFactor: 2 },
-  })),
-);
 
 export default defineConfig({
   outputDir: '../test-results',
@@ -50,7 +40,15 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
   },
-  projects: [{ name: 'tests', testDir: 'tests' }, ...screenshotProjects],
+  projects: [
+    { name: 'tests', testDir: 'tests' },
+    {
+      name: 'screenshots',
+      testDir: 'screenshots',
+      timeout: 600_000,
+      use: { viewport: SMALL_VIEWPORT, deviceScaleFactor: 1.5 },
+    },
+  ],
   webServer: [
     {
       // Tests create their own data. Only screenshots use the sample accounts.

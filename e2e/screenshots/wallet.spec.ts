@@ -3,7 +3,7 @@ import { test } from '@playwright/test';
 import { createAccount, getDateFromToday, logIn } from '../support/api';
 import { expectText, findRow, openApp, openTab, pickDate, pickFile, pressButton, selectOption } from '../support/app';
 import { buildPhoto } from '../support/files';
-import { saveScreenshot } from '../support/screenshots';
+import { saveRequestStates, saveScreenshot } from '../support/screenshots';
 
 test('the wallet and a credential', async ({ page }) => {
   await openApp(page, await logIn('dana@example.com'));
@@ -45,15 +45,7 @@ test('wallet states', async ({ page }) => {
   const account = await createAccount({ name: 'Maximiliana-Guadalupe Featherstonehaugh-Nguyễn' });
   const title = 'Advanced perioperative transesophageal echocardiography certification with pediatric endorsement';
   await account.createCredential({ title, issuer: title, number: '8'.repeat(40), expiresOn: getDateFromToday(12) });
-  await page.route('**/credentials?*', () => undefined);
-  await openApp(page, account);
-  await saveScreenshot(page, 'wallet-loading', { isLoading: true });
-  await page.route('**/credentials?*', (route) => route.abort());
-  await page.reload();
-  await expectText(page, 'Retry');
-  await saveScreenshot(page, 'wallet-error');
-  await page.unrouteAll();
-  await page.reload();
+  await saveRequestStates(page, 'wallet', '**/credentials?*', () => openApp(page, account));
   await findRow(page, title).click();
   await saveScreenshot(page, 'wallet-long-text');
 });

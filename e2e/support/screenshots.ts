@@ -1,13 +1,65 @@
 import path from 'node:path';
 
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page, type Route, test } from '@playwright/test';
 
-/** Saves screenshots/<theme>-<width>/<name>.png once the page has loaded and stopped moving, and audits the page. */
+import { expectText, findText } from './app';
+
+export const SMALL_VIEWPORT = { width: 360, height: 780 };
+const LARGE_VIEWPORT = { width: 430, height: 900 };
+
+/** The last variant is the one in which a test runs. */
+const VARIANTS = [
+  { colorScheme: 'light', viewport: LARGE_VIEWPORT },
+  { colorScheme: 'dark', viewport: LARGE_VIEWPORT },
+  { colorScheme: 'dark', viewport: SMALL_VIEWPORT },
+  { colorScheme: 'light', viewport: SMALL_VIEWPORT },
+] as const;
+
+/** Saves screenshots/<theme>-<width>/<name>.png for each variant, and audits the page in both themes. */
 export async function saveScreenshot(page: Page, name: string, { isLoading = false } = {}) {
-  await expect(page.getByRole('progressbar', { name: 'Loading', exact: true })).toHaveCount(isLoading ? 1 : 0);
-  const variant = test.info().project.name.replace('screenshots-', '');
-  const outputPath = path.join(__dirname, '../../screenshots', variant, `${name}.png`);
+  const skeleton = page.getByRole('progressbar', { name: 'Loading', exact: true }).first();
+  await expect(skeleton).toBeVisible({ visible: isLoading });
+  // React Navigation sets the document title to the name of the focused screen.
+  test.info().annotations.push({ type: 'screen', description: await page.title() });
+
+  for (const { colorScheme, viewport } of process.env.SINGLE_VARIANT ? VARIANTS.slice(-1) : VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize(viewport);
+    const outputDirectory = path.join(__dirname, '../../screenshots', `${colorScheme}-${viewport.width}`);
+    await captureWhenStable(page, path.join(outputDirectory, `${name}.png`));
+    if (viewport === SMALL_VIEWPORT) {
+      expect.soft(await listSeriousViolations(page), `accessibility violations in ${colorScheme} ${name}`).toEqual([]);
+    }
+  }
+}
+
+/** Opens a screen and saves its skeleton and its error, by stalling and then failing the requests to `urlPattern`. */
+export async function saveRequestStates(
+  page: Page,
+  name: string,
+  urlPattern: string | RegExp,
+  openScreen: () => Promise<unknown>,
+) {
+  const stalledRoutes: Route[] = [];
+  await page.route(urlPattern, (route) => void stalledRoutes.push(route));
+  await openScreen();
+  await saveScreenshot(page, `${name}-loading`, { isLoading: true });
+
+  await page.route(urlPattern, failRequest);
+  await Promise.all(stalledRoutes.map(failRequest));
+  await expectText(page, 'Retry');
+  await saveScreenshot(page, `${name}-error`);
+
+  await page.unroute(urlPattern);
+  await findText(page, 'Retry').first().click();
+}
+
+function failRequest(route: Route) {
+  return route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } });
+}
+
+async function captureWhenStable(page: Page, outputPath: string) {
   let previous = await page.screenshot();
   await expect(async () => {
     const current = await page.screenshot({ path: outputPath, animations: 'disabled' });
@@ -15,7 +67,6 @@ export async function saveScreenshot(page: Page, name: string, { isLoading = fal
     previous = current;
     expect(isStable).toBe(true);
   }).toPass({ intervals: [100] });
-  expect.soft(await listSeriousViolations(page), `accessibility violations in ${name}`).toEqual([]);
 }
 
 async function listSeriousViolations(page: Page) {

@@ -23,7 +23,7 @@ export function RootNavigator(): ReactNode {
 
   // The key discards every screen and sheet of one user before the next state is shown.
   return (
-    <NavigationContainer key={user?.id} theme={buildNavigationTheme(useTheme())} documentTitle={{ enabled: false }}>
+    <NavigationContainer key={user?.id} theme={buildNavigationTheme(useTheme())}>
       <UserContext value={user}>
         <LinksContext value={featureLinks}>
           {user && <OfflineDownloader />}
