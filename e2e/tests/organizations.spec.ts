@@ -1,4 +1,4 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 
 import { generateEmail, waitForCode } from '../support/api';
 import {
@@ -13,20 +13,13 @@ import {
   readDownload,
   selectOption,
 } from '../support/app';
-import { createOrganization, type Organization } from '../support/organizations';
-
-async function openMemberDetail(page: Page, organization: Organization) {
-  await openApp(page, organization.admin);
-  await openTab(page, 'Roster');
-  await findRow(page, 'Dana Whitfield').click();
-}
+import { createOrganizationWithMember, openMemberDetail } from '../support/organizations';
 
 test('acceptance check 7: flags the missing item', async ({ page }) => {
-  const organization = await createOrganization();
-  const { account } = await organization.addMember();
+  const { organization, member } = await createOrganizationWithMember();
   await organization.createRequirementSet(['ACLS', 'BLS', 'NRP', 'PALS']);
-  for (const title of ['ACLS', 'bls', 'NRP']) await account.createCredential({ title });
-  await openApp(page, account);
+  for (const title of ['ACLS', 'bls', 'NRP']) await member.account.createCredential({ title });
+  await openApp(page, member.account);
   await openTab(page, 'Packets');
 
   await pressButton(page, 'Build your first packet');
@@ -35,12 +28,11 @@ test('acceptance check 7: flags the missing item', async ({ page }) => {
   await expectText(page, '3 of 4 filled from your wallet');
   await expectText(page, 'Missing');
   await expectText(page, 'PALS');
-  expect((await account.listItems('/packets'))[0].credentialIds).toHaveLength(3);
+  expect((await member.account.listItems('/packets'))[0].credentialIds).toHaveLength(3);
 });
 
 test('acceptance check 11: turning consent off empties the member detail', async ({ page, browser }) => {
-  const organization = await createOrganization();
-  const member = await organization.addMember();
+  const { organization, member } = await createOrganizationWithMember();
   await member.shareCredential();
   await openMemberDetail(page, organization);
   await expectText(page, 'ACLS');
@@ -61,9 +53,8 @@ test('acceptance check 11: turning consent off empties the member detail', async
 });
 
 test('an agency admin has a facility’s packet link in 5 taps', async ({ page, request }) => {
-  const agency = await createOrganization({ type: 'agency' });
-  const member = await agency.addMember();
-  await agency.createFacility({ requirementSetId: (await agency.createRequirementSet(['ACLS'])).id });
+  const { organization: agency, member } = await createOrganizationWithMember({ type: 'agency' });
+  await agency.createFacilityRequiring(['ACLS']);
   await member.shareCredential();
   await member.updateSharing({ allowsPackets: true });
   await openMemberDetail(page, agency);
@@ -112,10 +103,8 @@ test('an admin signs up and completes the setup steps', async ({ page }) => {
 });
 
 test('a member adds a missing item and shares it', async ({ page }) => {
-  const organization = await createOrganization();
-  const member = await organization.addMember();
-  const set = await organization.createRequirementSet(['PALS']);
-  await organization.sendRequest('POST', '/checklists', { memberIds: [member.id], requirementSetId: set.id });
+  const { organization, member } = await createOrganizationWithMember();
+  await organization.assignChecklist(member, ['PALS']);
   await openApp(page, member.account);
 
   await findRow(page, 'Asked for by Lakeside Anesthesia').click();
@@ -129,8 +118,7 @@ test('a member adds a missing item and shares it', async ({ page }) => {
 });
 
 test('a rejection and a waiver appear in the compliance report', async ({ page }) => {
-  const organization = await createOrganization();
-  const member = await organization.addMember();
+  const { organization, member } = await createOrganizationWithMember();
   await organization.createRequirementSet(['ACLS', 'PALS']);
   await member.shareCredential();
   await openMemberDetail(page, organization);
