@@ -9,11 +9,11 @@ import { SMALL_VIEWPORT } from './support/screenshots';
 const ROOT_DIRECTORY = path.join(__dirname, '..');
 const STARTUP_TIMEOUT_MS = 900_000;
 
+/** The headless shell comes first, since it opens a page much faster than the full browser. */
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 function findChromium() {
-  const lookup = spawnSync('sh', [
-    '-c',
-    'command -v chromium || command -v chromium-browser || command -v google-chrome',
-  ]);
+  const lookup = spawnSync('sh', ['-c', CHROMIUM_COMMANDS.map((command) => `command -v ${command}`).join(' || ')]);
   const executablePath = process.env.CHROMIUM_PATH ?? lookup.stdout.toString().trim();
   if (executablePath === '') {
     console.error('Chromium was not found on PATH; install it or set CHROMIUM_PATH.');
@@ -38,7 +38,7 @@ export default defineConfig({
     permissions: ['clipboard-read', 'clipboard-write'],
     storageState: { cookies: [], origins: [{ origin: APP_URL, localStorage: [{ name: 'apiUrl', value: API_URL }] }] },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'] },
   },
   projects: [
     { name: 'tests', testDir: 'tests' },
