@@ -1,14 +1,20 @@
 -- name: ListVaultEntries :many
-SELECT DISTINCT ON (lower(m.name), d.id) sqlc.embed(e), sqlc.embed(d), m.name AS member_name
-FROM member_records m JOIN vault_entries e ON e.member_id = m.id JOIN documents d ON d.id = e.document_id
-WHERE m.organization_id = @organization_id AND e.organization_id = @organization_id
-  AND (sqlc.narg(member_id)::uuid IS NULL OR m.id = sqlc.narg(member_id)) AND e.kind = coalesce(sqlc.narg(kind), e.kind)
-  AND concat_ws(' ', d.name, e.credential_title, m.name) ILIKE ALL (@search_patterns::text[])
-  AND (lower(m.name), d.id) > (lower(@after_name::text), @after_id::uuid)
-ORDER BY lower(m.name), d.id LIMIT @row_limit::integer;
+-- Reads the files of one member after another, in name order, so that it stops at the member who fills the page.
+SELECT m.organization_id, m.id AS member_id, m.name AS member_name, e.kind, e.record_id, e.credential_title, sqlc.embed(documents)
+FROM (SELECT r.organization_id, r.id, r.name FROM member_records r
+      WHERE r.organization_id = @organization_id AND r.id = coalesce(sqlc.narg(member_id), r.id) AND lower(r.name) >= lower(@after_name::text)
+      ORDER BY lower(r.name)) m
+CROSS JOIN LATERAL (
+    SELECT DISTINCT ON (v.document_id) v.document_id, v.kind, v.record_id, v.credential_title
+    FROM vault_entries v JOIN documents d ON d.id = v.document_id
+    WHERE v.member_id = m.id AND v.kind = coalesce(sqlc.narg(kind), v.kind)
+      AND concat_ws(' ', d.name, v.credential_title, m.name) ILIKE ALL (@search_patterns::text[])) e
+JOIN documents ON documents.id = e.document_id
+WHERE (lower(m.name), e.document_id) > (lower(@after_name::text), @after_id::uuid)
+ORDER BY lower(m.name), e.document_id LIMIT @row_limit::integer;
 
 -- name: GetVaultEntry :one
-SELECT sqlc.embed(e), sqlc.embed(d), m.name AS member_name
+SELECT m.organization_id, m.id AS member_id, m.name AS member_name, e.kind, e.record_id, e.credential_title, sqlc.embed(d)
 FROM vault_entries e JOIN documents d ON d.id = e.document_id JOIN member_records m ON m.id = e.member_id
 WHERE e.organization_id = $1 AND e.document_id = $2
 LIMIT 1;

@@ -73,7 +73,7 @@ func (h *handler) DeleteMemberFile(ctx context.Context, request DeleteMemberFile
 		if err != nil {
 			return err
 		}
-		if VaultEntryKind(row.VaultEntry.Kind) != VaultEntryKindOrganizationFile {
+		if VaultEntryKind(row.Kind) != VaultEntryKindOrganizationFile {
 			return errNotDeletable
 		}
 		if err := tx.DeleteDocument(ctx, row.Document.ID); err != nil {
@@ -91,19 +91,18 @@ func requireEntry(ctx context.Context, queries *db.Queries, organizationID, docu
 }
 
 func buildEvent(row db.GetVaultEntryRow, action, summary string) audit.Event {
-	entry := row.VaultEntry
 	event := audit.Event{
-		OrganizationID: entry.OrganizationID, MemberID: entry.MemberID, TargetID: entry.DocumentID, Action: action, Summary: summary, Detail: row.Document.Name,
+		OrganizationID: row.OrganizationID, MemberID: row.MemberID, TargetID: row.Document.ID, Action: action, Summary: summary, Detail: row.Document.Name,
 	}
-	if VaultEntryKind(entry.Kind) == VaultEntryKindCredential {
-		event.CredentialID = entry.RecordID
+	if VaultEntryKind(row.Kind) == VaultEntryKindCredential {
+		event.CredentialID = row.RecordID
 	}
 	return event
 }
 
 func convertEntry(row db.GetVaultEntryRow) VaultEntry {
 	return VaultEntry{
-		ID: row.Document.ID, Kind: VaultEntryKind(row.VaultEntry.Kind), MemberID: row.VaultEntry.MemberID, MemberName: row.MemberName,
-		CredentialTitle: lo.EmptyableToPtr(row.VaultEntry.CredentialTitle), Document: document.ConvertSharedDocument(row.Document),
+		ID: row.Document.ID, Kind: VaultEntryKind(row.Kind), MemberID: row.MemberID, MemberName: row.MemberName,
+		CredentialTitle: lo.EmptyableToPtr(row.CredentialTitle), Document: document.ConvertSharedDocument(row.Document),
 	}
 }

@@ -50,6 +50,30 @@ func TestListVaultEntries_TreatsWildcardsAsText(t *testing.T) {
 	assert.Empty(t, servertest.DecodeItems[vault.VaultEntry](group.Admin.Get(group.Path+"/files?search=c_rd")))
 }
 
+func TestListVaultEntries_PagesThroughMembersWithTheSameName(t *testing.T) {
+	server := servertest.Start(t)
+	group := server.CreateOrganization(nil)
+	var expected, actual []uuid.UUID
+	for _, name := range []string{"Sam Lee", "sam lee", "Ana Diaz"} {
+		member := group.AddUser(server.CreateUserWith(servertest.Profile{Name: name}))
+		for range 2 {
+			upload := apiclient.Upload{FileName: "Contract.pdf", Content: twoPages}
+			expected = append(expected, servertest.Decode[vault.VaultEntry](group.Admin.Post(member.Path+"/files", upload)).ID)
+		}
+	}
+
+	for cursorQuery := ""; ; {
+		page := servertest.Decode[vault.ListVaultEntries200JSONResponse](group.Admin.Get(group.Path + "/files?limit=1" + cursorQuery))
+		actual = append(actual, page.Items[0].ID)
+		if page.NextCursor == nil {
+			break
+		}
+		cursorQuery = "&cursor=" + *page.NextCursor
+	}
+
+	assert.ElementsMatch(t, expected, actual)
+}
+
 func TestDeleteMemberFile_RefusesAMembersDocument(t *testing.T) {
 	group, _, filePath := shareFile(t, twoPages)
 
