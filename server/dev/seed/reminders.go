@@ -27,7 +27,7 @@ func (s *seeder) createReminderHistory() {
 		for day := firstDay; day.Before(s.today); day = day.AddDays(1) {
 			lo.Must0(s.instance.Database.Transact(s.ctx, func(tx *db.Tx) error {
 				tx.Now = day.Time().Add(centralMorningOffset)
-				return reminder.SendToOwners(s.ctx, tx, account.ID, account.ID)
+				return reminder.SendToOwners(s.ctx, tx, account.ID)
 			}))
 			if s.today.DaysSince(day) == unreadHistoryDays {
 				s.sendRequest(account, http.MethodPost, "/notifications/read", nil)

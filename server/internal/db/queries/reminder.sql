@@ -1,8 +1,18 @@
--- name: ListActiveUserIDs :many
-SELECT id FROM users WHERE id > @after_id AND deleted_at IS NULL ORDER BY id LIMIT @row_limit::integer;
+-- name: ListReminderCandidateIDs :many
+-- A superset of the users with a reminder that is due by due_by: it compares UTC dates, with a day of tolerance.
+SELECT DISTINCT c.owner_id
+FROM credentials c
+JOIN credential_versions v ON v.id = c.current_version_id
+LEFT JOIN reminder_settings s ON s.owner_id = c.owner_id
+LEFT JOIN (SELECT r.credential_id, r.expires_on, min(r.days_before) AS days_before FROM reminders r
+           WHERE r.expires_on >= @earliest_expiry::date GROUP BY 1, 2) sent ON sent.credential_id = c.id AND sent.expires_on = v.expires_on
+WHERE NOT c.archived AND v.expires_on >= @earliest_expiry::date
+  AND int4range(v.expires_on - @due_by::date, NULL)
+      * int4range(NULL, coalesce(sent.days_before - 1, v.expires_on - (c.updated_at AT TIME ZONE 'UTC')::date + 1), '(]')
+      @> ANY (@standard_days_before::integer[] || s.extra_days_before)
+ORDER BY c.owner_id;
 
 -- name: ListReminderSchedules :many
--- With due_by, it omits the credentials whose earliest threshold falls after that date.
 SELECT c.id AS credential_id, c.owner_id, c.updated_at, v.title, v.state, v.expires_on::date AS expires_on, u.time_zone,
        coalesce(s.extra_days_before, '{}')::integer[] AS extra_days_before, s.updated_at AS settings_updated_at,
        ARRAY(SELECT r.days_before FROM reminders r WHERE r.credential_id = c.id AND r.expires_on = v.expires_on)::integer[] AS sent_days_before
@@ -10,10 +20,7 @@ FROM users u
 JOIN credentials c ON c.owner_id = u.id
 JOIN credential_versions v ON v.id = c.current_version_id
 LEFT JOIN reminder_settings s ON s.owner_id = u.id
-WHERE u.id BETWEEN @first_owner_id AND @last_owner_id AND c.owner_id BETWEEN @first_owner_id AND @last_owner_id
-  AND u.deleted_at IS NULL AND NOT c.archived AND v.expires_on >= @earliest_expiry::date
-  AND (sqlc.narg(due_by)::date IS NULL
-       OR v.expires_on - sqlc.narg(due_by)::date <= ANY (@standard_days_before::integer[] || s.extra_days_before))
+WHERE u.id = ANY (@owner_ids::uuid[]) AND u.deleted_at IS NULL AND NOT c.archived AND v.expires_on >= @earliest_expiry::date
 ORDER BY c.owner_id, v.expires_on, c.id;
 
 -- name: CreateReminders :many

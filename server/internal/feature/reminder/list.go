@@ -47,7 +47,7 @@ func (h *handler) ListReminders(ctx context.Context, request ListRemindersReques
 func (h *handler) loadOwnSchedules(ctx context.Context, credentialID *uuid.UUID) ([]schedule, error) {
 	principal := authorization.GetPrincipal(ctx)
 	schedules, err := loadSchedules(ctx, h.Database.Queries, db.ListReminderSchedulesParams{
-		FirstOwnerID: principal.UserID, LastOwnerID: principal.UserID, EarliestExpiry: calendar.GetDate(h.Clock.Now(), principal.Location),
+		OwnerIds: []uuid.UUID{principal.UserID}, EarliestExpiry: calendar.GetDate(h.Clock.Now(), principal.Location),
 	})
 	if err != nil || credentialID == nil {
 		return schedules, err

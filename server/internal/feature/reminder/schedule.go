@@ -28,7 +28,6 @@ type schedule struct {
 }
 
 func loadSchedules(ctx context.Context, queries *db.Queries, params db.ListReminderSchedulesParams) ([]schedule, error) {
-	params.StandardDaysBefore = standardThresholds
 	rows, err := queries.ListReminderSchedules(ctx, params)
 	if err != nil {
 		return nil, err

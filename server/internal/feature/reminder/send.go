@@ -2,6 +2,8 @@ package reminder
 
 import (
 	"context"
+	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/samber/lo"
@@ -21,26 +23,27 @@ type SendDueArgs struct{}
 func (SendDueArgs) Kind() string { return "send_due_reminders" }
 
 func (h *handler) sendDueReminders(ctx context.Context, _ SendDueArgs) error {
-	var lastOwnerID uuid.UUID
-	for {
-		ownerIDs, err := h.Database.ListActiveUserIDs(ctx, db.ListActiveUserIDsParams{AfterID: lastOwnerID, RowLimit: ownerBatchSize})
-		if err != nil || len(ownerIDs) == 0 {
-			return err
-		}
-		lastOwnerID = ownerIDs[len(ownerIDs)-1]
-		if err := h.Database.Transact(ctx, func(tx *db.Tx) error { return SendToOwners(ctx, tx, ownerIDs[0], lastOwnerID) }); err != nil {
+	utcDate := calendar.GetDate(h.Clock.Now(), time.UTC)
+	candidateIDs, err := h.Database.ListReminderCandidateIDs(ctx, db.ListReminderCandidateIDsParams{
+		StandardDaysBefore: standardThresholds, EarliestExpiry: utcDate.AddDays(-catchUpDays),
+		// No time zone is more than a day ahead of UTC.
+		DueBy: utcDate.AddDays(1),
+	})
+	if err != nil {
+		return err
+	}
+	for ownerIDs := range slices.Chunk(candidateIDs, ownerBatchSize) {
+		if err := h.Database.Transact(ctx, func(tx *db.Tx) error { return SendToOwners(ctx, tx, ownerIDs...) }); err != nil {
 			return err
 		}
 	}
+	return nil
 }
 
-// SendToOwners sends the reminders that are due at tx.Now to the users in an inclusive range of ids.
-func SendToOwners(ctx context.Context, tx *db.Tx, firstOwnerID, lastOwnerID uuid.UUID) error {
-	utcDate := calendar.NewDate(tx.Now.Date())
+// SendToOwners sends the reminders that are due at tx.Now to the users in ownerIDs.
+func SendToOwners(ctx context.Context, tx *db.Tx, ownerIDs ...uuid.UUID) error {
 	schedules, err := loadSchedules(ctx, tx.Queries, db.ListReminderSchedulesParams{
-		FirstOwnerID: firstOwnerID, LastOwnerID: lastOwnerID, EarliestExpiry: utcDate.AddDays(-catchUpDays),
-		// No time zone is more than a day ahead of UTC.
-		DueBy: new(utcDate.AddDays(1)),
+		OwnerIds: ownerIDs, EarliestExpiry: calendar.GetDate(tx.Now, time.UTC).AddDays(-catchUpDays),
 	})
 	if err != nil {
 		return err
