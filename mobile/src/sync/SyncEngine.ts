@@ -98,10 +98,6 @@ export class SyncEngine {
     return this.storage.eraseAll();
   }
 
-  hasResource({ name }: { name: string }): boolean {
-    return this.resources.some((resource) => resource.name === name);
-  }
-
   getResource(name: string): SyncedResource {
     const resource = this.resources.find((candidate) => candidate.name === name);
     if (!resource) throw new Error(`resource ${name} is not registered`);

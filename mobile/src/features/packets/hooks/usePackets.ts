@@ -6,7 +6,8 @@ import type { Packet, PacketContents, PacketInput } from '@/api/schema.gen';
 import { useApi, useServices } from '@/contexts/RuntimeContext';
 import type { LocalFile } from '@/services/files';
 import type { ValuesOf } from '@/sync/resource';
-import { computeEditTime, type RecordWrite } from '@/sync/useSaveRecord';
+import { computeEditTime } from '@/sync/editTime';
+import type { RecordWrite } from '@/sync/useSaveRecord';
 import type { Loadable } from '@/utils/loadable';
 
 import { useWaitForItems } from './useWaitForItems';
