@@ -20,8 +20,6 @@ const VARIANTS = [
 export async function saveScreenshot(page: Page, name: string, { isLoading = false } = {}) {
   const skeleton = page.getByRole('progressbar', { name: 'Loading', exact: true }).first();
   await expect(skeleton).toBeVisible({ visible: isLoading });
-  // React Navigation sets the document title to the name of the focused screen.
-  test.info().annotations.push({ type: 'screen', description: await page.title() });
 
   for (const { colorScheme, viewport } of process.env.SINGLE_VARIANT ? VARIANTS.slice(-1) : VARIANTS) {
     await page.emulateMedia({ colorScheme });
@@ -32,6 +30,8 @@ export async function saveScreenshot(page: Page, name: string, { isLoading = fal
       expect.soft(await listSeriousViolations(page), `accessibility violations in ${colorScheme} ${name}`).toEqual([]);
     }
   }
+  // React Navigation sets the document title to the name of the focused screen.
+  test.info().annotations.push({ type: 'screen', description: await page.title() });
 }
 
 /** Opens a screen and saves its skeleton and its error, by stalling and then failing the requests to `urlPattern`. */
