@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { getUserMessage, hasStatus } from '@/api/errors';
+import { ConnectionError, getUserMessage, hasStatus } from '@/api/errors';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { useAction } from '@/hooks/useAction';
@@ -34,7 +34,7 @@ export function PendingContent({ query }: { query: Loadable<unknown> }): ReactNo
   return (
     <EmptyState
       icon="cloud-offline"
-      tone="danger"
+      tone={query.error instanceof ConnectionError ? 'neutral' : 'danger'}
       title="We couldn’t load this"
       message={getUserMessage(query.error)}
       action={{ label: 'Retry', icon: 'refresh', isLoading: retry.isRunning, onPress: retry.run }}

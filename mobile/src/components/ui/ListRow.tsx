@@ -3,14 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
+import { preventDateWrapping } from '@/utils/lineBreaks';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** From this text scale on, `trailing` moves under the text so that the title keeps its width. */
-const STACKING_FONT_SCALE = 1.4;
+/** In points at the default font scale. A `trailing` that would leave the text less moves under it. */
+const MIN_TEXT_WIDTH = 124;
 
 export interface ListRowProps {
   title: string;
@@ -46,24 +47,25 @@ export function ListRow({
   onPressIn,
   ...slots
 }: ListRowProps): ReactNode {
-  const isStacked = useWindowDimensions().fontScale >= STACKING_FONT_SCALE;
+  const { fontScale } = useWindowDimensions();
   const hasChevron = onPress && !selection && slots.trailing === undefined && !slots.action;
   const content = (
     <>
       {slots.leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View style={styles.text}>
-        <Text variant="strong" numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" color="secondaryText" numberOfLines={4}>
-            {subtitle}
+      <View style={styles.body}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <Text variant="strong" numberOfLines={3}>
+            {title}
           </Text>
-        ) : null}
-        {slots.children}
-        {isStacked && <View style={styles.stacked}>{slots.trailing}</View>}
+          {subtitle ? (
+            <Text variant="caption" color="secondaryText" numberOfLines={4}>
+              {preventDateWrapping(subtitle)}
+            </Text>
+          ) : null}
+          {slots.children}
+        </View>
+        {slots.trailing}
       </View>
-      {!isStacked && slots.trailing}
       {selection && (
         <Icon
           name={SELECTION_ICONS[selection.role][selection.isSelected ? 'selected' : 'unselected']}
@@ -98,6 +100,13 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
-  text: { flex: 1 },
-  stacked: { alignItems: 'flex-start' },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
 });
