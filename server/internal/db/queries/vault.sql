@@ -1,17 +1,17 @@
 -- name: ListVaultEntries :many
--- Reads the files of one member after another, in name order, so that it stops at the member who fills the page.
+-- Searches one member after another in name order, so that an incremental sort stops at the member who fills the page.
 SELECT m.organization_id, m.id AS member_id, m.name AS member_name, e.kind, e.record_id, e.credential_title, sqlc.embed(documents)
-FROM (SELECT r.organization_id, r.id, r.name FROM member_records r
-      WHERE r.organization_id = @organization_id AND r.id = coalesce(sqlc.narg(member_id), r.id) AND lower(r.name) >= lower(@after_name::text)
-      ORDER BY lower(r.name)) m
+FROM (SELECT r.organization_id, r.id, r.name, lower(r.name) AS sort_name FROM member_records r
+      WHERE r.organization_id = @organization_id AND coalesce(r.id = sqlc.narg(member_id), true) AND lower(r.name) >= lower(@after_name::text)
+      ORDER BY sort_name) m
 CROSS JOIN LATERAL (
     SELECT DISTINCT ON (v.document_id) v.document_id, v.kind, v.record_id, v.credential_title
     FROM vault_entries v JOIN documents d ON d.id = v.document_id
     WHERE v.member_id = m.id AND v.kind = coalesce(sqlc.narg(kind), v.kind)
+      AND (m.sort_name, d.id) > (lower(@after_name::text), @after_id::uuid)
       AND concat_ws(' ', d.name, v.credential_title, m.name) ILIKE ALL (@search_patterns::text[])) e
 JOIN documents ON documents.id = e.document_id
-WHERE (lower(m.name), e.document_id) > (lower(@after_name::text), @after_id::uuid)
-ORDER BY lower(m.name), e.document_id LIMIT @row_limit::integer;
+ORDER BY m.sort_name, e.document_id LIMIT @row_limit::integer;
 
 -- name: GetVaultEntry :one
 SELECT m.organization_id, m.id AS member_id, m.name AS member_name, e.kind, e.record_id, e.credential_title, sqlc.embed(d)
