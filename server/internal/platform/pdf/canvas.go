@@ -34,6 +34,8 @@ type Canvas struct {
 type Cell struct {
 	Width      float64
 	Paragraphs []Text
+	// IsRightAligned ends each line at the cell's right edge.
+	IsRightAligned bool
 }
 
 // Position is the top of a row's text.
@@ -102,7 +104,11 @@ func (c *Canvas) AddRow(cells ...Cell) Position {
 	for index, lines := range cellLines {
 		top := position.top
 		for _, line := range lines {
-			c.drawLine(left, top, line)
+			if cells[index].IsRightAligned {
+				c.drawRightAligned(left+cells[index].Width, top, line)
+			} else {
+				c.drawLine(left, top, line)
+			}
 			top += line.Style.getLineHeight()
 		}
 		left += cells[index].Width
@@ -157,9 +163,9 @@ func (c *Canvas) drawLine(left, top float64, line Text) {
 	c.document.Text(left, top+line.Style.Size*baselineRatio, replaceMissingGlyphs(line.Value))
 }
 
-func (c *Canvas) drawRightAligned(top float64, line Text) {
+func (c *Canvas) drawRightAligned(right, top float64, line Text) {
 	c.setTextStyle(line.Style)
-	c.drawLine(sideMargin+ContentWidth-c.document.GetStringWidth(replaceMissingGlyphs(line.Value)), top, line)
+	c.drawLine(right-c.document.GetStringWidth(replaceMissingGlyphs(line.Value)), top, line)
 }
 
 func (c *Canvas) setTextStyle(style TextStyle) {

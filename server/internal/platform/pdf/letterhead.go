@@ -27,7 +27,7 @@ func (c *Canvas) AddFooters(note string, firstPageNumber, totalPageCount int) {
 		if len(noteLines) > 0 {
 			c.drawLine(sideMargin, footerTop, noteLines[0])
 		}
-		c.drawRightAligned(footerTop, footerStyle.Apply(fmt.Sprintf("Page %d of %d", firstPageNumber+pageIndex, totalPageCount)))
+		c.drawRightAligned(sideMargin+ContentWidth, footerTop, footerStyle.Apply(fmt.Sprintf("Page %d of %d", firstPageNumber+pageIndex, totalPageCount)))
 	}
 }
 
@@ -37,7 +37,7 @@ func (c *Canvas) addPage() {
 	c.document.Rect(0, 0, letterWidth, topBarHeight, "F")
 	c.drawLogo()
 	c.drawLine(sideMargin+logoSize+6, headerTop+1, wordmarkStyle.Apply("Capnora"))
-	c.drawRightAligned(headerTop+4, CaptionStyle.Apply(c.headerNote))
+	c.drawRightAligned(sideMargin+ContentWidth, headerTop+4, CaptionStyle.Apply(c.headerNote))
 	c.cursor = contentTop
 }
 

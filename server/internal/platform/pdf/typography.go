@@ -2,22 +2,14 @@ package pdf
 
 import (
 	"image/color"
-	"strings"
-	"unicode"
 
 	"github.com/samber/lo"
 	"golang.org/x/image/font/sfnt"
-	"golang.org/x/text/unicode/norm"
 
 	"capnora.app/server/internal/platform/brand"
 )
 
-const (
-	lineHeightRatio = 1.45
-	missingGlyph    = '□'
-	// maxSupportedRune is the end of the Basic Multilingual Plane; fpdf panics beyond it.
-	maxSupportedRune = 0xFFFF
-)
+const lineHeightRatio = 1.45
 
 // TextStyle is a weight of Inter, a size in points and a color.
 type TextStyle struct {
@@ -62,23 +54,4 @@ func (s TextStyle) getLineHeight() float64 {
 // readFont returns a new copy, because fpdf writes to the bytes that it is given.
 func readFont(weight string) []byte {
 	return lo.Must(brand.Fonts.ReadFile("fonts/Inter-" + weight + ".ttf"))
-}
-
-// replaceMissingGlyphs composes accents and substitutes a box for each character that Inter cannot draw.
-func replaceMissingGlyphs(value string) string {
-	var buffer sfnt.Buffer
-	return strings.Map(func(character rune) rune {
-		switch {
-		case character == '\n':
-			return character
-		case unicode.IsSpace(character):
-			return ' '
-		case unicode.In(character, unicode.Cc, unicode.Cf, unicode.Variation_Selector):
-			return -1
-		}
-		if glyph, err := regularFont.GlyphIndex(&buffer, character); err != nil || glyph == 0 || character > maxSupportedRune {
-			return missingGlyph
-		}
-		return character
-	}, norm.NFC.String(value))
 }
