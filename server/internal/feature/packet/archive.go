@@ -12,7 +12,7 @@ import (
 // signature valid. Every other file is sent as its rendition, which has no location metadata.
 func (b *Builder) WriteZIP(destination io.Writer, layout Layout) error {
 	archive := zip.NewWriter(destination)
-	for index, current := range layout.sections {
+	for index, current := range layout.placements {
 		entry, err := archive.CreateHeader(&zip.FileHeader{
 			Name:     fmt.Sprintf("%02d %s.pdf", index+1, text.SanitizeFileName(current.itemTitle)),
 			Method:   zip.Store,
@@ -28,7 +28,7 @@ func (b *Builder) WriteZIP(destination io.Writer, layout Layout) error {
 	return archive.Close()
 }
 
-func (b *Builder) writeEntry(entry io.Writer, layout Layout, current section) error {
+func (b *Builder) writeEntry(entry io.Writer, layout Layout, current placement) error {
 	storageKey := current.attachment.PdfKey
 	if current.attachment.OriginalShareable {
 		storageKey = &current.attachment.StorageKey

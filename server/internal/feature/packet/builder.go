@@ -93,8 +93,8 @@ func (b *Builder) BuildPDF(ctx context.Context, layout Layout, password string) 
 		options.Bookmarks = append(options.Bookmarks, pdf.Bookmark{Title: "Contents", PageFrom: 1})
 	}
 	options.Bookmarks = append(options.Bookmarks, layout.bookmarks...)
-	for _, current := range layout.sections {
-		content, err := b.readSection(layout, current)
+	for _, current := range layout.placements {
+		content, err := b.readPlacement(layout, current)
 		if err != nil {
 			return nil, err
 		}
@@ -103,7 +103,7 @@ func (b *Builder) BuildPDF(ctx context.Context, layout Layout, password string) 
 	return filestore.Spool(func(destination io.Writer) error { return pdf.Merge(ctx, destination, parts, options) })
 }
 
-func (b *Builder) readSection(layout Layout, current section) ([]byte, error) {
+func (b *Builder) readPlacement(layout Layout, current placement) ([]byte, error) {
 	if current.attachment.PdfKey == nil {
 		return drawNotice(layout, current)
 	}

@@ -37,6 +37,8 @@ type Contents struct {
 	UpdatedAt      time.Time
 	Items          []Item
 	RecordSections []RecordSection
+	// MissingTitles names what the packet's requirement set asks for and the packet lacks.
+	MissingTitles []string
 }
 
 // Item is a credential with its attachments, or a single document.
@@ -63,6 +65,11 @@ func (c Contents) HasPendingFiles() bool {
 	return lo.SomeBy(c.listAttachments(), func(attachment db.Document) bool {
 		return document.ProcessingState(attachment.ProcessingState) == document.ProcessingStatePending
 	})
+}
+
+// HasAttachments reports whether the ZIP would hold a file.
+func (c Contents) HasAttachments() bool {
+	return len(c.listAttachments()) > 0
 }
 
 func (c Contents) listAttachments() []db.Document {
@@ -105,7 +112,10 @@ func readContents(ctx context.Context, queries *db.Queries, packetID uuid.UUID, 
 		contents.UpdatedAt = lo.Latest(contents.UpdatedAt, row.UpdatedAt)
 	}
 	credentials := credential.ConvertCredentials(credentialRows, credential.StatusBasis{Today: contents.Today, LeadTimeDays: leadTimeDays})
-	contents.Items, err = readItems(ctx, queries, credentials, packet.DocumentIds)
+	if contents.Items, err = readItems(ctx, queries, credentials, packet.DocumentIds); err != nil {
+		return Contents{}, err
+	}
+	contents.MissingTitles, err = listMissingTitles(ctx, queries, packet, contents.Items, now)
 	return contents, err
 }
 

@@ -47,6 +47,21 @@ func (c Contents) FormatOwnerDetails() string {
 	return strings.Join(details, " · ")
 }
 
+// FormatDetails returns the line under an item's title, such as "AANA · 1.5 hours · Mar 4, 2026" for a credit.
+func (i Item) FormatDetails() string {
+	if i.Credential == nil {
+		return "Document"
+	}
+	details := []string{lo.FromPtr(i.Credential.Issuer)}
+	if hours := i.Credential.CeuHours; hours != nil {
+		details = append(details, strconv.FormatFloat(*hours, 'f', -1, 64)+lo.Ternary(*hours == 1, " hour", " hours"))
+		if i.Credential.IssuedOn != nil {
+			details = append(details, i.Credential.IssuedOn.FormatForDisplay())
+		}
+	}
+	return strings.Join(lo.Compact(details), " · ")
+}
+
 // FormatExpiry returns the text of the Expires column.
 func (i Item) FormatExpiry() string {
 	switch {
@@ -59,14 +74,29 @@ func (i Item) FormatExpiry() string {
 	}
 }
 
-// drawCover leaves the Page column empty and returns the position of each item's row.
-func drawCover(contents Contents) (*pdf.Canvas, []pdf.Position) {
+func drawCover(contents Contents) *pdf.Canvas {
 	canvas := newCanvas(contents)
 	canvas.AddParagraphs(
-		pdf.SubtitleStyle.Apply("Credential packet · "+contents.Name),
+		pdf.SubtitleStyle.Apply(formatCoverLabel(contents.Name)),
 		pdf.TitleStyle.Apply(account.FormatProfessionalName(contents.Owner)),
 		pdf.SubtitleStyle.Apply(contents.FormatOwnerDetails()),
 	)
+	return canvas
+}
+
+// formatCoverLabel says what the document is, unless packetName already does.
+func formatCoverLabel(packetName string) string {
+	if strings.Contains(strings.ToLower(packetName), "packet") {
+		return packetName
+	}
+	return "Credential packet · " + packetName
+}
+
+// drawIndex leaves the Page column empty and returns the position of each item's row.
+func drawIndex(canvas *pdf.Canvas, contents Contents) []pdf.Position {
+	if len(contents.Items)+len(contents.MissingTitles) == 0 {
+		return nil
+	}
 	canvas.AddHeading("Contents")
 	label := pdf.StrongStyle.WithColor(brand.SecondaryText)
 	canvas.AddRow(
@@ -74,17 +104,24 @@ func drawCover(contents Contents) (*pdf.Canvas, []pdf.Position) {
 		pdf.NewCell(expiresWidth, label.Apply("Expires")), pdf.NewCell(statusWidth, label.Apply("Status")),
 		pdf.NewCell(pdf.ContentWidth-pageOffset, label.Apply("Page")),
 	)
-	return canvas, lo.Map(contents.Items, func(item Item, _ int) pdf.Position { return canvas.AddRow(buildIndexCells(item)...) })
+	positions := lo.Map(contents.Items, func(item Item, _ int) pdf.Position { return canvas.AddRow(buildIndexCells(item)...) })
+	for _, title := range contents.MissingTitles {
+		canvas.AddRow(
+			pdf.NewCell(pageOffset-statusWidth, pdf.StrongStyle.Apply(title)),
+			pdf.NewCell(statusWidth, pdf.StrongStyle.WithColor(brand.Warning).Apply("Not included")),
+		)
+	}
+	return positions
 }
 
 func buildIndexCells(item Item) []pdf.Cell {
-	title := pdf.StrongStyle.Apply(item.Title)
+	title, details := pdf.StrongStyle.Apply(item.Title), pdf.CaptionStyle.Apply(item.FormatDetails())
 	if item.Credential == nil {
-		return []pdf.Cell{pdf.NewCell(pageOffset, title, pdf.CaptionStyle.Apply("Document"))}
+		return []pdf.Cell{pdf.NewCell(pageOffset, title, details)}
 	}
 	status := item.Credential.Status
 	return []pdf.Cell{
-		pdf.NewCell(titleWidth, title, pdf.CaptionStyle.Apply(lo.FromPtr(item.Credential.Issuer))),
+		pdf.NewCell(titleWidth, title, details),
 		pdf.NewCell(numberWidth, pdf.BodyStyle.Apply(lo.FromPtr(item.Credential.Number))),
 		pdf.NewCell(expiresWidth, pdf.BodyStyle.Apply(item.FormatExpiry())),
 		pdf.NewCell(statusWidth, pdf.StrongStyle.WithColor(statusColors[status]).Apply(apitypes.StatusLabels[status])),
@@ -103,7 +140,7 @@ func drawPageNumbers(layout Layout, indexRows []pdf.Position) {
 }
 
 // drawNotice returns the page that stands in for an attachment without a rendition.
-func drawNotice(layout Layout, missing section) ([]byte, error) {
+func drawNotice(layout Layout, missing placement) ([]byte, error) {
 	canvas := newCanvas(layout.contents)
 	canvas.AddParagraphs(pdf.SubtitleStyle.Apply(missing.itemTitle), pdf.TitleStyle.Apply("This file couldn’t be included"))
 	canvas.AddHeading(missing.attachment.Name)

@@ -12,11 +12,6 @@ import (
 	"capnora.app/server/internal/platform/pdf"
 )
 
-var (
-	viewEvent     = audit.Event{Action: "packet.viewed", Summary: "Opened a packet"}
-	downloadEvent = audit.Event{Action: "packet.downloaded", Summary: "Downloaded a packet"}
-)
-
 func (h *handler) downloadPDF(w http.ResponseWriter, r *http.Request) error {
 	contents, err := h.loadRequestedContents(r, downloadEvent)
 	if err != nil {
@@ -42,10 +37,10 @@ func (h *handler) downloadPageImage(w http.ResponseWriter, r *http.Request) erro
 		return err
 	}
 	page := converter.PageRequest{PageIndex: pageIndex}
-	current, _, isAttachment := lo.FindLastIndexOf(layout.sections, func(candidate section) bool { return candidate.firstPageNumber <= pageIndex+1 })
+	current, _, isAttachment := lo.FindLastIndexOf(layout.placements, func(candidate placement) bool { return candidate.firstPageNumber <= pageIndex+1 })
 	if isAttachment {
 		page.PageIndex -= current.firstPageNumber - 1
-		page.PDF, err = h.builder.readSection(layout, current)
+		page.PDF, err = h.builder.readPlacement(layout, current)
 	} else {
 		page.PDF, err = layout.cover.Encode()
 	}

@@ -95,7 +95,15 @@ func TestPacketPDF_SubstitutesCharactersThatTheFontLacks(t *testing.T) {
 	owner := createWallet(t)
 	owner.addCredential("A 💉 麻 \uffff (\\) \u202e\x07Z "+strings.Repeat("W", 150), samplefile.BuildPDF("Card", 1))
 
-	assert.Contains(t, servertest.ExtractPageTexts(t, owner.buildPDF())[0], `A □ □ □ (\) Z`)
+	assert.Contains(t, servertest.ExtractPageTexts(t, owner.buildPDF())[0], `A [□ Ma □] (\) Z`)
+}
+
+func TestPacketPDF_PrintsTheHoursOfACredit(t *testing.T) {
+	owner := createWallet(t)
+	credit := owner.CreateCredential(servertest.Object{"category": "ceu", "issuer": "AANA", "ceuHours": 1.5, "issuedOn": "2026-03-04"})
+	owner.credentialIDs = []uuid.UUID{credit.ID}
+
+	assert.Contains(t, servertest.ExtractPageTexts(t, owner.buildPDF())[0], "AANA · 1.5 hours · Mar 4, 2026")
 }
 
 func TestPacketPDF_KeepsTheValuesOfTwoCopiesOfOneForm(t *testing.T) {

@@ -13,12 +13,12 @@ type Layout struct {
 	cover *pdf.Canvas
 	// itemPageNumbers holds each item's first page, or 0 when it has no attachment.
 	itemPageNumbers []int
-	sections        []section
+	placements      []placement
 	bookmarks       []pdf.Bookmark
 }
 
-// section is the run of pages that one attachment fills.
-type section struct {
+// placement is the run of pages that one attachment fills.
+type placement struct {
 	itemTitle       string
 	attachment      db.Document
 	firstPageNumber int
@@ -26,7 +26,8 @@ type section struct {
 
 // ComputeLayout lays out the cover and index, whose length decides where the attachments start.
 func ComputeLayout(contents Contents) Layout {
-	cover, indexRows := drawCover(contents)
+	cover := drawCover(contents)
+	indexRows := drawIndex(cover, contents)
 	drawRecordSections(cover, contents.RecordSections)
 	layout := Layout{contents: contents, cover: cover, PageCount: cover.CountPages()}
 	for _, item := range contents.Items {
@@ -52,7 +53,7 @@ func (l *Layout) appendItem(item Item) {
 	l.itemPageNumbers = append(l.itemPageNumbers, l.PageCount+1)
 	bookmark := pdf.Bookmark{Title: item.Title, PageFrom: l.PageCount + 1}
 	for _, attachment := range item.Attachments {
-		l.sections = append(l.sections, section{itemTitle: item.Title, attachment: attachment, firstPageNumber: l.PageCount + 1})
+		l.placements = append(l.placements, placement{itemTitle: item.Title, attachment: attachment, firstPageNumber: l.PageCount + 1})
 		if len(item.Attachments) > 1 {
 			bookmark.Kids = append(bookmark.Kids, pdf.Bookmark{Title: attachment.Name, PageFrom: l.PageCount + 1})
 		}

@@ -29,15 +29,15 @@ func buildSummaryRows(resume career.Resume) (rows []RecordRow) {
 	return rows
 }
 
-func buildWorkRow(entry career.WorkHistory) RecordRow {
+func buildWorkRow(entry career.WorkHistory, today calendar.Date) RecordRow {
 	return RecordRow{
 		Title: entry.Title, Subtitle: lo.Ternary(entry.IsBreak, "Time away", joinLines(entry.Employer, " ")),
-		Details: joinLines(entry.Notes, " · "), Value: formatPeriod(entry.Start, entry.End),
+		Details: joinLines(entry.Notes, " · "), Value: formatPeriod(entry.Start, entry.End, today),
 	}
 }
 
 func buildEducationRow(entry career.Education, today calendar.Date) RecordRow {
-	row := RecordRow{Title: entry.Degree, Subtitle: entry.Institution, Details: joinLines(entry.Notes, " · "), Value: formatPeriod(entry.Start, entry.End)}
+	row := RecordRow{Title: entry.Degree, Subtitle: entry.Institution, Details: joinLines(entry.Notes, " · "), Value: formatPeriod(entry.Start, entry.End, today)}
 	if entry.End != nil && entry.End.After(today) {
 		row.Value = "Expected " + formatMonth(*entry.End)
 	}
@@ -81,11 +81,17 @@ func formatCounts(counts caselog.CaseCounts) string {
 	}), " · ")
 }
 
-func formatPeriod(start calendar.Date, end *calendar.Date) string {
-	if end == nil {
+func formatPeriod(start calendar.Date, end *calendar.Date, today calendar.Date) string {
+	switch {
+	case end == nil && start.After(today):
+		return "Starts " + formatMonth(start)
+	case end == nil:
 		return formatMonth(start) + " to present"
+	case formatMonth(start) == formatMonth(*end):
+		return formatMonth(start)
+	default:
+		return formatMonth(start) + " to " + formatMonth(*end)
 	}
-	return formatMonth(start) + " to " + formatMonth(*end)
 }
 
 func formatMonth(date calendar.Date) string {

@@ -62,7 +62,7 @@ func (c *Contents) addCareerSections(history career.Career, selected []PacketSec
 		var rows []RecordRow
 		for _, entry := range history.WorkHistory {
 			c.UpdatedAt = lo.Latest(c.UpdatedAt, entry.UpdatedAt)
-			rows = append(rows, buildWorkRow(entry))
+			rows = append(rows, buildWorkRow(entry, c.Today))
 		}
 		c.addRecordSection("Work history", rows)
 	}
@@ -93,7 +93,8 @@ func drawRecordSections(canvas *pdf.Canvas, sections []RecordSection) {
 				canvas.AddRow(pdf.NewCell(pdf.ContentWidth, paragraphs...))
 				continue
 			}
-			canvas.AddRow(pdf.NewCell(pdf.ContentWidth-recordValueWidth, paragraphs...), pdf.NewCell(recordValueWidth, pdf.BodyStyle.Apply(row.Value)))
+			value := pdf.Cell{Width: recordValueWidth, Paragraphs: []pdf.Text{pdf.BodyStyle.Apply(row.Value)}, IsRightAligned: true}
+			canvas.AddRow(pdf.NewCell(pdf.ContentWidth-recordValueWidth, paragraphs...), value)
 		}
 	}
 }

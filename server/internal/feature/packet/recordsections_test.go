@@ -7,6 +7,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 
 	"capnora.app/server/internal/feature/packet"
@@ -43,6 +44,34 @@ func TestRecordSections_LeaveOutWhatWasNotSelected(t *testing.T) {
 	page, pdfText := renderSections(t, createProfessionalRecord(t), "education")
 
 	assert.NotRegexp(t, "Cardiac|Lakeside|Case totals", page+pdfText)
+}
+
+func TestRecordSections_FormatAPeriodLikeTheResume(t *testing.T) {
+	for expected, period := range map[string]servertest.Object{
+		"Starts Sep 2027": {"start": "2027-09-01"},
+		"Mar 2026":        {"start": "2026-03-02", "end": "2026-03-27"},
+	} {
+		t.Run(expected, func(t *testing.T) {
+			owner := createWallet(t)
+			owner.PutRecord("/work-history", uuid.New(), lo.Assign(period, servertest.Object{"title": "Locum", "employer": "Lakeside"})).RequireSuccess()
+
+			page, _ := renderSections(t, owner, "work_history")
+
+			assert.Contains(t, page, "<span>"+expected+"</span>")
+		})
+	}
+}
+
+func TestRecordSections_CountAsItems(t *testing.T) {
+	page, _ := renderSections(t, createWallet(t), "education", "work_history")
+
+	assert.Contains(t, page, "2 items")
+}
+
+func TestRecordSections_AloneOfferNoZIP(t *testing.T) {
+	page, _ := renderSections(t, createWallet(t), "education")
+
+	assert.NotContains(t, page, "packet.zip")
 }
 
 func TestRecordSections_ShowNoCaseDate(t *testing.T) {

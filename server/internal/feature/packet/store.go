@@ -11,6 +11,17 @@ import (
 	"capnora.app/server/internal/record"
 )
 
+// SavePacket stores a packet whose selection the caller has already authorized.
+func SavePacket(ctx context.Context, tx *db.Tx, row db.PacketRecord) error {
+	err := tx.UpsertPacket(ctx, db.UpsertPacketParams{
+		ID: row.ID, OwnerID: row.OwnerID, Name: row.Name, Sections: append([]string{}, row.Sections...), CreatedAt: tx.Now, UpdatedAt: tx.Now,
+	})
+	if err != nil {
+		return err
+	}
+	return replaceSelection(ctx, tx, row.ID, row.CredentialIds, row.DocumentIds)
+}
+
 func storePacket(ctx context.Context, tx *db.Tx, id uuid.UUID, input PacketInput, metadata record.Metadata) error {
 	credentialIDs, err := authorization.ResolveOwnedCredentials(ctx, tx, input.CredentialIds)
 	if err != nil {

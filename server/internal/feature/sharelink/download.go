@@ -48,7 +48,7 @@ func (h *handler) downloadZIP(w http.ResponseWriter, r *http.Request) error {
 	if err != nil {
 		return err
 	}
-	if err := h.recordEvent(r, linkEvent{link: link, kind: ShareLinkEventKindZipDownload}); err != nil {
+	if err := h.admitDownload(r, linkEvent{link: link, kind: ShareLinkEventKindZipDownload}); err != nil {
 		return err
 	}
 	httpserver.Download{ContentType: "application/zip", FileName: contents.FormatFileName(contents.Name, ".zip")}.SetHeaders(w)
@@ -70,14 +70,18 @@ func (h *handler) servePDF(w http.ResponseWriter, r *http.Request, layout packet
 		return err
 	}
 	defer file.Close()
-	// A build can wait for pending files or for other builds, and the link can be revoked meanwhile.
-	if _, err := h.getActiveLink(r); err != nil {
-		return err
-	}
-	if err := h.recordEvent(r, event); err != nil {
+	if err := h.admitDownload(r, event); err != nil {
 		return err
 	}
 	return download.ServeGenerated(w, file)
+}
+
+// admitDownload checks the link again, since it can be revoked while a request waits for pending files or other builds.
+func (h *handler) admitDownload(r *http.Request, event linkEvent) error {
+	if _, err := h.getActiveLink(r); err != nil {
+		return err
+	}
+	return h.recordEvent(r, event)
 }
 
 // recordEvent ignores HEAD, which mail scanners send.

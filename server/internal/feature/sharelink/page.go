@@ -10,7 +10,6 @@ import (
 	"fmt"
 	"html/template"
 	"net/http"
-	"strings"
 
 	"github.com/go-chi/chi/v5"
 
@@ -32,6 +31,7 @@ var (
 	pageTemplate = template.Must(template.New("page.gohtml").Funcs(template.FuncMap{
 		"getStylesheet":  func() template.CSS { return stylesheet },
 		"formatName":     account.FormatProfessionalName,
+		"formatCount":    text.FormatCount,
 		"getStatusLabel": func(status apitypes.CredentialStatus) string { return apitypes.StatusLabels[status] },
 	}).ParseFS(templateFiles, "templates/*.gohtml"))
 
@@ -62,6 +62,7 @@ type pageData struct {
 	// The remaining fields are set only in stateContents.
 	Contents       packet.Contents
 	Summary        string
+	UpdatedOn      calendar.Date
 	AvailableUntil calendar.Date
 }
 
@@ -82,17 +83,16 @@ func (h *handler) showPage(w http.ResponseWriter, r *http.Request) error {
 	}
 	return renderPage(w, http.StatusOK, pageData{
 		State: stateContents, PagePath: getPagePath(r), Contents: contents, Summary: formatSummary(contents),
-		AvailableUntil: calendar.GetDate(link.ExpiresAt, contents.Location),
+		UpdatedOn: calendar.GetDate(contents.UpdatedAt, contents.Location), AvailableUntil: calendar.GetDate(link.ExpiresAt, contents.Location),
 	})
 }
 
 func formatSummary(contents packet.Contents) string {
-	parts := []string{text.FormatCount(len(contents.Items), "item")}
-	if !contents.HasPendingFiles() {
-		parts = append(parts, text.FormatCount(packet.ComputeLayout(contents).PageCount, "page"))
+	summary := text.FormatCount(len(contents.Items)+len(contents.RecordSections), "item")
+	if contents.HasPendingFiles() {
+		return summary
 	}
-	parts = append(parts, "updated "+calendar.GetDate(contents.UpdatedAt, contents.Location).FormatForDisplay())
-	return strings.Join(parts, " · ")
+	return summary + " · " + text.FormatCount(packet.ComputeLayout(contents).PageCount, "page")
 }
 
 // handlePageErrors answers an error with a page, since the recipient is a person with a browser.

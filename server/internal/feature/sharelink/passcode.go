@@ -25,10 +25,7 @@ const (
 	accessLifetime      = 2 * time.Hour
 )
 
-var (
-	errPasscodeRequired = problem.New(http.StatusForbidden, "passcode_required", "")
-	errWrongPasscode    = problem.New(http.StatusForbidden, "wrong_passcode", "That passcode isn’t right. Check it and try again.")
-)
+var errPasscodeRequired = problem.New(http.StatusForbidden, "passcode_required", "")
 
 func (h *handler) submitPasscode(w http.ResponseWriter, r *http.Request) error {
 	link, err := h.getActiveLink(r)
@@ -80,7 +77,8 @@ func (h *handler) verifyPasscode(ctx context.Context, linkID uuid.UUID, passcode
 		switch {
 		case secret.VerifyPassword(link.PasscodeHash, passcode):
 		case link.FailureCount+1 < maxPasscodeFailures:
-			lockout.FailureCount, refusal = link.FailureCount+1, errWrongPasscode
+			lockout.FailureCount = link.FailureCount + 1
+			refusal = newWrongPasscodeError(maxPasscodeFailures - lockout.FailureCount)
 		default:
 			lockout.LockedUntil = new(tx.Now.Add(lockoutDuration))
 			refusal = checkLockout(lockout.LockedUntil, tx.Now)
@@ -91,6 +89,11 @@ func (h *handler) verifyPasscode(ctx context.Context, linkID uuid.UUID, passcode
 		return err
 	}
 	return refusal
+}
+
+func newWrongPasscodeError(remainingAttemptCount int) error {
+	return problem.New(http.StatusForbidden, "wrong_passcode",
+		"That passcode isn’t right. Check its capital letters. You have "+text.FormatCount(remainingAttemptCount, "attempt")+" left.")
 }
 
 func checkLockout(lockedUntil *time.Time, now time.Time) error {

@@ -74,6 +74,13 @@ func TestPasscode_IsAskedAgainAfterTwoHours(t *testing.T) {
 	assert.Equal(t, http.StatusForbidden, shared.recipient.Get(shared.pagePath+"/packet.pdf").Status)
 }
 
+func TestPasscode_SaysHowManyAttemptsAreLeft(t *testing.T) {
+	shared := shareWithPasscode(t)
+	shared.submitWrongPasscodes(3)
+
+	assert.Contains(t, string(shared.submitPasscode("000000").Body), "You have 1 attempt left.")
+}
+
 func TestPasscode_LocksOnTheFifthOfTwentyParallelGuesses(t *testing.T) {
 	actual := shareWithPasscode(t).submitWrongPasscodes(20)
 

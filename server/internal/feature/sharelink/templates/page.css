@@ -28,6 +28,7 @@ footer { padding: 16px 0 40px; text-align: center; }
 .card { padding: 8px 20px; border-radius: 18px; background: #fff; box-shadow: 0 4px 16px rgb(37 99 168 / 7%); }
 .summary { display: flex; flex-wrap: wrap; gap: 16px 12px; align-items: center; padding: 20px; }
 .summary-text { flex: 1 1 180px; }
+.updated::before { content: '· '; }
 .sheet { width: 46px; height: 60px; padding: 14px 8px 8px; border: 1px solid var(--divider); border-radius: 8px; background: repeating-linear-gradient(#cbd5e1 0 2px, #fff 2px 8px) content-box; }
 .actions { display: flex; gap: 12px; }
 .button { display: flex; gap: 8px; align-items: center; justify-content: center; min-height: 52px; padding: 8px 18px; border: 0; border-radius: 16px; background: var(--tint); font: inherit; font-size: 16px; font-weight: 600; cursor: pointer; }
@@ -47,6 +48,7 @@ tbody tr { border-top: 1px solid var(--divider); }
 .valid { --tint: #dcfce7; color: #166534; }
 .expiring { --tint: #fef3c7; color: #92400e; }
 .expired { --tint: #fee2e2; color: #b91c1c; }
+.gap .tile, .gap .pill, main .gap-count { --tint: #fef3c7; color: #92400e; font-weight: 600; }
 td.file { padding: 0; text-align: right; }
 .file > * { display: inline-block; padding: 11px 6px; }
 .record { display: flex; flex-wrap: wrap; gap: 2px 16px; padding: 14px 0; }
@@ -63,14 +65,17 @@ td.file { padding: 0; text-align: right; }
 form { display: grid; gap: 6px; margin-top: 8px; text-align: left; }
 label { font-size: 13px; font-weight: 600; }
 input { width: 100%; min-height: 50px; padding: 0 14px; border: 1px solid #8592a6; border-radius: 14px; font: inherit; font-size: 16px; }
-input[aria-invalid] { border-color: #b91c1c; }
-main .error { display: flex; gap: 4px; align-items: center; color: #b91c1c; }
+input:focus-visible { outline-offset: -1px; }
+input[aria-invalid] { border-color: #b91c1c; outline-color: #b91c1c; }
+main .error { display: flex; gap: 4px; color: #b91c1c; }
+.error svg { margin-top: 2px; }
 form .button { margin-top: 10px; }
 .visually-hidden { position: absolute; clip-path: inset(50%); }
 @media (max-width: 680px) {
   h1 { font-size: 26px; line-height: 32px; }
   .actions { flex: 1 1 100%; flex-direction: column-reverse; }
-  thead { display: none; }
+  .updated { display: block; }
+  .updated::before, thead { display: none; }
   tbody tr { display: flex; flex-wrap: wrap; align-items: center; padding: 14px 0 4px 52px; }
   tbody tr:first-child { border-top: 0; }
   tbody th { flex: 1 0 calc(100% + 52px); margin-left: -52px; padding: 0 0 6px; }
@@ -78,4 +83,7 @@ form .button { margin-top: 10px; }
   td[data-label] { flex-basis: 100%; font-size: 14px; }
   td[data-label]:not(:empty)::before { content: attr(data-label); display: inline-block; width: 68px; color: var(--secondary); }
   .status { flex: 1; }
+  tbody .gap { flex-wrap: nowrap; gap: 12px; padding: 14px 0; }
+  .gap th { flex: 1; margin: 0; padding: 0; }
+  .gap .status { flex: none; }
 }
