@@ -54,6 +54,7 @@ paths:
         default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
     patch:
       operationId: updateDocument
+      summary: Renames or tags a document. The last write wins by updatedAt, which defaults to now.
       requestBody:
         required: true
         content: { application/json: { schema: { $ref: '#/components/schemas/DocumentPatch' } } }
@@ -146,12 +147,15 @@ components:
         processingMessage: { type: string, description: Tells the user why there is no preview and what to do. }
         pageCount: { type: integer, description: 0 until the document is ready. }
         uploadedAt: { type: string, format: date-time }
-        updatedAt: { type: string, format: date-time }
+        updatedAt: { type: string, format: date-time, description: The upload or the last edit of the name or tags. }
+        overwrittenRecord: { $ref: '#/components/schemas/Document' }
     DocumentPatch:
       type: object
       properties:
         name: { $ref: 'common.yaml#/components/schemas/Name' }
         tags: { type: array, maxItems: 20, uniqueItems: true, items: { type: string, maxLength: 40, pattern: '\S' } }
+        updatedAt: { type: string, format: date-time }
+        baseUpdatedAt: { type: string, format: date-time }
     DocumentReference:
       type: object
       required: [kind, id, name]

@@ -18,22 +18,21 @@ SELECT id FROM documents WHERE owner_id = @owner_id AND id = ANY (@ids::uuid[]) 
 -- name: SumDocumentBytes :one
 SELECT coalesce(sum(size_bytes), 0)::bigint FROM documents WHERE owner_id = $1;
 
--- name: UpdateDocument :one
+-- name: UpdateDocument :exec
+-- updated_at orders the owner's edits. Processing leaves it alone, or it would make a queued edit stale.
 UPDATE documents
-SET name = coalesce(sqlc.narg(name), name), tags = coalesce(sqlc.narg(tags), tags), updated_at = @now
-WHERE id = @id AND owner_id = @owner_id
-RETURNING *;
+SET name = coalesce(sqlc.narg(name), name), tags = coalesce(sqlc.narg(tags), tags), updated_at = @updated_at
+WHERE id = @id;
 
 -- name: SetDocumentRenditions :execrows
 UPDATE documents
 SET processing_state = 'ready', rejection = NULL, page_count = @page_count, pdf_key = @pdf_key,
-    pdf_size_bytes = @pdf_size_bytes, thumbnail_key = @thumbnail_key, original_shareable = @original_shareable,
-    updated_at = @now
+    pdf_size_bytes = @pdf_size_bytes, thumbnail_key = @thumbnail_key, original_shareable = @original_shareable
 WHERE id = @id AND processing_state <> 'ready';
 
 -- name: SetDocumentRejection :exec
 UPDATE documents SET processing_state = @processing_state, rejection = @rejection,
-    original_shareable = @original_shareable, updated_at = @now
+    original_shareable = @original_shareable
 WHERE id = @id AND processing_state <> 'ready';
 
 -- name: DeleteDocument :exec

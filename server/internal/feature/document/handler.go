@@ -14,6 +14,7 @@ import (
 	"capnora.app/server/internal/feature"
 	"capnora.app/server/internal/platform/httpserver"
 	"capnora.app/server/internal/platform/paging"
+	"capnora.app/server/internal/platform/problem"
 	"capnora.app/server/internal/platform/text"
 	"capnora.app/server/internal/record"
 )
@@ -49,6 +50,11 @@ func Register(registry *feature.Registry, dependencies feature.Dependencies) {
 	})
 }
 
+// GetOwnedDocument returns the caller's document.
+func GetOwnedDocument(ctx context.Context, queries *db.Queries, id uuid.UUID) (db.Document, error) {
+	return documents.Get(ctx, queries, id)
+}
+
 func (h *handler) ListDocuments(ctx context.Context, request ListDocumentsRequestObject) (ListDocumentsResponseObject, error) {
 	rows, nextCursor, err := paging.LoadPage(paging.Query[db.Document, uuid.UUID]{
 		Cursor: request.Params.Cursor,
@@ -66,16 +72,27 @@ func (h *handler) ListDocuments(ctx context.Context, request ListDocumentsReques
 }
 
 func (h *handler) UpdateDocument(ctx context.Context, request UpdateDocumentRequestObject) (UpdateDocumentResponseObject, error) {
-	params := db.UpdateDocumentParams{ID: request.ID, OwnerID: authorization.GetUserID(ctx), Name: text.TrimOptional(request.Body.Name), Now: h.Clock.Now()}
-	if request.Body.Tags != nil {
-		trimmedTags := lo.Map(request.Body.Tags, func(tag string, _ int) string { return strings.TrimSpace(tag) })
-		params.Tags = lo.UniqBy(trimmedTags, strings.ToLower)
-	}
-	row, err := h.Database.UpdateDocument(ctx, params)
+	patch := *request.Body
+	stored, overwritten, err := documents.Put(ctx, h.Database, record.Write[db.Document]{
+		ID: request.ID, UpdatedAt: lo.FromPtrOr(patch.UpdatedAt, h.Clock.Now()), BaseUpdatedAt: patch.BaseUpdatedAt,
+		StoreRow: func(tx *db.Tx, metadata record.Metadata, previous *db.Document) error {
+			// Only an upload creates a document.
+			if previous == nil {
+				return problem.ErrNotFound
+			}
+			return tx.UpdateDocument(ctx, db.UpdateDocumentParams{
+				ID: request.ID, Name: text.TrimOptional(patch.Name), Tags: normalizeTags(patch.Tags), UpdatedAt: metadata.UpdatedAt,
+			})
+		},
+	})
 	if err != nil {
 		return nil, err
 	}
-	return UpdateDocument200JSONResponse(ConvertDocument(row)), nil
+	response := ConvertDocument(stored)
+	if overwritten != nil {
+		response.OverwrittenRecord = new(ConvertDocument(*overwritten))
+	}
+	return UpdateDocument200JSONResponse(response), nil
 }
 
 func (h *handler) DeleteDocument(ctx context.Context, request DeleteDocumentRequestObject) (DeleteDocumentResponseObject, error) {
@@ -94,4 +111,12 @@ func (h *handler) ListDocumentReferences(ctx context.Context, request ListDocume
 		return DocumentReference{Kind: DocumentReferenceKind(row.Kind), ID: row.ID, Name: row.Name}
 	})
 	return ListDocumentReferences200JSONResponse{Items: items}, nil
+}
+
+// normalizeTags merges tags that differ only in case. It keeps nil, which leaves the stored tags unchanged.
+func normalizeTags(tags []string) []string {
+	if tags == nil {
+		return nil
+	}
+	return lo.UniqBy(lo.Map(tags, func(tag string, _ int) string { return strings.TrimSpace(tag) }), strings.ToLower)
 }

@@ -72,7 +72,7 @@ func (h *handler) createRenditions(ctx context.Context, row db.Document, passwor
 	h.Logger.InfoContext(ctx, "document rejected", "document_id", row.ID, "rejection", renditions.Rejection, "cause", renditions.Cause)
 	return h.Database.SetDocumentRejection(ctx, db.SetDocumentRejectionParams{
 		ID: row.ID, ProcessingState: string(rejectionOutcomes[renditions.Rejection].state),
-		Rejection: new(string(renditions.Rejection)), OriginalShareable: renditions.OriginalShareable, Now: h.Clock.Now(),
+		Rejection: new(string(renditions.Rejection)), OriginalShareable: renditions.OriginalShareable,
 	})
 }
 
@@ -88,7 +88,7 @@ func (h *handler) storeRenditions(ctx context.Context, documentID uuid.UUID, ren
 	return h.Database.Transact(ctx, func(tx *db.Tx) error {
 		rowCount, err := tx.SetDocumentRenditions(ctx, db.SetDocumentRenditionsParams{
 			ID: documentID, PageCount: renditions.PageCount, PdfKey: &pdfFile.Key, PdfSizeBytes: pdfFile.SizeBytes,
-			ThumbnailKey: &thumbnailFile.Key, OriginalShareable: renditions.OriginalShareable, Now: tx.Now,
+			ThumbnailKey: &thumbnailFile.Key, OriginalShareable: renditions.OriginalShareable,
 		})
 		// No row means that the document was deleted or processed meanwhile, and the new files stay unreferenced.
 		if err != nil || rowCount == 0 {

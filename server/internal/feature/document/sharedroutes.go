@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 
 	"capnora.app/server/internal/db"
-	"capnora.app/server/internal/platform/filestore"
 	"capnora.app/server/internal/platform/httpserver"
 )
 
@@ -37,9 +36,4 @@ func (s *SharedFiles) MountRoutes(router chi.Router, pattern string, resolveDocu
 			return serve(w, r, row)
 		}))
 	}
-}
-
-// DiscardUnlessRetained removes a file that no committed row refers to, as after a refused upload.
-func (s *SharedFiles) DiscardUnlessRetained(ctx context.Context, file filestore.Info) {
-	s.handler.discardUpload(ctx, &uploadForm{file: file})
 }

@@ -3,41 +3,29 @@ package document
 import (
 	"bytes"
 	"context"
+	"mime/multipart"
 	"net/http"
 
 	"github.com/google/uuid"
 
-	"capnora.app/server/internal/audit"
-	"capnora.app/server/internal/authorization"
 	"capnora.app/server/internal/db"
+	"capnora.app/server/internal/platform/filestore"
 	"capnora.app/server/internal/platform/problem"
-	"capnora.app/server/internal/storedfile"
 )
 
-const quotaBytes = 2 << 30
-
-var (
-	errQuotaExceeded = problem.New(http.StatusRequestEntityTooLarge, "quota_exceeded",
-		"This file would put you over your 2 GB of storage. Delete documents you no longer need.")
-	errIDInUse = problem.New(http.StatusConflict, "id_in_use", "A different file was already uploaded in its place. Add this one again.")
-)
+var errIDInUse = problem.New(http.StatusConflict, "id_in_use", "A different file was already uploaded in its place. Add this one again.")
 
 func (h *handler) UploadDocument(ctx context.Context, request UploadDocumentRequestObject) (UploadDocumentResponseObject, error) {
-	form := uploadForm{id: uuid.New()}
-	defer h.discardUpload(ctx, &form)
-	if err := form.readParts(ctx, h.Files, request.Body); err != nil {
-		return nil, err
-	}
 	var row db.Document
-	err := h.Database.Transact(ctx, func(tx *db.Tx) error {
-		existing, err := documents.LockForWrite(ctx, tx, form.id)
+	err := h.receiveUpload(ctx, request.Body, func(tx *db.Tx, id uuid.UUID, file NewFile) error {
+		existing, err := documents.LockForWrite(ctx, tx, id)
 		switch {
 		case err != nil:
 			return err
 		case existing == nil:
-			row, err = createDocument(ctx, tx, form)
+			row, err = createDocument(ctx, tx, id, file)
 			return err
-		case bytes.Equal(existing.Sha256, form.file.SHA256):
+		case bytes.Equal(existing.Sha256, file.Stored.SHA256):
 			row = *existing
 			return nil
 		default:
@@ -50,41 +38,29 @@ func (h *handler) UploadDocument(ctx context.Context, request UploadDocumentRequ
 	return UploadDocument201JSONResponse(ConvertDocument(row)), nil
 }
 
-func createDocument(ctx context.Context, tx *db.Tx, form uploadForm) (db.Document, error) {
-	ownerID := authorization.GetUserID(ctx)
-	if err := reserveQuota(ctx, tx, ownerID, form.file.SizeBytes); err != nil {
-		return db.Document{}, err
-	}
-	if err := storedfile.Retain(ctx, tx, form.file.Key); err != nil {
-		return db.Document{}, err
-	}
-	if err := audit.RecordOwnAction(ctx, tx, ownerID, "document.uploaded", form.id); err != nil {
-		return db.Document{}, err
-	}
-	if err := tx.EnqueueJobs(ctx, processDocumentArgs{DocumentID: form.id}); err != nil {
-		return db.Document{}, err
-	}
-	return tx.CreateDocument(ctx, db.CreateDocumentParams{
-		ID: form.id, OwnerID: ownerID, Name: form.getDocumentName(), MimeType: form.mimeType,
-		SizeBytes: form.file.SizeBytes, Sha256: form.file.SHA256, StorageKey: form.file.Key, Now: tx.Now,
-	})
+// ReceiveUpload applies the limits of POST /files, and discards the file unless store retains it.
+func (s *SharedFiles) ReceiveUpload(ctx context.Context, body *multipart.Reader, store func(tx *db.Tx, file NewFile) error) error {
+	return s.handler.receiveUpload(ctx, body, func(tx *db.Tx, _ uuid.UUID, file NewFile) error { return store(tx, file) })
 }
 
-// discardUpload leaves nothing of a refused or repeated upload on disk. After a failure, the periodic job removes the file.
-func (h *handler) discardUpload(ctx context.Context, form *uploadForm) {
-	if err := h.Files.Discard(context.WithoutCancel(ctx), form.file.Key); err != nil {
-		h.Logger.WarnContext(ctx, "discard upload", "storage_key", form.file.Key, "error", err)
-	}
+// DiscardUnlessRetained removes a file that no committed row refers to, as after a refused upload.
+func (s *SharedFiles) DiscardUnlessRetained(ctx context.Context, file filestore.Info) {
+	s.handler.discardUnlessRetained(ctx, file.Key)
 }
 
-// reserveQuota holds a lock until commit, so that concurrent uploads see each other's sizes.
-func reserveQuota(ctx context.Context, tx *db.Tx, ownerID uuid.UUID, sizeBytes int64) error {
-	if err := tx.AcquireLock(ctx, "quota:"+ownerID.String()); err != nil {
+// receiveUpload streams the file to disk, then calls store in a transaction. id is the client's, or else a new one.
+func (h *handler) receiveUpload(ctx context.Context, body *multipart.Reader, store func(tx *db.Tx, id uuid.UUID, file NewFile) error) error {
+	form := uploadForm{id: uuid.New()}
+	defer func() { h.discardUnlessRetained(ctx, form.file.Key) }()
+	if err := form.readParts(ctx, h.Files, body); err != nil {
 		return err
 	}
-	usedBytes, err := tx.SumDocumentBytes(ctx, ownerID)
-	if err == nil && usedBytes+sizeBytes > quotaBytes {
-		return errQuotaExceeded
+	return h.Database.Transact(ctx, func(tx *db.Tx) error { return store(tx, form.id, form.getNewFile()) })
+}
+
+// discardUnlessRetained only logs a failure, because the periodic job then removes the file.
+func (h *handler) discardUnlessRetained(ctx context.Context, storageKey uuid.UUID) {
+	if err := h.Files.Discard(context.WithoutCancel(ctx), storageKey); err != nil {
+		h.Logger.WarnContext(ctx, "discard upload", "storage_key", storageKey, "error", err)
 	}
-	return err
 }

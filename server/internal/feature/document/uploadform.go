@@ -104,7 +104,11 @@ func (f *uploadForm) readFile(ctx context.Context, files *storedfile.Store, part
 	return err
 }
 
-func (f *uploadForm) getDocumentName() string {
-	name := strings.Join(strings.Fields(cmp.Or(f.name, f.fileName)), " ")
-	return cmp.Or(text.Truncate(name, maxNameLength), "Document"+fileExtensions[f.mimeType])
+func (f *uploadForm) getNewFile() NewFile {
+	return NewFile{Name: cleanName(cmp.Or(f.name, f.fileName), f.mimeType), MIMEType: f.mimeType, Stored: f.file}
+}
+
+// cleanName returns one line of at most maxNameLength characters that is not blank.
+func cleanName(name, mimeType string) string {
+	return cmp.Or(text.Truncate(strings.Join(strings.Fields(name), " "), maxNameLength), "Document"+fileExtensions[mimeType])
 }
