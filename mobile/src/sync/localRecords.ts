@@ -12,11 +12,14 @@ export function applyQueuedWrites<Item extends StoredRecord>(
   const recordsById = new Map(records.map((record) => [record.id, record]));
   for (const write of visibleWrites) {
     const id = write.recordId;
+    const previous = recordsById.get(id);
     if (write.kind === 'delete') {
       recordsById.delete(id);
+    } else if (write.kind === 'put' && resource.isCreatedByUpload) {
+      if (previous) recordsById.set(id, { ...previous, ...write.values, updatedAt: write.editedAt });
     } else {
       const draft = { ...(write.kind === 'put' ? write.values : write.file), id, updatedAt: write.editedAt } as Item;
-      recordsById.set(id, resource.completeDraft?.(draft, recordsById.get(id)) ?? draft);
+      recordsById.set(id, resource.completeDraft?.(draft, previous) ?? draft);
     }
   }
   return [...recordsById.values()];

@@ -21,6 +21,8 @@ export type ValuesOf<Input extends WriteTimes> = Omit<Input, keyof WriteTimes>;
 /** A collection of the user's own records, which the app holds whole. */
 export interface Resource<Item extends StoredRecord> {
   name: string;
+  /** Its writes then change only the fields that they hold, and cannot create a record. */
+  isCreatedByUpload?: boolean;
   requestPage: (api: Api, query: PageQuery) => PageRequest<Item>;
   requestDelete: (api: Api, id: string) => Promise<unknown>;
   /** Names a record on the Sync screen. The default is its `title` or `name`, or else the resource's name. */

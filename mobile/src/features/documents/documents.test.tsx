@@ -10,6 +10,14 @@ async function openDocuments(records) {
   return app;
 }
 
+async function openDocumentMenuOffline() {
+  const app = await openDocuments({ '/files': [buildDocument()] });
+  await pressControl('ACLS card.pdf');
+  await setConnection(app, false);
+  await pressControl('More actions');
+  return app;
+}
+
 it('applies a tag filter only on Apply', async () => {
   await openDocuments({ '/files': [buildDocument({ tags: ['Texas'] }), buildDocument({ name: 'Diploma.pdf' })] });
   await pressControl('Filter by tag');
@@ -47,6 +55,33 @@ it('says where a document is used before deleting it', async () => {
   expect(await screen.findByText(/also be removed from: Mercy packet/)).toBeVisible();
 });
 
+it('queues a deletion while offline', async () => {
+  const app = await openDocumentMenuOffline();
+  await pressControl('Delete');
+  await screen.findByText(/removed from anything it’s attached to/);
+  await pressControl('Delete');
+  await screen.findByText('No documents yet');
+
+  await setConnection(app, true);
+
+  await waitFor(() => expect(app.server.listRecords('/files')).toEqual([]));
+});
+
+it('queues a new name and tag while offline', async () => {
+  const app = await openDocumentMenuOffline();
+  await pressControl('Rename or tag');
+  await fillField('Name', 'ACLS 2027');
+  await fillField('New tag (optional)', 'health');
+  await pressControl('Save');
+  await screen.findByRole('heading', { name: 'ACLS 2027' });
+
+  await setConnection(app, true);
+
+  await waitFor(() =>
+    expect(app.server.listRecords('/files')).toMatchObject([{ name: 'ACLS 2027', tags: ['Health'] }]),
+  );
+});
+
 it('shows the pages of a protected PDF after unlocking', async () => {
   await openDocuments({ '/files': [buildDocument({ processingState: 'password_protected' })] });
   await pressControl('ACLS card.pdf');
@@ -68,4 +103,18 @@ it('shows the new name after renaming', async () => {
   await pressControl('Save');
 
   expect(await screen.findByRole('heading', { name: 'ACLS 2027' })).toBeVisible();
+});
+
+it('starts a packet from a document', async () => {
+  const document = buildDocument();
+  const { server } = await openDocuments({ '/files': [document] });
+  await pressControl(document.name);
+  await pressControl('More actions');
+  await pressControl('Send in a packet');
+
+  await pressControl('Save packet');
+
+  await waitFor(() =>
+    expect(server.listRecords('/packets')).toMatchObject([{ name: 'ACLS card', documentIds: [document.id] }]),
+  );
 });

@@ -5,7 +5,10 @@ import { formatIdentifier } from '@/utils/identifiers';
 import { formatCount } from '@/utils/text';
 
 /** Fields that the user does not enter. */
-const HIDDEN_FIELDS = ['id', 'ownerId', 'versionId', 'versionNumber', 'status', 'createdAt', 'updatedAt'];
+const HIDDEN_FIELDS = [
+  ...['id', 'ownerId', 'versionId', 'versionNumber', 'status', 'createdAt', 'updatedAt'],
+  ...['mimeType', 'sizeBytes', 'pageCount', 'processingState', 'processingMessage', 'uploadedAt'],
+];
 const FIELD_LABELS: Record<string, string> = {
   amountCents: 'Amount',
   asaClass: 'ASA class',
@@ -54,7 +57,7 @@ function formatValue(field: string, value: unknown): string {
   if (typeof value === 'boolean') return value ? 'Yes' : 'No';
   if (serializeValue(value) === '""') return 'None';
   if (/fileIds?$/i.test(field)) return formatCount([value].flat().length, 'file');
-  if (Array.isArray(value)) return formatCount(value.length, 'item');
+  if (Array.isArray(value)) return field === 'tags' ? value.join(', ') : formatCount(value.length, 'item');
   if (field === 'amountCents')
     return (Number(value) / 100).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
   const text = String(value);

@@ -1,5 +1,6 @@
 import { HttpError } from '@/api/errors';
 
+import { computeEditTime } from '../editTime';
 import type { StoredRecord } from '../resource';
 import { isConflict, isPending, type QueuedWrite, type WriteState } from './queuedWrite';
 
@@ -58,7 +59,11 @@ export function confirmWrite(
     if (write.id === sent.id) return overwritten ? [buildOverwrittenWrite(sent, overwritten)] : [];
     if (write.recordId !== sent.recordId || isConflict(write)) return [write];
     if (write.sequence < sent.sequence) return [];
-    return [write.kind === 'put' && saved ? { ...write, baseUpdatedAt: saved.updatedAt } : write];
+    if (write.kind !== 'put' || !saved) return [write];
+    // The server dates an upload by its arrival, which would make an edit that waited for it stale.
+    const editedAt =
+      sent.kind === 'upload' ? computeEditTime(new Date(write.editedAt), saved.updatedAt) : write.editedAt;
+    return [{ ...write, editedAt, baseUpdatedAt: saved.updatedAt }];
   });
 }
 

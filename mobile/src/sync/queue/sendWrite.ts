@@ -28,10 +28,16 @@ interface SendContext extends Pick<UploadOptions, 'signal' | 'onProgress'> {
 }
 
 export async function sendWrite(write: QueuedWrite, context: SendContext): Promise<WriteResult> {
-  if (write.kind === 'put') return sendPut(write, context);
-  if (write.kind === 'upload') return sendUpload(write, context);
-  await context.resource.requestDelete(context.api, write.recordId);
-  return { saved: null };
+  try {
+    if (write.kind === 'put') return await sendPut(write, context);
+    if (write.kind === 'upload') return await sendUpload(write, context);
+    await context.resource.requestDelete(context.api, write.recordId);
+    return { saved: null };
+  } catch (error) {
+    // The user has since deleted the file, so neither a repeated upload nor an edit has anything to restore.
+    if (context.resource.isCreatedByUpload && hasStatus(error, 410)) return { saved: null };
+    throw error;
+  }
 }
 
 async function sendPut(write: QueuedWrite & { kind: 'put' }, { api, resource }: SendContext): Promise<WriteResult> {
@@ -54,10 +60,6 @@ async function sendUpload(
   const file = writer.close();
   try {
     return { saved: await api.uploadFile('/files', file, { fields: { id: recordId, name }, signal, onProgress }) };
-  } catch (error) {
-    // An earlier attempt arrived, and the user has since deleted the document.
-    if (hasStatus(error, 410)) return { saved: null };
-    throw error;
   } finally {
     files.deleteFile(file);
   }

@@ -25,8 +25,8 @@ export function ApplicationsScreen({ navigation }: ScreenProps<'Applications'>):
   const picking = useAction(async () => {
     uploader.uploads.forEach(({ id }) => uploader.cancelUpload(id));
     const [documentId] = uploader.startUploads((await filePicker.pickFiles(['application/pdf'])).slice(0, 1));
-    await uploader.waitForUploads();
-    if (documentId) navigation.navigate('ApplicationForm', { documentId });
+    const acceptedIds = await uploader.waitForUploads();
+    if (documentId && acceptedIds.includes(documentId)) navigation.navigate('ApplicationForm', { documentId });
   });
 
   return (

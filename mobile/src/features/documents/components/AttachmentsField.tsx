@@ -12,7 +12,7 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { selectByIds } from '@/utils/collections';
 
-import { describeDocument, filterDocuments } from '../documentRules';
+import { describeDocument } from '../documentRules';
 import { DocumentRow } from './DocumentRow';
 import { UploadRow } from './UploadRow';
 import { useDocuments } from '../hooks/useDocuments';
@@ -73,7 +73,7 @@ export function AttachmentsField<Values extends FieldValues>({
       {documentSheet.isOpen && (
         <OptionSheet
           title="Attach a document"
-          options={filterDocuments(otherDocuments, '').map((document) => ({
+          options={otherDocuments.map((document) => ({
             value: document.id,
             label: document.name,
             description: describeDocument(document),

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 
 import type { Document, ProcessingState } from '@/api/schema.gen';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
-import { StatusPill, type StatusPillProps } from '@/components/ui/StatusPill';
+import type { StatusPillProps } from '@/components/ui/StatusPill';
+import { SubtitlePill } from '@/components/ui/SubtitlePill';
 import { useSyncPill } from '@/sync/useSyncPill';
 
 import { describeDocument } from '../documentRules';
@@ -29,8 +30,10 @@ export function DocumentRow({ document, collectionPath = '/files', ...rowProps }
       leading={<Thumbnail path={state === 'ready' ? `${collectionPath}/${document.id}/thumbnail` : undefined} />}
       title={document.name}
       subtitle={describeDocument(document)}
-      trailing={pill && <StatusPill {...pill} />}
       {...rowProps}
-    />
+    >
+      {pill && <SubtitlePill {...pill} />}
+      {rowProps.children}
+    </ListRow>
   );
 }

@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import type { Document } from '@/api/schema.gen';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 
-import { useDocumentOperations } from '../hooks/useDocuments';
+import { useUnlockDocument } from '../hooks/useDocuments';
 
 const schema = z.object({ password: z.string().min(1, 'Enter the PDF’s password.') });
 
-export function UnlockSheet({ document, onClose }: { document: Document; onClose: () => void }): ReactNode {
+export function UnlockSheet({ documentId, onClose }: { documentId: string; onClose: () => void }): ReactNode {
   const form = useZodForm(schema, { password: '' });
-  const { unlockDocument } = useDocumentOperations(document);
+  const unlockDocument = useUnlockDocument(documentId);
   return (
     <FormSheet
       title="Unlock this PDF"

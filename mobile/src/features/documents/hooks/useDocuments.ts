@@ -1,17 +1,20 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { readBody } from '@/api/client';
-import { RECORDS_KEY } from '@/api/queryClient';
-import type { Document, DocumentPatch, DocumentReference } from '@/api/schema.gen';
-import { useApi, useServices } from '@/contexts/RuntimeContext';
-import { type Resource, updateCachedRecord } from '@/sync/resource';
-import { useDeleteRecord } from '@/sync/useDeleteRecord';
+import type { Document } from '@/api/schema.gen';
+import { useApi } from '@/contexts/RuntimeContext';
+import { updateCachedRecord, type WritableResource } from '@/sync/resource';
 import { useRecords } from '@/sync/useRecords';
 import type { Loadable } from '@/utils/loadable';
 
-export const documentResource: Resource<Document> = {
+import { sortByUploadTime } from '../documentRules';
+
+export const documentResource: WritableResource<Document, Pick<Document, 'name' | 'tags'>> = {
   name: 'documents',
+  isCreatedByUpload: true,
   requestPage: (api, query) => api.GET('/files', { params: { query } }),
+  requestPut: (api, id, body) => api.PATCH('/files/{id}', { params: { path: { id } }, body }),
   requestDelete: (api, id) => api.DELETE('/files/{id}', { params: { path: { id } } }),
   completeDraft(draft) {
     // A queued photo is its own preview. Only the server can render a PDF.
@@ -25,46 +28,23 @@ export const documentResource: Resource<Document> = {
       processingMessage: 'This file is saved on your phone. The preview will appear once it has synced.',
     };
   },
+  prepareReapply: ({ name, tags }) => ({ name, tags }),
 };
 
-interface DocumentOperations {
-  updateDocument: (patch: DocumentPatch) => Promise<unknown>;
-  unlockDocument: (password: string) => Promise<unknown>;
-  listReferences: () => Promise<DocumentReference[]>;
-  deleteDocument: () => Promise<void>;
-  shareOriginal: () => Promise<void>;
-}
-
+/** Returns the user's documents, newest first. */
 export function useDocuments(): Loadable<Document[]> {
-  return useRecords(documentResource, (documents) =>
+  const { data, error, refetch } = useRecords(documentResource, (documents) =>
     documents.some(({ processingState }) => processingState === 'pending'),
   );
+  return { data: useMemo(() => data && sortByUploadTime(data), [data]), error, refetch };
 }
 
-export function useDocumentOperations({ id, name }: Document): DocumentOperations {
+export function useUnlockDocument(id: string): (password: string) => Promise<unknown> {
   const api = useApi();
-  const { sharing } = useServices();
   const queryClient = useQueryClient();
-  const deleteRecord = useDeleteRecord(documentResource);
-  const params = { path: { id } };
-  const onSuccess = (updated: Document): Promise<void> =>
-    updateCachedRecord(queryClient, documentResource, id, updated);
-
-  return {
-    updateDocument: useMutation({
-      mutationFn: (body: DocumentPatch) => readBody(api.PATCH('/files/{id}', { params, body })),
-      onSuccess,
-    }).mutateAsync,
-    unlockDocument: useMutation({
-      mutationFn: (password: string) => readBody(api.POST('/files/{id}/unlock', { params, body: { password } })),
-      onSuccess,
-    }).mutateAsync,
-    listReferences: async () => (await readBody(api.GET('/files/{id}/references', { params }))).items,
-    async deleteDocument() {
-      await deleteRecord(id);
-      // The server also removes the document from the records that refer to it.
-      void queryClient.invalidateQueries({ queryKey: [RECORDS_KEY] });
-    },
-    shareOriginal: async () => sharing.shareFile(await api.downloadFile(`/files/${id}`, { name })),
-  };
+  return useMutation({
+    mutationFn: (password: string) =>
+      readBody(api.POST('/files/{id}/unlock', { params: { path: { id } }, body: { password } })),
+    onSuccess: (unlocked) => updateCachedRecord(queryClient, documentResource, id, unlocked),
+  }).mutateAsync;
 }

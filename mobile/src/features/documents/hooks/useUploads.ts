@@ -28,8 +28,8 @@ export interface Uploader {
   startUploads: (files: LocalFile[]) => string[];
   retryUpload: (upload: Upload) => void;
   cancelUpload: (id: string) => void;
-  /** Rejects unless every upload has been stored, queued or canceled. */
-  waitForUploads: () => Promise<void>;
+  /** Resolves to the ids of the stored and queued files. It rejects unless every other upload was canceled. */
+  waitForUploads: () => Promise<string[]>;
 }
 
 interface Attempt {
@@ -109,8 +109,9 @@ export function useUploads(): Uploader {
     async waitForUploads() {
       const results = await Promise.all([...attempts.values()].map(({ isAccepted }) => isAccepted));
       if (results.includes(false)) {
-        throw new UserFacingError('an upload failed', 'A file didn’t upload. Retry it or remove it, then save.');
+        throw new UserFacingError('an upload failed', 'A file didn’t upload. Remove it or try again.');
       }
+      return [...attempts.keys()];
     },
   };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -13,20 +13,28 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { Header } from '@/components/layout/Header';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import type { ScreenProps } from '@/config/routes';
+import { useSaveRecord } from '@/sync/useSaveRecord';
 import { toggleItem } from '@/utils/collections';
 import { findLoadedRecord } from '@/utils/loadable';
 
-import { listTags } from '../documentRules';
-import { useDocumentOperations, useDocuments } from '../hooks/useDocuments';
+import { addTag, listTags } from '../documentRules';
+import { documentResource, useDocuments } from '../hooks/useDocuments';
 
 const TITLE = 'Rename or tag';
 const SUGGESTED_TAGS = ['Licenses', 'Certifications', 'Health', 'Insurance', 'School', 'Taxes'];
 
-const schema = z.object({
-  name: z.string().trim().min(1, 'Enter a name.'),
-  tags: z.array(z.string()),
-  newTag: z.string().trim(),
-});
+const MAX_TAG_COUNT = 20;
+
+const schema = z
+  .object({
+    name: z.string().trim().min(1, 'Enter a name.'),
+    tags: z.array(z.string()),
+    newTag: z.string().trim(),
+  })
+  .refine(({ tags, newTag }) => addTag(tags, newTag, tags).length <= MAX_TAG_COUNT, {
+    path: ['tags'],
+    message: `Choose at most ${MAX_TAG_COUNT} tags.`,
+  });
 
 export function DocumentFormScreen({ route }: ScreenProps<'DocumentForm'>): ReactNode {
   const documents = useDocuments();
@@ -43,24 +51,26 @@ export function DocumentFormScreen({ route }: ScreenProps<'DocumentForm'>): Reac
 function DocumentForm({ document, knownTags }: { document: Document; knownTags: string[] }): ReactNode {
   const navigation = useNavigation();
   const showToast = useToast();
-  const { updateDocument } = useDocumentOperations(document);
+  const saveRecord = useSaveRecord(documentResource);
+  // The write is based on the record as the user first saw it, even if a refetch changes it meanwhile.
+  const [baseUpdatedAt] = useState(document.updatedAt);
   const form = useZodForm(schema, { name: document.name, tags: document.tags, newTag: '' });
   const { field, fieldState } = useController({ control: form.control, name: 'tags' });
-  const tagOptions = [...new Set([...knownTags, ...SUGGESTED_TAGS])].map((tag) => ({ value: tag, label: tag }));
+  const offeredTags = [...new Set([...knownTags, ...SUGGESTED_TAGS])];
 
   async function saveDocument({ name, tags, newTag }: z.infer<typeof schema>): Promise<void> {
-    await updateDocument({ name, tags: newTag === '' || tags.includes(newTag) ? tags : [...tags, newTag] });
+    await saveRecord({ id: document.id, values: { name, tags: addTag(tags, newTag, offeredTags) }, baseUpdatedAt });
     showToast('Document saved');
     navigation.goBack();
   }
 
   return (
     <FormScreen title={TITLE} form={form} submitLabel="Save" onSubmit={saveDocument}>
-      <TextField form={form} name="name" label="Name" />
+      <TextField form={form} name="name" label="Name" maxLength={200} />
       <Field label="Tags" error={fieldState.error?.message}>
         <ChipGroup
           role="checkbox"
-          options={tagOptions}
+          options={offeredTags.map((tag) => ({ value: tag, label: tag }))}
           selectedValues={field.value}
           onPress={(tag) => field.onChange(toggleItem(field.value, tag))}
         />

@@ -3,25 +3,20 @@ import type { ReactNode } from 'react';
 
 import type { Document } from '@/api/schema.gen';
 import { HeaderMenu } from '@/components/feedback/ActionSheet';
-import { useConfirm } from '@/components/feedback/DialogProvider';
-import { EmptyState } from '@/components/feedback/EmptyState';
 import { LoadedContent } from '@/components/feedback/LoadedContent';
-import { useToast } from '@/components/feedback/ToastProvider';
 import { Footer } from '@/components/layout/Footer';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
-import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Button } from '@/components/ui/Button';
-import { PageViewer } from '@/components/viewer/PageViewer';
 import type { ScreenProps } from '@/config/routes';
-import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { findLoadedRecord } from '@/utils/loadable';
 
-import { PROCESSING_PILLS } from '../components/DocumentRow';
+import { DocumentPages } from '../components/DocumentPages';
 import { UnlockSheet } from '../components/UnlockSheet';
-import { describeDeletion, describeDocument } from '../documentRules';
-import { useDocumentOperations, useDocuments } from '../hooks/useDocuments';
+import { describeDocument, trimExtension } from '../documentRules';
+import { useDocumentActions } from '../hooks/useDocumentActions';
+import { useDocuments } from '../hooks/useDocuments';
 
 export function DocumentPreviewScreen({ route }: ScreenProps<'DocumentPreview'>): ReactNode {
   return (
@@ -35,61 +30,23 @@ export function DocumentPreviewScreen({ route }: ScreenProps<'DocumentPreview'>)
 }
 
 function DocumentPreview({ document }: { document: Document }): ReactNode {
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-  const showToast = useToast();
+  const { id, name, processingState, processingMessage } = document;
+  const { download, deletion } = useDocumentActions(document);
   const unlockSheet = useDisclosure();
-  const { shareOriginal, listReferences, deleteDocument } = useDocumentOperations(document);
-  const download = useAction(shareOriginal);
-  const deletion = useAction(async () => {
-    const message = describeDeletion(await listReferences());
-    if (!(await confirm({ title: `Delete ${document.name}?`, message, confirmLabel: 'Delete', isDestructive: true })))
-      return;
-    await deleteDocument();
-    navigation.goBack();
-    showToast('Document deleted');
-  });
-  const state = document.processingState;
+  const menu = <DocumentMenu document={document} onDelete={deletion.run} />;
 
   return (
-    <Screen
-      header={
-        <Header
-          eyebrow={describeDocument(document)}
-          title={document.name}
-          actions={
-            <HeaderMenu
-              title={document.name}
-              actions={[
-                {
-                  icon: 'pricetag',
-                  title: 'Rename or tag',
-                  onPress: () => navigation.navigate('DocumentForm', { documentId: document.id }),
-                },
-                { icon: 'trash', tone: 'danger', title: 'Delete', onPress: deletion.run },
-              ]}
-            />
-          }
-        />
-      }
-    >
-      {state === 'ready' ? (
-        <PageViewer basePath={`/files/${document.id}`} pageCount={document.pageCount} />
-      ) : (
-        <ScrollBody>
-          <EmptyState
-            icon={PROCESSING_PILLS[state].icon}
-            tone={PROCESSING_PILLS[state].tone}
-            title={PROCESSING_PILLS[state].label}
-            message={document.processingMessage ?? 'The preview will appear in a moment.'}
-            action={
-              state === 'password_protected'
-                ? { label: 'Enter password', icon: 'key', onPress: unlockSheet.open }
-                : undefined
-            }
-          />
-        </ScrollBody>
-      )}
+    <Screen header={<Header eyebrow={describeDocument(document)} title={name} actions={menu} />}>
+      <DocumentPages
+        document={document}
+        documentPath={`/files/${id}`}
+        fallbackMessage={processingMessage}
+        fallbackAction={
+          processingState === 'password_protected'
+            ? { label: 'Enter password', icon: 'key', onPress: unlockSheet.open }
+            : undefined
+        }
+      />
       <Footer>
         <Button
           isFlexible
@@ -100,7 +57,45 @@ function DocumentPreview({ document }: { document: Document }): ReactNode {
           onPress={download.run}
         />
       </Footer>
-      {unlockSheet.isOpen && <UnlockSheet document={document} onClose={unlockSheet.close} />}
+      {unlockSheet.isOpen && <UnlockSheet documentId={id} onClose={unlockSheet.close} />}
     </Screen>
+  );
+}
+
+function DocumentMenu({
+  document: { id, name, mimeType },
+  onDelete,
+}: {
+  document: Document;
+  onDelete: () => void;
+}): ReactNode {
+  const navigation = useNavigation();
+  return (
+    <HeaderMenu
+      title={name}
+      actions={[
+        {
+          icon: 'pricetag',
+          title: 'Rename or tag',
+          onPress: () => navigation.navigate('DocumentForm', { documentId: id }),
+        },
+        {
+          icon: 'wallet',
+          title: 'Add as a credential',
+          onPress: () => navigation.navigate('AddCredential', { prefill: { fileIds: [id] } }),
+        },
+        {
+          icon: 'folder-open',
+          title: 'Send in a packet',
+          onPress: () => navigation.navigate('AddPacket', { name: trimExtension(name), documentIds: [id] }),
+        },
+        mimeType === 'application/pdf' && {
+          icon: 'create',
+          title: 'Fill in as an application',
+          onPress: () => navigation.navigate('ApplicationForm', { documentId: id }),
+        },
+        { icon: 'trash', tone: 'danger', title: 'Delete', onPress: onDelete },
+      ]}
+    />
   );
 }

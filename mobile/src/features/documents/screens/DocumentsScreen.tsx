@@ -35,6 +35,8 @@ export function DocumentsScreen({ navigation }: ScreenProps<'Documents'>): React
   const filterSheet = useDisclosure();
   const tagOptions = listTags(documents).map((tag) => ({ value: tag, label: tag }));
   const matches = filterDocuments(documents, searchText, selectedTags);
+  const isFiltered = searchText !== '' || selectedTags.length > 0;
+  const showsStorage = documents.length > 0 && !isFiltered;
 
   function clearFilters(): void {
     setSearchText('');
@@ -62,16 +64,21 @@ export function DocumentsScreen({ navigation }: ScreenProps<'Documents'>): React
             hasFloatingButton
             onRefresh={query.refetch}
             header={
-              (documents.length > 0 || uploader.uploads.length > 0) && (
+              (showsStorage || uploader.uploads.length > 0) && (
                 <>
-                  <StorageCard documents={documents} />
+                  {showsStorage && <StorageCard documents={documents} />}
                   <UploadList uploader={uploader} />
                 </>
               )
             }
             groups={[
               {
-                header: { title: selectedTags.join(', ') || 'All documents', summary: matches.length },
+                header: {
+                  title: selectedTags.join(', ') || (isFiltered ? 'Results' : 'All documents'),
+                  ...(selectedTags.length > 0
+                    ? { action: { label: 'Clear filter', onPress: () => setSelectedTags([]) } }
+                    : { summary: matches.length }),
+                },
                 items: matches,
               },
             ]}
