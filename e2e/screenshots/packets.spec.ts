@@ -1,13 +1,17 @@
-import { test } from '@playwright/test';
+import { type Page, test } from '@playwright/test';
 
-import { API_URL } from '../support/addresses';
-import { logIn } from '../support/api';
-import { expectText, findRow, openApp, openTab, pressButton } from '../support/app';
-import { saveScreenshot } from '../support/screenshots';
+import { type Account, createAccount, logIn } from '../support/api';
+import { confirmDialog, expectText, fillField, findRow, openApp, openTab, pressButton } from '../support/app';
+import { createLinkUrl, createPacketWithGaps } from '../support/packets';
+import { saveRequestStates, saveScreenshot } from '../support/screenshots';
+
+async function openPackets(page: Page, account: Account) {
+  await openApp(page, account);
+  await openTab(page, 'Packets');
+}
 
 test('packets', async ({ page }) => {
-  await openApp(page, await logIn('dana@example.com'));
-  await openTab(page, 'Packets');
+  await openPackets(page, await logIn('dana@example.com'));
   await saveScreenshot(page, 'packets');
   await findRow(page, 'Mercy Regional packet').click();
   await expectText(page, /3 items · \d+ pages/);
@@ -21,6 +25,10 @@ test('packets', async ({ page }) => {
   await pressButton(page, 'Generate PDF');
   await page.getByRole('img', { name: 'Page 1' }).waitFor();
   await saveScreenshot(page, 'packets-preview');
+  await pressButton(page, 'Export with a password');
+  await pressButton(page, 'Export PDF');
+  await saveScreenshot(page, 'packets-password');
+  await pressButton(page, 'Close sheet');
   await pressButton(page, 'Back');
   await pressButton(page, 'Create link');
   await saveScreenshot(page, 'packets-create-link');
@@ -29,24 +37,31 @@ test('packets', async ({ page }) => {
   await saveScreenshot(page, 'packets-link-ready');
 });
 
-test('the public page', async ({ page }) => {
-  const account = await logIn('dana@example.com');
-  const packet = (await account.listItems('/packets')).find(({ name }) => name === 'Mercy Regional packet');
-  const link = await account.sendRequest('POST', `/packets/${packet.id}/share-links`, {
-    expiresInDays: 7,
-    passcode: '482913',
-  });
-  await page.goto(`${API_URL}/share/unknown`);
-  await saveScreenshot(page, 'share-unavailable');
-  await page.goto(link.url);
-  for (const [passcode, name] of [
-    ['000000', 'share-wrong-passcode'],
-    ['482913', 'share-contents'],
-  ]) {
-    await page.getByLabel('Passcode').fill(passcode);
-    await pressButton(page, 'Open packet');
-    await saveScreenshot(page, name);
-  }
-  await page.setViewportSize({ width: 1000, height: 780 });
-  await saveScreenshot(page, 'share-desktop');
+test('a first packet', async ({ page }) => {
+  const account = await createAccount();
+  await saveRequestStates(page, 'packets', '**/packets?*', () => openPackets(page, account));
+  await pressButton(page, 'Build your first packet');
+  await pressButton(page, 'Save packet');
+  await saveScreenshot(page, 'packets-builder-invalid');
+});
+
+test('a packet with gaps', async ({ page }) => {
+  const account = await createAccount();
+  const label = 'Credentials verification office of the Mercy Regional Medical Center and its surgery centers';
+  await createLinkUrl(account, (await createPacketWithGaps(page, account)).id, { label });
+  await openPackets(page, account);
+  await pressButton(page, 'New packet');
+  await saveScreenshot(page, 'packets-sources');
+  await pressButton(page, 'Close sheet');
+  await findRow(page, 'Mercy Regional packet').click();
+  await expectText(page, '3 of 4 filled from your wallet');
+  await saveScreenshot(page, 'packets-gaps');
+  await findRow(page, label).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'packets-warnings');
+  await findRow(page, label).click();
+  await pressButton(page, 'Revoke link');
+  await saveScreenshot(page, 'packets-revoke-dialog');
+  await confirmDialog(page, 'Revoke');
+  await expectText(page, 'Revoked');
+  await saveScreenshot(page, 'packets-link-revoked');
 });

@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
 import { createAccount, getDateFromToday, logIn } from '../support/api';
-import { expectText, findRow, openApp, openTab, pickDate, pickFile, pressButton, selectOption } from '../support/app';
+import { expectText, findRow, openApp, pickDate, pickFile, pressButton, selectOption } from '../support/app';
 import { buildPhoto } from '../support/files';
 import { saveRequestStates, saveScreenshot } from '../support/screenshots';
 
@@ -15,6 +15,14 @@ test('the wallet and a credential', async ({ page }) => {
   await pressButton(page, 'Show everything');
   await findRow(page, 'ACLS').click();
   await saveScreenshot(page, 'wallet-credential');
+  await findRow(page, 'Shared with').click();
+  await saveScreenshot(page, 'wallet-shared-with');
+  await pressButton(page, 'Close sheet');
+  for (const action of ['Edit', 'Renew']) {
+    await pressButton(page, action);
+    await saveScreenshot(page, `wallet-${action.toLowerCase()}`);
+    await pressButton(page, 'Close');
+  }
   await findRow(page, 'Earlier versions').click();
   await saveScreenshot(page, 'wallet-earlier-versions');
   await pressButton(page, 'Back');
@@ -50,19 +58,20 @@ test('wallet states', async ({ page }) => {
   await saveScreenshot(page, 'wallet-long-text');
 });
 
-test('documents', async ({ page }) => {
-  await openApp(page, await logIn('dana@example.com'));
-  await openTab(page, 'More');
-  await findRow(page, 'Documents').click();
-  await saveScreenshot(page, 'documents');
-  await pressButton(page, 'Filter by tag');
-  await page.getByRole('checkbox', { name: 'Licenses' }).click();
-  await saveScreenshot(page, 'documents-filter');
-  await pressButton(page, 'Apply');
-  await findRow(page, 'TX RN license').click();
-  await page.getByRole('img', { name: 'Page 1' }).waitFor();
-  await saveScreenshot(page, 'documents-preview');
-  await pressButton(page, 'More actions');
-  await pressButton(page, 'Rename or tag');
-  await saveScreenshot(page, 'documents-form');
+test('a credit that does not expire', async ({ page }) => {
+  const account = await createAccount();
+  const title = 'Difficult airway workshop';
+  await account.createCredential({
+    category: 'ceu',
+    title,
+    issuer: 'AANA',
+    ceuHours: 6.5,
+    creditType: 'class_a',
+    issuedOn: '2026-03-04',
+  });
+  await openApp(page, account);
+  await findRow(page, title).click();
+  await saveScreenshot(page, 'wallet-credit');
+  await pressButton(page, 'Edit');
+  await saveScreenshot(page, 'wallet-credit-form');
 });
