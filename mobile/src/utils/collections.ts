@@ -5,7 +5,8 @@ export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
 
 /** Returns the records with the given ids, in the order of `ids`, skipping ids that have no record. */
 export function selectByIds<Item extends { id: string }>(records: readonly Item[], ids: readonly string[]): Item[] {
-  return ids.flatMap((id) => records.find((record) => record.id === id) ?? []);
+  const recordsById = new Map(records.map((record) => [record.id, record]));
+  return ids.flatMap((id) => recordsById.get(id) ?? []);
 }
 
 /** Turns a map of labels into the options of a picker, in the map's order. */

@@ -9,17 +9,18 @@ import type {
   CreditType,
 } from '@/api/schema.gen';
 import type { ValuesOf } from '@/sync/resource';
+import { parseDecimal } from '@/utils/numbers';
 
 import { findCatalogEntry, suggestIssuer } from './catalogRules';
 
 /** For these, an empty expiry date is more likely an oversight than a fact, so the user must say which. */
 const DATED_CATEGORIES: CredentialCategory[] = ['license', 'dea', 'certification'];
-const HOURS_PATTERN = /^(\d{1,3}(\.\d{0,2})?|\.\d{1,2})$/;
+const MAX_HOURS = 1000;
 
 export const credentialSchema = z
   .object({
     category: z.custom<CredentialCategory>(),
-    title: z.string().trim().min(1, 'Choose or type a title.'),
+    title: z.string().trim().min(1, 'Choose or type a title.').max(200, 'Use at most 200 characters.'),
     number: z.string().trim(),
     state: z.string(),
     issuer: z.string().trim(),
@@ -28,7 +29,7 @@ export const credentialSchema = z
     doesNotExpire: z.boolean(),
     ceuHours: z.string().trim(),
     creditType: z.custom<CreditType | ''>(),
-    fileIds: z.array(z.string()),
+    fileIds: z.array(z.string()).max(50, 'Attach at most 50 files.'),
   })
   .refine((values) => values.doesNotExpire || values.expiresOn !== '' || !DATED_CATEGORIES.includes(values.category), {
     path: ['expiresOn'],
@@ -38,7 +39,7 @@ export const credentialSchema = z
     path: ['expiresOn'],
     message: 'The expiry date is before the issue date.',
   })
-  .refine((values) => values.category !== 'ceu' || HOURS_PATTERN.test(values.ceuHours), {
+  .refine((values) => values.category !== 'ceu' || parseDecimal(values.ceuHours, 2) <= MAX_HOURS, {
     path: ['ceuHours'],
     message: 'Enter the hours, like 1.5.',
   });
@@ -73,7 +74,7 @@ export function toCredentialValues(values: CredentialFormValues): ValuesOf<Crede
     issuer: values.issuer || undefined,
     issuedOn: values.issuedOn || undefined,
     expiresOn: values.doesNotExpire ? undefined : values.expiresOn || undefined,
-    ceuHours: isCredit && values.ceuHours !== '' ? Number(values.ceuHours) : undefined,
+    ceuHours: isCredit && values.ceuHours !== '' ? parseDecimal(values.ceuHours, 2) : undefined,
     creditType: isCredit ? values.creditType || undefined : undefined,
     fileIds: values.fileIds,
   };

@@ -1,13 +1,10 @@
 import type { Credential, CredentialCategory } from '@/api/schema.gen';
-import { compareText } from '@/utils/text';
 
 const PORTFOLIO_CATEGORIES: CredentialCategory[] = ['transcript', 'evaluation', 'certification'];
 
 /** Returns a trainee's transcripts, evaluations and certifications, in that order, without lapsed ones. */
 export function selectPortfolio(credentials: readonly Credential[]): Credential[] {
-  const current = credentials
-    .filter(({ archived, status }) => !archived && status !== 'expired')
-    .sort((first, second) => compareText(first.title, second.title));
+  const current = credentials.filter(({ archived, status }) => !archived && status !== 'expired');
   return PORTFOLIO_CATEGORIES.flatMap((selected) => current.filter(({ category }) => category === selected));
 }
 

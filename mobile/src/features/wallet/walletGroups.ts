@@ -6,7 +6,7 @@ import type { MissingItem } from '@/features/requirements/requirementRules';
 import { compareText, matchesSearch } from '@/utils/text';
 
 import { selectPortfolio } from './portfolio';
-import { CATEGORIES, CATEGORY_OPTIONS, formatCredentialTitle } from './presentation';
+import { CATEGORIES, CATEGORY_OPTIONS } from './presentation';
 
 /** Archived credentials have no status for counting and filtering. */
 export function filterByStatus(credentials: Credential[], status: CredentialStatus | 'missing'): Credential[] {
@@ -19,21 +19,32 @@ export function searchCredentials(credentials: Credential[], query: string): Cre
   );
 }
 
-/** Returns one group per category, then the archived credentials, each in title order. */
-export function groupByCategory(credentials: Credential[]): ListGroup<Credential>[] {
-  const sorted = [...credentials].sort((first, second) =>
-    compareText(formatCredentialTitle(first), formatCredentialTitle(second)),
+/** Leaves out the items that have been added since the server listed them, as happens offline. */
+export function omitAddedItems(missingItems: MissingItem[], credentials: Credential[]): MissingItem[] {
+  return missingItems.filter(
+    ({ prefill }) =>
+      !credentials.some(
+        ({ archived, category, title, state }) =>
+          !archived &&
+          category === prefill.category &&
+          title.toLowerCase() === prefill.title.toLowerCase() &&
+          state === (prefill.state ?? state),
+      ),
   );
+}
+
+/** Returns one group per category, then the archived credentials, each in the given order. */
+export function groupByCategory(credentials: Credential[]): ListGroup<Credential>[] {
   return [
     ...CATEGORY_OPTIONS.map(({ value, groupTitle }) =>
       buildGroup(
         groupTitle,
-        sorted.filter(({ category, archived }) => category === value && !archived),
+        credentials.filter(({ category, archived }) => category === value && !archived),
       ),
     ),
     buildGroup(
       'Archived',
-      sorted.filter(({ archived }) => archived),
+      credentials.filter(({ archived }) => archived),
     ),
   ];
 }
@@ -51,11 +62,11 @@ export function buildWalletGroups(
     .filter(needsAttention)
     .sort((first, second) => compareText(first.expiresOn ?? '', second.expiresOn ?? ''));
   const unpinned = credentials.filter((credential) => !needsAttention(credential));
-  const portfolio = portfolioAction ? selectPortfolio(unpinned) : [];
+  const portfolio = new Set(portfolioAction ? selectPortfolio(unpinned) : []);
   return [
     { header: { title: 'Needs attention' }, items: [...pinned, ...missingItems] },
-    { header: { title: 'Portfolio', action: portfolioAction }, items: portfolio },
-    ...groupByCategory(unpinned.filter((credential) => !portfolio.includes(credential))),
+    { header: { title: 'Portfolio', action: portfolioAction }, items: [...portfolio] },
+    ...groupByCategory(unpinned.filter((credential) => !portfolio.has(credential))),
   ];
 }
 

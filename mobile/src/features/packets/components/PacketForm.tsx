@@ -29,8 +29,8 @@ import { SectionsField } from './SectionsField';
 const schema = z
   .object({
     name: z.string().trim().min(1, 'Give the packet a name.'),
-    credentialIds: z.array(z.string()),
-    documentIds: z.array(z.string()),
+    credentialIds: z.array(z.string()).max(200, 'A packet holds at most 200 credentials.'),
+    documentIds: z.array(z.string()).max(200, 'A packet holds at most 200 documents.'),
     sections: z.array(z.custom<PacketSection>()),
   })
   .refine((values) => countItems(values) > 0, { path: ['credentialIds'], message: 'Choose at least one item.' });
@@ -90,7 +90,14 @@ export function PacketForm({ title, initialValues = {}, onSubmit }: PacketFormPr
           <GroupedList
             header={
               <>
-                <TextField form={form} name="name" kind="name" label="Packet name" hint="Recipients see this name." />
+                <TextField
+                  form={form}
+                  name="name"
+                  kind="name"
+                  label="Packet name"
+                  hint="Recipients see this name."
+                  maxLength={200}
+                />
                 <SectionsField value={sectionSelection.field.value} onChange={sectionSelection.field.onChange} />
                 <SectionHeader
                   title={`${selectedCount} selected`}

@@ -56,6 +56,11 @@ export function RequirementProgress({ packet }: { packet: Packet }): ReactNode {
           <RequirementRow key={item.itemId} item={item} icon="alert-circle" tone="warning" fix={getFix(item)} />
         ))}
       </RowGroup>
+      {gaps.length > 0 && (
+        <Text variant="caption" color="secondaryText" align="center">
+          You can still send it. Recipients see what isn’t included.
+        </Text>
+      )}
     </>
   );
 }

@@ -3,9 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import type { Packet } from '@/api/schema.gen';
 import { HeaderMenu } from '@/components/feedback/ActionSheet';
-import { useConfirm } from '@/components/feedback/DialogProvider';
 import { LoadedContent } from '@/components/feedback/LoadedContent';
-import { useToast } from '@/components/feedback/ToastProvider';
 import { Footer } from '@/components/layout/Footer';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
@@ -15,6 +13,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import type { ScreenProps } from '@/config/routes';
 import { useAction } from '@/hooks/useAction';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { formatCount, joinDetails } from '@/utils/text';
 
@@ -99,18 +98,17 @@ function PacketDetail({ packet, onRefresh }: { packet: Packet; onRefresh: () => 
 
 function PacketMenu({ packet }: { packet: Packet }): ReactNode {
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const showToast = useToast();
   const deletePacket = useDeletePacket();
   const deleteAsAdmin = useDeleteMemberPacket(packet);
-  const deletion = useAction(async () => {
-    const message = 'Its links stop working and their history is lost. The credentials and documents stay.';
-    if (!(await confirm({ title: `Delete ${packet.name}?`, message, confirmLabel: 'Delete', isDestructive: true })))
-      return;
-    await (deleteAsAdmin ? deleteAsAdmin() : deletePacket(packet.id));
-    navigation.goBack();
-    showToast('Packet deleted');
-  });
+  const deletion = useConfirmedAction(
+    {
+      title: `Delete ${packet.name}?`,
+      message: 'Its links stop working and their history is lost. The credentials and documents stay.',
+      confirmLabel: 'Delete',
+      successMessage: 'Packet deleted',
+    },
+    () => (deleteAsAdmin ? deleteAsAdmin() : deletePacket(packet.id)).then(() => navigation.goBack()),
+  );
 
   return (
     <HeaderMenu

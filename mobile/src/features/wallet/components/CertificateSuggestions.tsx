@@ -20,7 +20,8 @@ import { listSuggestedValues, type SuggestedValue } from '../suggestionRules';
 export function CertificateSuggestions({ form }: { form: UseFormReturn<CredentialFormValues> }): ReactNode {
   const navigation = useNavigation();
   const { fileIds = [], ...values } = useWatch({ control: form.control });
-  const [ignoredIds, setIgnoredIds] = useState(fileIds);
+  // A form that opens with a title already reflects the files that it opens with.
+  const [ignoredIds, setIgnoredIds] = useState(values.title ? fileIds : []);
   const drafts = useCertificateDrafts(fileIds.filter((id) => !ignoredIds.includes(id)));
   const draft = drafts.find(({ suggestion }) => Object.keys(suggestion.data ?? {}).length > 0);
   const suggestion = draft?.suggestion.data;

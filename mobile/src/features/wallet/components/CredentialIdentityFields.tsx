@@ -77,6 +77,7 @@ export function CredentialIdentityFields({ form }: { form: UseFormReturn<Credent
           name="number"
           kind="identifier"
           label="Number"
+          maxLength={100}
           nextField="issuer"
           warning={hasDeaTypo ? 'This may have a typo. You can still save it.' : undefined}
         />
@@ -88,7 +89,7 @@ export function CredentialIdentityFields({ form }: { form: UseFormReturn<Credent
           onSelect={(newState) => form.setValue('issuer', getTypedIssuer() || suggestIssuer(entry, newState))}
         />
       </FieldRow>
-      <TextField form={form} name="issuer" kind="name" label="Issuer" />
+      <TextField form={form} name="issuer" kind="name" label="Issuer" maxLength={200} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import type { Credential } from '@/api/schema.gen';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { StatusPill } from '@/components/ui/StatusPill';
+import { SubtitlePill } from '@/components/ui/SubtitlePill';
 import { useSyncPill } from '@/sync/useSyncPill';
 import type { CalendarDate } from '@/utils/dates';
 
@@ -22,8 +23,11 @@ export function CredentialRow({ credential, today, ...rowProps }: CredentialRowP
       tone={pill.tone === 'success' ? 'primary' : pill.tone}
       title={formatCredentialTitle(credential)}
       subtitle={describeExpiry(credential, today)}
-      trailing={<StatusPill {...(syncPill ?? pill)} />}
+      trailing={<StatusPill {...pill} />}
       {...rowProps}
-    />
+    >
+      {syncPill && <SubtitlePill {...syncPill} />}
+      {rowProps.children}
+    </ListRow>
   );
 }

@@ -42,7 +42,7 @@ export function CredentialTermFields({ form }: { form: UseFormReturn<CredentialF
           tone="primary"
           icon="sparkles"
           title={`Usually expires ${formatDate(suggestedExpiry)}.`}
-          message="Check the date printed on yours."
+          message="Check the printed date."
           action={{
             label: 'Use date',
             onPress: () => form.setValue('expiresOn', suggestedExpiry, { shouldDirty: true, shouldValidate: true }),

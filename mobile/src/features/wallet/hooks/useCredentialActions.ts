@@ -1,46 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 
 import type { Credential } from '@/api/schema.gen';
-import { useConfirm } from '@/components/feedback/DialogProvider';
 import { useToast } from '@/components/feedback/ToastProvider';
-import { useAction } from '@/hooks/useAction';
+import { type Action, useAction } from '@/hooks/useAction';
+import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useDeleteRecord } from '@/sync/useDeleteRecord';
 import { useSaveRecord } from '@/sync/useSaveRecord';
 
 import { toCredentialValues, toFormValues } from '../credentialForm';
 import { credentialResource } from './useCredentials';
+import { formatCredentialTitle } from '../presentation';
 
-interface CredentialActions {
-  toggleArchived: () => Promise<void>;
-  confirmDeletion: () => Promise<void>;
-}
-
-export function useCredentialActions(credential: Credential): CredentialActions {
+export function useCredentialActions(credential: Credential): { archiveToggle: Action; deletion: Action } {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const showToast = useToast();
   const saveRecord = useSaveRecord(credentialResource);
   const deleteRecord = useDeleteRecord(credentialResource);
   const { id, versionId, archived, updatedAt } = credential;
 
   return {
-    toggleArchived: useAction(async () => {
+    archiveToggle: useAction(async () => {
       const values = { ...toCredentialValues(toFormValues(credential)), versionId, archived: !archived };
       await saveRecord({ id, values, baseUpdatedAt: updatedAt });
       showToast(archived ? 'Credential restored' : 'Credential archived');
-    }).run,
+    }),
 
-    confirmDeletion: useAction(async () => {
-      const isConfirmed = await confirm({
-        title: `Delete ${credential.title}?`,
-        message: 'It will be removed from every packet, along with its earlier versions. Its files stay in Documents.',
+    deletion: useConfirmedAction(
+      {
+        title: `Delete ${formatCredentialTitle(credential)}?`,
+        message:
+          'Its earlier versions are deleted too, and it’s removed from every packet. Its files stay in Documents.',
         confirmLabel: 'Delete',
-        isDestructive: true,
-      });
-      if (!isConfirmed) return;
-      await deleteRecord(id);
-      navigation.goBack();
-      showToast('Credential deleted');
-    }).run,
+        successMessage: 'Credential deleted',
+      },
+      () => deleteRecord(id).then(() => navigation.goBack()),
+    ),
   };
 }

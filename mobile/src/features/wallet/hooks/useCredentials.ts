@@ -9,6 +9,7 @@ import { useToday } from '@/hooks/useToday';
 import type { ValuesOf, WritableResource } from '@/sync/resource';
 import { useRecords } from '@/sync/useRecords';
 import type { Loadable } from '@/utils/loadable';
+import { compareText } from '@/utils/text';
 
 import { computeCredentialStatus } from '../credentialStatus';
 import { formatCredentialTitle } from '../presentation';
@@ -30,17 +31,22 @@ export const credentialResource: WritableResource<Credential, ValuesOf<Credentia
     values.versionId === current?.versionId ? values : { ...values, versionId: generateId() },
 };
 
-/** Returns the user's credentials, with each status computed for the device's date. */
+/** Returns the user's credentials in title order, with each status computed for the device's date. */
 export function useCredentials(): Loadable<Credential[]> {
   const { data, error, refetch } = useRecords(credentialResource);
   const { leadTimeDays } = useCurrentUser();
   const today = useToday();
   const credentials = useMemo(
     () =>
-      data?.map((credential) => ({
-        ...credential,
-        status: computeCredentialStatus(credential.expiresOn, today, leadTimeDays),
-      })),
+      data
+        ?.map((credential) => ({
+          ...credential,
+          status: computeCredentialStatus(credential.expiresOn, today, leadTimeDays),
+        }))
+        .sort(
+          (first, second) =>
+            compareText(first.title, second.title) || compareText(first.state ?? '', second.state ?? ''),
+        ),
     [data, today, leadTimeDays],
   );
   return { data: credentials, error, refetch };

@@ -7,12 +7,16 @@ import { countCredentialsToFix } from '@/features/requirements/requirementRules'
 import { InvitationBanners, useInvitations } from '@/features/workspace/components/InvitationBanners';
 import { formatCount } from '@/utils/text';
 
+import { useCredentialOffers } from './useCredentialOffers';
+import { OfferBanner } from '../components/OfferBanner';
+
 /** Returns banners for what organizations await from the user, or null when there is none. */
 export function useOrganizationNotices(): ReactNode {
   const navigation = useNavigation();
   const invitations = useInvitations();
   const awaiting = useOwnRequirements().data?.filter((requirements) => countCredentialsToFix(requirements) > 0) ?? [];
-  if (invitations.length + awaiting.length === 0) return null;
+  const offer = useCredentialOffers().data?.at(0);
+  if (invitations.length + awaiting.length === 0 && !offer) return null;
   return (
     <>
       <InvitationBanners invitations={invitations} />
@@ -25,6 +29,7 @@ export function useOrganizationNotices(): ReactNode {
           action={{ label: 'Review', onPress: () => navigation.navigate('Requirements') }}
         />
       ))}
+      {offer && <OfferBanner offer={offer} />}
     </>
   );
 }

@@ -49,7 +49,7 @@ export function CredentialDetailScreen({ navigation, route }: ScreenProps<'Crede
                 <ListRow
                   icon="attach"
                   title="Attach a copy"
-                  subtitle="A photo or PDF goes into your packets"
+                  subtitle="A photo or PDF for packets"
                   onPress={() => navigation.navigate('EditCredential', { credentialId })}
                 />
               )}
@@ -65,33 +65,43 @@ export function CredentialDetailScreen({ navigation, route }: ScreenProps<'Crede
               )}
             </RowGroup>
           </ScrollBody>
-          <Footer>
-            <Button
-              isFlexible
-              label="Share"
-              icon="share-outline"
-              variant="secondary"
-              onPress={() =>
-                navigation.navigate('AddPacket', { name: credential.title, credentialIds: [credentialId] })
-              }
-            />
-            <Button
-              isFlexible
-              label="Renew"
-              icon="refresh"
-              onPress={() => navigation.navigate('RenewCredential', { credentialId })}
-            />
-          </Footer>
+          <CredentialFooter credential={credential} />
         </Screen>
       )}
     </LoadedContent>
   );
 }
 
+function CredentialFooter({ credential }: { credential: Credential }): ReactNode {
+  const navigation = useNavigation();
+  const isRenewable = credential.expiresOn !== undefined;
+  return (
+    <Footer>
+      <Button
+        isFlexible
+        label="Share"
+        icon="share-outline"
+        variant={isRenewable ? 'secondary' : 'primary'}
+        onPress={() =>
+          navigation.navigate('AddPacket', { name: formatCredentialTitle(credential), credentialIds: [credential.id] })
+        }
+      />
+      {isRenewable && (
+        <Button
+          isFlexible
+          label="Renew"
+          icon="refresh"
+          onPress={() => navigation.navigate('RenewCredential', { credentialId: credential.id })}
+        />
+      )}
+    </Footer>
+  );
+}
+
 function CredentialHeader({ credential }: { credential: Credential }): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const { toggleArchived, confirmDeletion } = useCredentialActions(credential);
+  const { archiveToggle, deletion } = useCredentialActions(credential);
   const syncPill = useSyncPill(credential.id);
   const title = formatCredentialTitle(credential);
   const archiveText = credential.archived
@@ -110,8 +120,14 @@ function CredentialHeader({ credential }: { credential: Credential }): ReactNode
           <HeaderMenu
             title={title}
             actions={[
-              { icon: 'archive', ...archiveText, onPress: toggleArchived },
-              { icon: 'trash', tone: 'danger', title: 'Delete', onPress: confirmDeletion },
+              credential.expiresOn === undefined && {
+                icon: 'refresh',
+                title: 'Add a newer version',
+                subtitle: 'Keep this one as an earlier version',
+                onPress: () => navigation.navigate('RenewCredential', { credentialId: credential.id }),
+              },
+              { icon: 'archive', ...archiveText, onPress: archiveToggle.run },
+              { icon: 'trash', tone: 'danger', title: 'Delete', onPress: deletion.run },
             ]}
           />
         </>

@@ -15,7 +15,7 @@ import { useServices } from '@/contexts/RuntimeContext';
 import { useCurrentUser } from '@/contexts/UserContext';
 import { ProfileButton } from '@/features/account/components/ProfileButton';
 import { useOwnRequirements } from '@/features/requirements/hooks/useOwnRequirements';
-import { listMissingItems, REQUIREMENT_PILLS } from '@/features/requirements/requirementRules';
+import { REQUIREMENT_PILLS } from '@/features/requirements/requirementRules';
 import { WorkspaceSwitcher } from '@/features/workspace/components/WorkspaceSwitcher';
 import { useRefreshMemberships } from '@/features/workspace/hooks/useMemberships';
 import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
@@ -25,15 +25,14 @@ import { matchesSearch } from '@/utils/text';
 import { CredentialRow } from '../components/CredentialRow';
 import { EmptyWallet } from '../components/EmptyWallet';
 import { MissingItemRow } from '../components/MissingItemRow';
-import { OfferBanner } from '../components/OfferBanner';
 import { formatGreeting } from '../greeting';
 import { useCatalog } from '../hooks/useCatalog';
-import { useCredentialOffers } from '../hooks/useCredentialOffers';
 import { useCredentials } from '../hooks/useCredentials';
+import { useMissingItems } from '../hooks/useMissingItems';
 import { useOrganizationNotices } from '../hooks/useOrganizationNotices';
 import { buildPortfolioPacket } from '../portfolio';
 import { STATUS_PILLS } from '../presentation';
-import { buildWalletGroups, filterByStatus, searchCredentials } from '../walletGroups';
+import { buildWalletGroups, filterByStatus, omitAddedItems, searchCredentials } from '../walletGroups';
 
 type WalletStatus = CredentialStatus | 'missing';
 
@@ -43,13 +42,12 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactNode {
   const query = useCredentials();
   const credentials = query.data ?? [];
   const requirements = useOwnRequirements();
-  const missingItems = listMissingItems(requirements.data ?? []);
+  const missingItems = omitAddedItems(useMissingItems(requirements.data), credentials);
   const hasItems = credentials.length + missingItems.length > 0;
   const notices = useOrganizationNotices();
   const { kind, organizations } = useWorkspace();
   const refreshMemberships = useRefreshMemberships();
   const catalog = useCatalog();
-  const offer = useCredentialOffers().data?.at(0);
   const today = useToday();
   const greeting = formatGreeting(useCurrentUser().name, useServices().clock.getCurrentTime());
   /** Null while the search bar is closed. */
@@ -65,7 +63,7 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactNode {
       ? missingItems.filter(({ prefill }) => matchesSearch(searchText ?? '', [prefill.title, prefill.state]))
       : [];
 
-  const hasChecklists = requirements.data?.some(({ checklists }) => checklists.length > 0);
+  const hasChecklists = missingItems.length > 0 || requirements.data?.some(({ checklists }) => checklists.length > 0);
   const stats = STATUSES.filter((status) => status !== 'missing' || hasChecklists).map((status) => ({
     label: (status === 'missing' ? REQUIREMENT_PILLS.missing : STATUS_PILLS[status]).label,
     value: (status === 'missing' ? missingItems : filterByStatus(credentials, status)).length,
@@ -116,16 +114,7 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactNode {
           <GroupedList
             hasFloatingButton
             onRefresh={() => Promise.all([query.refetch(), requirements.refetch(), refreshMemberships()])}
-            header={
-              offer ? (
-                <>
-                  {notices}
-                  <OfferBanner offer={offer} />
-                </>
-              ) : (
-                notices
-              )
-            }
+            header={!isSearching && notices}
             groups={buildWalletGroups(matches, missingMatches, kind === 'trainee' ? portfolioAction : undefined)}
             renderRow={(item) =>
               'prefill' in item ? (
