@@ -45,6 +45,7 @@ export function buildPunch(overrides: Partial<TimePunch> = {}): TimePunch {
     locationName: 'Mercy Regional',
     inAt: buildLocalInstant('06:52'),
     outAt: buildLocalInstant('15:04'),
+    zoneAbbreviation: 'CST',
     minuteCount: 492,
     approved: false,
     isOverlong: false,

@@ -68,14 +68,14 @@ paths:
       - $ref: 'common.yaml#/components/parameters/RecordId'
     get:
       operationId: listAttendance
-      summary: Lists the shifts that touch the organization's current date or have an open punch.
+      summary: Lists the shifts that touch the organization's current date, are in progress or have an open punch.
       parameters:
         - $ref: 'common.yaml#/components/parameters/PageCursor'
         - $ref: 'common.yaml#/components/parameters/PageLimit'
       responses:
         '200':
           description: One page.
-          content: { application/json: { schema: { $ref: '#/components/schemas/ShiftPage' } } }
+          content: { application/json: { schema: { $ref: '#/components/schemas/AttendancePage' } } }
         default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
   /organizations/{id}/shift-risks:
     parameters:
@@ -244,12 +244,18 @@ components:
       pattern: '^[^\r\n]*$'
     OverrideReason:
       type: string
-      description: Schedules a member who is not eligible. It is recorded in the activity log.
+      description: Schedules a member who is not eligible. It is recorded in the activity log. An edit that adds no date needs none.
       maxLength: 500
     RiskReasons:
       type: array
       description: The unmet requirements on the last day, or that the member has left. Empty once it has ended.
       items: { type: string }
+    ZoneAbbreviation:
+      type: string
+      description: The time zone's abbreviation at the end, such as "EST".
+    StartZoneAbbreviation:
+      type: string
+      description: The time zone's abbreviation at the start. Omitted unless the clocks change before the end.
     Shift:
       type: object
       description: Its instants carry the UTC offset of timeZone, so their text is the local time.
@@ -268,11 +274,12 @@ components:
         startsAt: { type: string, format: date-time }
         endsAt: { type: string, format: date-time }
         timeZone: { type: string }
-        zoneAbbreviation: { type: string }
+        zoneAbbreviation: { $ref: '#/components/schemas/ZoneAbbreviation' }
+        startZoneAbbreviation: { $ref: '#/components/schemas/StartZoneAbbreviation' }
         minuteCount: { type: integer, description: Elapsed time. }
         state: { $ref: '#/components/schemas/ShiftState' }
         attendance: { $ref: '#/components/schemas/Attendance' }
-        clockInOpensAt: { type: string, format: date-time, description: Omitted with attendance in a program and once cancelled. }
+        clockInOpensAt: { type: string, format: date-time, description: Omitted with attendance once cancelled and for a program's shift without recorded time. }
         lateMinuteCount: { type: integer, description: How late the first punch was; 0 within the grace period. }
         isInSeries: { type: boolean }
         riskReasons: { $ref: '#/components/schemas/RiskReasons' }
@@ -281,6 +288,13 @@ components:
       type: object
       required: [items]
       properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Shift' } }
+        nextCursor: { type: string }
+    AttendancePage:
+      type: object
+      required: [date, items]
+      properties:
+        date: { type: string, format: date, description: The current date in the organization's time zone. }
         items: { type: array, items: { $ref: '#/components/schemas/Shift' } }
         nextCursor: { type: string }
     ShiftHours:
@@ -412,7 +426,7 @@ components:
         overrideReason: { $ref: '#/components/schemas/OverrideReason' }
         shifts:
           type: object
-          description: Generates shifts on the dates that the assignment did not cover before.
+          description: Generates shifts on the dates that the assignment did not cover before, and on its future dates while it has no shift.
           required: [weekdays, hours]
           properties:
             weekdays: { $ref: '#/components/schemas/Weekdays' }

@@ -177,7 +177,7 @@ components:
     TimePunch:
       type: object
       description: Its instants are whole minutes and carry the UTC offset of the shift's time zone.
-      required: [id, shiftId, date, kind, locationName, inAt, minuteCount, approved, isOverlong, isWithinShift, hasPendingRequest, needsReview, updatedAt]
+      required: [id, shiftId, date, kind, locationName, inAt, zoneAbbreviation, minuteCount, approved, isOverlong, isWithinShift, hasPendingRequest, needsReview, updatedAt]
       properties:
         id: { type: string, format: uuid }
         shiftId: { type: string, format: uuid }
@@ -186,6 +186,8 @@ components:
         locationName: { type: string, description: The name of the facility or else of the organization. }
         inAt: { type: string, format: date-time }
         outAt: { type: string, format: date-time }
+        zoneAbbreviation: { $ref: 'schedule.yaml#/components/schemas/ZoneAbbreviation' }
+        startZoneAbbreviation: { $ref: 'schedule.yaml#/components/schemas/StartZoneAbbreviation' }
         minuteCount: { type: integer, description: Elapsed time; 0 while open. }
         approved: { type: boolean }
         isOverlong: { type: boolean, description: It is or was open for more than 16 hours. }
@@ -218,6 +220,7 @@ components:
       properties:
         punches: { type: array, items: { $ref: '#/components/schemas/TimePunch' } }
         requests: { type: array, items: { $ref: '#/components/schemas/CorrectionRequest' } }
+        repeatedHourStartsAt: { type: string, format: date-time, description: The instant within a day of the shift at which the clocks go back. }
     CorrectionInput:
       type: object
       required: [inDate, inTime, outDate, outTime, reason]
@@ -227,16 +230,20 @@ components:
         inTime: { $ref: 'schedule.yaml#/components/schemas/TimeOfDay' }
         outDate: { type: string, format: date }
         outTime: { $ref: 'schedule.yaml#/components/schemas/TimeOfDay' }
+        isInAfterClockChange: { type: boolean, description: Selects the occurrence of an inTime in the repeated hour. }
+        isOutAfterClockChange: { type: boolean, description: Selects the occurrence of an outTime in the repeated hour. }
         reason: { type: string, maxLength: 500 }
     CorrectionRequest:
       type: object
-      required: [id, shiftId, inAt, outAt, minuteCount, reason, state]
+      required: [id, shiftId, inAt, outAt, zoneAbbreviation, minuteCount, reason, state]
       properties:
         id: { type: string, format: uuid }
         shiftId: { type: string, format: uuid }
         punchId: { type: string, format: uuid }
         inAt: { type: string, format: date-time }
         outAt: { type: string, format: date-time }
+        zoneAbbreviation: { $ref: 'schedule.yaml#/components/schemas/ZoneAbbreviation' }
+        startZoneAbbreviation: { $ref: 'schedule.yaml#/components/schemas/StartZoneAbbreviation' }
         minuteCount: { type: integer }
         reason: { type: string }
         state: { type: string, enum: [pending, accepted, declined] }
@@ -294,7 +301,8 @@ components:
         skippedCount: { type: integer, description: Closed punches that remain unapproved. }
     TimesheetBacklog:
       type: object
-      required: [memberCount]
+      required: [memberCount, hasPunches]
       properties:
+        hasPunches: { type: boolean, description: The organization has any punch. A program has some only if it had another type before. }
         memberCount: { type: integer }
         earliestDate: { type: string, format: date }

@@ -11,7 +11,7 @@ export function addRoutes(server: InMemoryServer) {
     server.setRoute('get', `/organizations/{id}${path}`, () => Response.json({ items: server.listRecords(path) }));
   }
   server.setRoute('get', '/shifts/{id}', ({ params }) => server.getCollection<Shift>('/shifts').get(params.id));
-  server.setRoute('get', '/organizations/{id}/attendance', () => ({ items: server.listRecords('/shifts') }));
+  server.setRoute('get', '/organizations/{id}/attendance', () => ({ date: NOW.slice(0, 10), items: server.listRecords('/shifts') }));
   server.setRoute('get', '/organizations/{id}/shift-candidates', () => ({ items: server.listRecords('/shift-candidates') }));
   server.setRoute('post', '/organizations/{id}/shifts', () => ({ ids: [randomUUID()] }));
   server.setRoute('put', '/organizations/{id}/shifts/{shiftId}', () => undefined);

@@ -14,7 +14,7 @@ export function addRoutes(server: InMemoryServer) {
   server.setRoute('get', '/organizations/{id}/timesheets/{memberId}', ({ params }) =>
     Response.json({ ...getTimecard(), summary: server.getCollection<TimesheetSummary>('/timesheets').get(params.memberId) }),
   );
-  server.setRoute('get', '/organizations/{id}/timesheet-backlog', () => ({ memberCount: server.listRecords('/timesheets').length }));
+  server.setRoute('get', '/organizations/{id}/timesheet-backlog', () => ({ memberCount: server.listRecords('/timesheets').length, hasPunches: server.listRecords('/punches').length > 0 }));
   server.setRoute('post', '/organizations/{id}/timesheet-approvals', () => ({ approvedCount: 1, skippedCount: 0 }));
   server.setRoute('get', '/organizations/{id}/payroll.csv', () => new Response('Member', { headers: { 'Content-Type': 'text/csv' } }));
 }

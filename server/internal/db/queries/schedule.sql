@@ -44,11 +44,12 @@ WHERE shift_records.id IN (
 ORDER BY shift_records.member_id, shift_records.starts_at;
 
 -- name: ListAttendance :many
+-- A shift in progress at a facility in another time zone can be on another date than the organization.
 SELECT * FROM shift_records
 WHERE shift_records.id IN (
     SELECT s.id FROM shifts s
-    WHERE s.organization_id = @organization_id AND s.starts_on BETWEEN @earliest_start::date AND @today::date
-      AND s.ends_on >= @today::date AND NOT s.is_cancelled
+    WHERE s.organization_id = @organization_id AND s.starts_on BETWEEN @earliest_start::date AND @latest_start::date AND NOT s.is_cancelled
+      AND ((s.starts_on <= @today::date AND s.ends_on >= @today::date) OR (s.starts_at <= @now::timestamptz AND s.ends_at > @now::timestamptz))
     UNION
     SELECT p.shift_id FROM time_punches p WHERE p.organization_id = @organization_id AND NOT p.approved AND p.out_at IS NULL)
   AND shift_records.id > @after_id::uuid

@@ -66,6 +66,17 @@ WHERE s.id IN (
     SELECT r.shift_id FROM correction_requests r WHERE r.organization_id = @organization_id AND r.state = 'pending')
 GROUP BY s.member_id ORDER BY earliest_date;
 
+-- name: HasPunches :one
+SELECT EXISTS (SELECT FROM time_punches WHERE organization_id = $1);
+
+-- name: HasOverlappingPunch :one
+-- Ignores a punch with a pending request, whose acceptance can remove the overlap.
+SELECT EXISTS (
+    SELECT FROM time_punches p
+    WHERE p.member_id = @member_id AND p.id IS DISTINCT FROM sqlc.narg(punch_id)::uuid
+      AND tstzrange(p.in_at, p.out_at) && tstzrange(@in_at::timestamptz, @out_at::timestamptz)
+      AND NOT EXISTS (SELECT FROM correction_requests r WHERE r.punch_id = p.id AND r.state = 'pending'));
+
 -- name: DeletePendingCorrectionRequest :exec
 DELETE FROM correction_requests WHERE shift_id = @shift_id AND punch_id IS NOT DISTINCT FROM sqlc.narg(punch_id)::uuid AND state = 'pending';
 

@@ -35,13 +35,15 @@ func (h *handler) PutAssignment(ctx context.Context, request PutAssignmentReques
 		if err != nil {
 			return err
 		}
-		if assignment.OverrideReason, err = b.applyRequirements(ctx, input); err != nil {
+		addsNoDate := previous != nil && getAssignmentPeriod(*previous).containsPeriod(getAssignmentPeriod(assignment))
+		override := eligibilityOverride{reason: input.OverrideReason, isImplied: addsNoDate}
+		if assignment.OverrideReason, err = b.applyRequirements(ctx, input, override); err != nil {
 			return err
 		}
 		if _, err := b.tx.UpsertFacilityAssignment(ctx, db.UpsertFacilityAssignmentParams(assignment)); err != nil {
 			return err
 		}
-		if err := b.cancelAssignmentShifts(ctx, assignment.ID, getPeriod(assignment).containsDate); err != nil {
+		if err := b.cancelAssignmentShifts(ctx, assignment.ID, getAssignmentPeriod(assignment).containsDate); err != nil {
 			return err
 		}
 		shifts, err := b.generateShifts(ctx, assignment, previous, input)
@@ -88,8 +90,8 @@ func (b batch) findPreviousAssignment(ctx context.Context, assignment db.Facilit
 }
 
 // applyRequirements checks the member's eligibility through the last day and assigns the facility's checklist on request.
-// It returns the override that the member needed, if any.
-func (b batch) applyRequirements(ctx context.Context, input FacilityAssignmentInput) (*string, error) {
+// It returns the override reason that the member needed, if any.
+func (b batch) applyRequirements(ctx context.Context, input FacilityAssignmentInput, override eligibilityOverride) (*string, error) {
 	member, err := authorization.RequireManagedMember(ctx, b.tx.Queries, b.organization.ID, input.MemberID)
 	if err != nil {
 		return nil, err
@@ -102,7 +104,7 @@ func (b batch) applyRequirements(ctx context.Context, input FacilityAssignmentIn
 	if err != nil || facility.FacilityID == nil {
 		return nil, problem.ErrNotFound
 	}
-	overrideReason, conflict := b.checkEligibility(riskAssessor{snapshot}, member.ID, facility.FacilityID, input.EndsOn, input.OverrideReason)
+	overrideReason, conflict := b.checkEligibility(riskAssessor{snapshot}, member.ID, facility.FacilityID, input.EndsOn, override)
 	if conflict != nil {
 		return nil, convertConflict(*conflict)
 	}
@@ -113,24 +115,30 @@ func (b batch) applyRequirements(ctx context.Context, input FacilityAssignmentIn
 	return overrideReason, requirement.AssignChecklist(ctx, b.tx, facility, []db.MemberRecord{member}, dueOn)
 }
 
-// generateShifts creates shifts only on dates that previous did not cover, so a replay adds none.
+// generateShifts skips the dates that previous covered, so a replay adds no shift. While the assignment has no shift,
+// it skips only those of them that are in the past.
 func (b batch) generateShifts(ctx context.Context, assignment db.FacilityAssignment, previous *db.FacilityAssignment, input FacilityAssignmentInput) ([]db.Shift, error) {
 	if input.Shifts == nil {
 		return nil, nil
 	}
-	dates := getPeriod(assignment).listDates(input.Shifts.Weekdays)
+	dates := getAssignmentPeriod(assignment).listDates(input.Shifts.Weekdays)
 	if len(dates) == 0 {
 		return nil, errNoDates
 	}
-	dates = lo.Reject(dates, func(date calendar.Date, _ int) bool {
-		return previous != nil && getPeriod(*previous).containsDate(date)
-	})
+	existing, err := b.tx.LockSeriesShifts(ctx, db.LockSeriesShiftsParams{SeriesID: assignment.ID, OrganizationID: b.organization.ID})
+	if err != nil {
+		return nil, err
+	}
 	template := db.Shift{MemberID: assignment.MemberID, FacilityID: &assignment.FacilityID, SeriesID: &assignment.ID, Label: assignment.Label}
 	drafts, err := b.buildShifts(template, input.Shifts.Hours, dates...)
 	if err != nil {
 		return nil, err
 	}
-	shifts, err := b.requireValidShifts(ctx, drafts, input.OverrideReason)
+	drafts = lo.Filter(drafts, func(draft db.Shift, _ int) bool {
+		isAddedDate := previous == nil || !getAssignmentPeriod(*previous).containsDate(draft.StartsOn)
+		return isAddedDate || (len(existing) == 0 && draft.StartsAt.After(b.tx.Now))
+	})
+	shifts, err := b.requireValidShifts(ctx, drafts, eligibilityOverride{reason: input.OverrideReason})
 	if err != nil {
 		return nil, err
 	}
@@ -157,10 +165,10 @@ func (b batch) describeAssignment(assignment db.FacilityAssignment, outcome stri
 	return change{
 		changeKind: changeKind{action: "assignment." + outcome, summary: summary, title: title},
 		memberID:   assignment.MemberID, targetID: assignment.ID, firstDate: assignment.StartsOn,
-		detail: getPeriod(assignment).FormatForDisplay() + " at " + b.facilities[assignment.FacilityID].Name,
+		detail: getAssignmentPeriod(assignment).FormatForDisplay() + " at " + b.facilities[assignment.FacilityID].Name,
 	}
 }
 
-func getPeriod(assignment db.FacilityAssignment) Period {
+func getAssignmentPeriod(assignment db.FacilityAssignment) Period {
 	return Period{From: assignment.StartsOn, To: assignment.EndsOn}
 }

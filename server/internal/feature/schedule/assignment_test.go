@@ -15,12 +15,16 @@ import (
 
 const assignmentPath = "/assignments/0b8f6c1e-52d4-4c0a-9b1f-7d3e5a6c8f20"
 
-// putAssignment writes an assignment with a shift on each of its two Mondays.
-func putAssignment(s servertest.Scheduler, overrides Object) servertest.Response {
-	return s.Admin.Put(s.Path+assignmentPath, lo.Assign(Object{
+// buildAssignment returns a FacilityAssignmentInput with a shift on each of its two Mondays.
+func buildAssignment(s servertest.Scheduler, overrides Object) Object {
+	return lo.Assign(Object{
 		"memberId": s.Member.ID, "facilityId": s.FacilityID, "startsOn": "2027-01-11", "endsOn": "2027-01-22",
 		"shifts": Object{"weekdays": []int{1}, "hours": servertest.BuildHours("regular", "07:00", "15:00")},
-	}, overrides))
+	}, overrides)
+}
+
+func putAssignment(s servertest.Scheduler, overrides Object) servertest.Response {
+	return s.Admin.Put(s.Path+assignmentPath, buildAssignment(s, overrides))
 }
 
 func listDates(s servertest.Scheduler) []string {
@@ -53,6 +57,33 @@ func TestPutAssignment_CancelsShiftsOnRemovedDates(t *testing.T) {
 	putAssignment(s, Object{"endsOn": "2027-01-15"}).RequireSuccess()
 
 	assert.Equal(t, []string{"2027-01-11"}, listDates(s))
+}
+
+func TestPutAssignment_GeneratesFutureShiftsWhileItHasNone(t *testing.T) {
+	s := servertest.StartScheduler(t)
+	s.Admin.Put(s.Path+assignmentPath, lo.OmitByKeys(buildAssignment(s, nil), []string{"shifts"})).RequireSuccess()
+	s.Clock.Set(servertest.StartTime.AddDate(0, 0, 4))
+
+	putAssignment(s, nil).RequireSuccess()
+
+	assert.Equal(t, []string{"2027-01-18"}, listDates(s))
+}
+
+func TestPutAssignment_ShortensAFormerMembersAssignment(t *testing.T) {
+	s := servertest.StartScheduler(t)
+	putAssignment(s, nil).RequireSuccess()
+	s.Admin.Delete(s.Member.Path).RequireSuccess()
+
+	putAssignment(s, Object{"endsOn": "2027-01-15"}).RequireSuccess()
+
+	assert.Equal(t, []string{"2027-01-11"}, listDates(s))
+}
+
+func TestPutAssignment_RequiresEligibilityForAnExtension(t *testing.T) {
+	s := startWithCertification(t, "2027-01-22")
+	putAssignment(s, nil).RequireSuccess()
+
+	putAssignment(s, Object{"endsOn": "2027-01-23"}).AssertProblem(http.StatusConflict, "not_eligible")
 }
 
 func TestPutAssignment_RequiresEligibilityThroughTheLastDay(t *testing.T) {

@@ -8,6 +8,7 @@ import (
 
 	"capnora.app/server/internal/authorization"
 	"capnora.app/server/internal/db"
+	"capnora.app/server/internal/feature/organization"
 	"capnora.app/server/internal/platform/calendar"
 	"capnora.app/server/internal/platform/paging"
 )
@@ -22,7 +23,7 @@ func (h *handler) ListAssignments(ctx context.Context, request ListAssignmentsRe
 	if err != nil {
 		return nil, err
 	}
-	today, err := getLocalDate(h.Clock.Now(), administered.TimeZone)
+	today, err := organization.GetToday(administered, h.Clock.Now())
 	if err != nil {
 		return nil, err
 	}

@@ -92,17 +92,23 @@ func (b batch) cancelUnworkedShifts(ctx context.Context, shifts []db.Shift) ([]d
 func (b batch) publishShiftChanges(ctx context.Context, kind changeKind, shifts ...db.Shift) error {
 	var changes []change
 	for _, group := range lo.PartitionBy(shifts, func(shift db.Shift) uuid.UUID { return shift.MemberID }) {
-		detail, err := b.describeShifts(group...)
+		memberChange, err := b.buildShiftChange(kind, group...)
 		if err != nil {
 			return err
-		}
-		memberChange := change{changeKind: kind, memberID: group[0].MemberID, targetID: group[0].ID, firstDate: group[0].StartsOn, detail: detail}
-		if kind == shiftsAdded || kind == shiftChanged {
-			memberChange.overrideReason = findOverrideReason(group)
 		}
 		changes = append(changes, memberChange)
 	}
 	return b.publishChanges(ctx, changes...)
+}
+
+// buildShiftChange takes one member's shifts in date order.
+func (b batch) buildShiftChange(kind changeKind, shifts ...db.Shift) (change, error) {
+	detail, err := b.describeShifts(shifts...)
+	built := change{changeKind: kind, memberID: shifts[0].MemberID, targetID: shifts[0].ID, firstDate: shifts[0].StartsOn, detail: detail}
+	if kind == shiftsAdded || kind == shiftChanged {
+		built.overrideReason = findOverrideReason(shifts)
+	}
+	return built, err
 }
 
 // publishChanges audits the changes and notifies their members, with a constant number of queries.

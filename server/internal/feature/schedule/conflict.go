@@ -23,9 +23,16 @@ type validation struct {
 	duplicates, conflicts []ShiftConflict
 }
 
+// eligibilityOverride lets a change go through for a member who is not eligible.
+type eligibilityOverride struct {
+	reason *string
+	// isImplied is for an edit that adds no date, which needs neither a reason nor an active membership.
+	isImplied bool
+}
+
 // validateShifts checks drafts against each other, the stored shifts and facility eligibility.
-// An accepted draft that needed overrideReason carries it. The caller has checked the member ids.
-func (b batch) validateShifts(ctx context.Context, drafts []db.Shift, overrideReason *string) (result validation, err error) {
+// An accepted draft that needed override carries its reason. The caller has checked the member ids.
+func (b batch) validateShifts(ctx context.Context, drafts []db.Shift, override eligibilityOverride) (result validation, err error) {
 	memberIDs := lo.UniqMap(drafts, func(draft db.Shift, _ int) uuid.UUID { return draft.MemberID })
 	assessor, err := loadRiskAssessor(ctx, b.tx.Queries, b.tx.Now, memberIDs)
 	if err != nil {
@@ -50,7 +57,7 @@ func (b batch) validateShifts(ctx context.Context, drafts []db.Shift, overrideRe
 			continue
 		}
 		var conflict *ShiftConflict
-		if draft.OverrideReason, conflict = b.checkEligibility(assessor, draft.MemberID, draft.FacilityID, draft.EndsOn, overrideReason); conflict != nil {
+		if draft.OverrideReason, conflict = b.checkEligibility(assessor, draft.MemberID, draft.FacilityID, draft.EndsOn, override); conflict != nil {
 			result.conflicts = append(result.conflicts, *conflict)
 			continue
 		}
@@ -61,26 +68,26 @@ func (b batch) validateShifts(ctx context.Context, drafts []db.Shift, overrideRe
 }
 
 // requireValidShifts is validateShifts for a request that saves all of its drafts or none.
-func (b batch) requireValidShifts(ctx context.Context, drafts []db.Shift, overrideReason *string) ([]db.Shift, error) {
-	result, err := b.validateShifts(ctx, drafts, overrideReason)
+func (b batch) requireValidShifts(ctx context.Context, drafts []db.Shift, override eligibilityOverride) ([]db.Shift, error) {
+	result, err := b.validateShifts(ctx, drafts, override)
 	if conflict, exists := lo.First(append(result.duplicates, result.conflicts...)); err == nil && exists {
 		return nil, convertConflict(conflict)
 	}
 	return result.accepted, err
 }
 
-// checkEligibility returns the override that the member needs to work at the facility through lastDate, if any,
+// checkEligibility returns the override reason with which the member works at the facility through lastDate, if any,
 // or else the conflict that keeps them from it.
-func (b batch) checkEligibility(assessor riskAssessor, memberID uuid.UUID, facilityID *uuid.UUID, lastDate calendar.Date, overrideReason *string) (*string, *ShiftConflict) {
+func (b batch) checkEligibility(assessor riskAssessor, memberID uuid.UUID, facilityID *uuid.UUID, lastDate calendar.Date, override eligibilityOverride) (*string, *ShiftConflict) {
 	member := assessor.Evidence[memberID].Member
-	if !isActive(member.Status) {
+	if !isActive(member.Status) && !override.isImplied {
 		return nil, &ShiftConflict{Code: ShiftConflictCodeNotMember, Detail: member.Name + " isn’t an active member."}
 	}
 	gapTitles := assessor.listRiskReasons(memberID, facilityID, lastDate)
 	if len(gapTitles) == 0 {
 		return nil, nil
 	}
-	if reason := text.TrimOptional(overrideReason); reason != nil {
+	if reason := text.TrimOptional(override.reason); reason != nil || override.isImplied {
 		return reason, nil
 	}
 	detail := fmt.Sprintf("%s isn’t ready for %s on %s: %s.", member.Name, b.facilities[lo.FromPtr(facilityID)].Name, lastDate.FormatForDisplay(), strings.Join(gapTitles, ", "))

@@ -48,9 +48,10 @@ func convertShift(row db.ShiftRecord, location *time.Location, now time.Time) Sh
 		ID: row.ID, OrgID: row.OrganizationID, OrganizationName: row.OrganizationName, FacilityID: row.FacilityID,
 		FacilityName: lo.EmptyableToPtr(row.FacilityName), MemberID: row.MemberID, MemberName: row.MemberName,
 		Kind: ShiftKind(row.Kind), Label: row.Label, Date: row.StartsOn, StartsAt: start, EndsAt: end,
-		TimeZone: row.TimeZone, ZoneAbbreviation: end.Format("MST"), MinuteCount: int(end.Sub(start).Minutes()),
+		TimeZone: row.TimeZone, MinuteCount: int(end.Sub(start).Minutes()),
 		State: computeState(row, now), IsInSeries: row.SeriesID != nil, RiskReasons: RiskReasons{}, OverrideReason: row.OverrideReason,
 	}
+	shift.StartZoneAbbreviation, shift.ZoneAbbreviation = GetZoneAbbreviations(start, end)
 	if row.HasTimeclock && !row.IsCancelled {
 		shift.Attendance, shift.ClockInOpensAt = new(computeAttendance(row, now)), new(start.Add(-ClockInLeadTime))
 	}

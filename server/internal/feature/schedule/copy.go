@@ -25,7 +25,7 @@ func (h *handler) CopyWeek(ctx context.Context, request CopyWeekRequestObject) (
 		if err != nil {
 			return err
 		}
-		if result, err = b.validateShifts(ctx, drafts, input.OverrideReason); err != nil {
+		if result, err = b.validateShifts(ctx, drafts, eligibilityOverride{reason: input.OverrideReason}); err != nil {
 			return err
 		}
 		if err := b.insertShifts(ctx, result.accepted); err != nil {

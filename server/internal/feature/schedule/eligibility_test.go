@@ -75,6 +75,28 @@ func TestCreateShifts_IgnoresAnOverrideForAnEligibleMember(t *testing.T) {
 	assert.Nil(t, shift.OverrideReason)
 }
 
+func TestUpdateShift_ShortensAShiftAtRiskWithoutAnOverride(t *testing.T) {
+	s := startWithCertification(t, "2028-01-01")
+	shift := s.CreateShift(nil)
+	s.Member.UpdateSharing(Object{"shareConsent": false})
+
+	s.Admin.Put(s.GetShiftPath(shift), s.BuildShift(Object{"hours": servertest.BuildHours("regular", "07:00", "11:00")})).RequireSuccess()
+
+	assert.Equal(t, 240, s.GetShift(shift.ID).MinuteCount)
+}
+
+func TestUpdateShift_RejectsAMovePastAnExpiry(t *testing.T) {
+	s := startWithCertification(t, "2027-01-11")
+
+	s.Admin.Put(s.GetShiftPath(s.CreateShift(nil)), s.BuildShift(Object{"date": "2027-01-12"})).AssertProblem(http.StatusConflict, "not_eligible")
+}
+
+func TestUpdateShift_RejectsAReassignmentToAnIneligibleMember(t *testing.T) {
+	s := startWithCertification(t, "2028-01-01")
+
+	s.Admin.Put(s.GetShiftPath(s.CreateShift(nil)), s.BuildShift(Object{"memberId": s.AddMember().ID})).AssertProblem(http.StatusConflict, "not_eligible")
+}
+
 func TestListShiftRisks_CountsOnlyTheShiftsAfterAnExpiry(t *testing.T) {
 	s := startWithCertification(t, "2027-01-12")
 	postSeries(s, Object{"overrideReason": "Renewal is booked"}, "2027-01-15", 1, 2, 3, 4, 5).RequireSuccess()

@@ -8,6 +8,7 @@ import (
 
 	"capnora.app/server/internal/authorization"
 	"capnora.app/server/internal/db"
+	"capnora.app/server/internal/feature/organization"
 	"capnora.app/server/internal/platform/paging"
 )
 
@@ -66,16 +67,18 @@ func (h *handler) ListAttendance(ctx context.Context, request ListAttendanceRequ
 	if err != nil {
 		return nil, err
 	}
-	today, err := getLocalDate(h.Clock.Now(), administered.TimeZone)
+	now := h.Clock.Now()
+	today, err := organization.GetToday(administered, now)
 	if err != nil {
 		return nil, err
 	}
 	page, err := h.loadShiftPage(ctx, request.Params.Cursor, request.Params.Limit, func(after shiftKey, rowLimit int) ([]db.ShiftRecord, error) {
 		return h.Database.ListAttendance(ctx, db.ListAttendanceParams{
-			OrganizationID: request.ID, Today: today, EarliestStart: today.AddDays(-maxEndDayOffset), AfterID: after.ID, RowLimit: rowLimit,
+			OrganizationID: request.ID, Now: now, Today: today, EarliestStart: today.AddDays(-maxEndDayOffset - 1), LatestStart: today.AddDays(1),
+			AfterID: after.ID, RowLimit: rowLimit,
 		})
 	})
-	return ListAttendance200JSONResponse(page), err
+	return ListAttendance200JSONResponse{Date: today, Items: page.Items, NextCursor: page.NextCursor}, err
 }
 
 func (h *handler) loadShiftPage(ctx context.Context, cursor *string, limit *int, listRows func(shiftKey, int) ([]db.ShiftRecord, error)) (ShiftPage, error) {

@@ -33,9 +33,21 @@ func ResolveLocalTime(date calendar.Date, timeOfDay TimeOfDay, location *time.Lo
 }
 
 // FormatTimeRange returns text such as "Mon, Jan 11, 7:00 PM to Tue 7:00 AM CST", in the location of its arguments.
+// The start has its own zone abbreviation when the clocks change before the end.
 func FormatTimeRange(start, end time.Time) string {
+	startZone, _ := GetZoneAbbreviations(start, end)
+	startLayout := lo.Ternary(startZone == nil, "Mon, Jan 2, 3:04 PM", "Mon, Jan 2, 3:04 PM MST")
 	endLayout := lo.Ternary(start.YearDay() == end.YearDay(), "3:04 PM MST", "Mon 3:04 PM MST")
-	return start.Format("Mon, Jan 2, 3:04 PM") + " to " + end.Format(endLayout)
+	return start.Format(startLayout) + " to " + end.Format(endLayout)
+}
+
+// GetZoneAbbreviations returns the abbreviations of two instants in one location. startZone is nil when they are equal.
+func GetZoneAbbreviations(start, end time.Time) (startZone *string, endZone string) {
+	startZone, endZone = new(start.Format("MST")), end.Format("MST")
+	if *startZone == endZone {
+		return nil, endZone
+	}
+	return startZone, endZone
 }
 
 // applyHours returns shift at the given local hours on date, in shift.TimeZone.

@@ -40,6 +40,10 @@ func (p Period) containsDate(date calendar.Date) bool {
 	return !date.Before(p.From) && !date.After(p.To)
 }
 
+func (p Period) containsPeriod(other Period) bool {
+	return p.containsDate(other.From) && p.containsDate(other.To)
+}
+
 func (p Period) listDates(weekdays Weekdays) (dates []calendar.Date) {
 	for date := p.From; !date.After(p.To); date = date.AddDays(1) {
 		if slices.Contains(weekdays, int(date.Time().Weekday())) {
@@ -54,12 +58,4 @@ func checkHorizon(date calendar.Date, now time.Time, field string) error {
 		return problem.NewFieldError(field, "Choose a date within three years of today.")
 	}
 	return nil
-}
-
-func getLocalDate(instant time.Time, timeZone string) (calendar.Date, error) {
-	location, err := calendar.LoadLocation(timeZone)
-	if err != nil {
-		return calendar.Date{}, err
-	}
-	return calendar.GetDate(instant, location), nil
 }

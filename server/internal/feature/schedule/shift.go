@@ -49,7 +49,7 @@ func (h *handler) CreateShifts(ctx context.Context, request CreateShiftsRequestO
 		if err != nil {
 			return err
 		}
-		if shifts, err = b.requireValidShifts(ctx, drafts, input.OverrideReason); err != nil {
+		if shifts, err = b.requireValidShifts(ctx, drafts, eligibilityOverride{reason: input.OverrideReason}); err != nil {
 			return err
 		}
 		if err := b.insertShifts(ctx, shifts); err != nil {
@@ -71,14 +71,16 @@ func (h *handler) UpdateShift(ctx context.Context, request UpdateShiftRequestObj
 		if err != nil {
 			return err
 		}
-		drafts[0].ID = previous.ID
-		if !hasSamePlacement(previous, drafts[0]) {
-			drafts[0].SeriesID = nil
+		edited := drafts[0]
+		edited.ID = previous.ID
+		if !hasSameMemberAndFacility(previous, edited) {
+			edited.SeriesID = nil
 		}
-		if err := b.checkEditable(ctx, previous, drafts[0]); err != nil {
+		if err := b.checkEditable(ctx, previous, edited); err != nil {
 			return err
 		}
-		shifts, err := b.requireValidShifts(ctx, drafts, input.OverrideReason)
+		addsNoDate := hasSameMemberAndFacility(previous, edited) && getShiftPeriod(previous).containsPeriod(getShiftPeriod(edited))
+		shifts, err := b.requireValidShifts(ctx, []db.Shift{edited}, eligibilityOverride{reason: input.OverrideReason, isImplied: addsNoDate})
 		if err != nil {
 			return err
 		}
@@ -131,7 +133,7 @@ func (b batch) checkEditable(ctx context.Context, previous, edited db.Shift) err
 	switch {
 	case err != nil || len(worked) == 0:
 		return err
-	case !hasSamePlacement(previous, edited) || previous.StartsOn != edited.StartsOn:
+	case !hasSameMemberAndFacility(previous, edited) || previous.StartsOn != edited.StartsOn:
 		return errShiftWorked
 	case worked[0].HasApprovedPunch && previous.Kind != edited.Kind:
 		return errShiftApproved
@@ -145,7 +147,7 @@ func (b batch) replaceShift(ctx context.Context, previous, edited db.Shift) erro
 		return err
 	}
 	if previous.MemberID == edited.MemberID {
-		return b.publishShiftChanges(ctx, shiftChanged, edited)
+		return b.publishShiftEdit(ctx, previous, edited)
 	}
 	if err := b.publishShiftChanges(ctx, shiftReassigned, previous); err != nil {
 		return err
@@ -153,6 +155,26 @@ func (b batch) replaceShift(ctx context.Context, previous, edited db.Shift) erro
 	return b.publishShiftChanges(ctx, shiftsAdded, edited)
 }
 
-func hasSamePlacement(first, second db.Shift) bool {
+// publishShiftEdit also names the previous times and facility when they differ, which identify the shift to its member.
+func (b batch) publishShiftEdit(ctx context.Context, previous, edited db.Shift) error {
+	edit, err := b.buildShiftChange(shiftChanged, edited)
+	if err != nil {
+		return err
+	}
+	previousDetail, err := b.describeShifts(previous)
+	if err != nil {
+		return err
+	}
+	if previousDetail != edit.detail {
+		edit.detail += ". It was " + previousDetail
+	}
+	return b.publishChanges(ctx, edit)
+}
+
+func getShiftPeriod(shift db.Shift) Period {
+	return Period{From: shift.StartsOn, To: shift.EndsOn}
+}
+
+func hasSameMemberAndFacility(first, second db.Shift) bool {
 	return first.MemberID == second.MemberID && lo.FromPtr(first.FacilityID) == lo.FromPtr(second.FacilityID)
 }

@@ -14,10 +14,10 @@ import (
 
 type Object = servertest.Object
 
-const wholeYear = "?from=2027-01-01&to=2027-12-31"
+const wholeYearQuery = "?from=2027-01-01&to=2027-12-31"
 
 func listShifts(s servertest.Scheduler) []schedule.Shift {
-	return servertest.DecodeItems[schedule.Shift](s.Admin.Get(s.Path + "/shifts" + wholeYear))
+	return servertest.DecodeItems[schedule.Shift](s.Admin.Get(s.Path + "/shifts" + wholeYearQuery))
 }
 
 func listStarts(s servertest.Scheduler) []string {
@@ -58,6 +58,15 @@ func TestCreateShifts_MeasuresElapsedTimeAcrossDaylightSaving(t *testing.T) {
 
 		assert.Equal(t, expectedHours*60, shift.MinuteCount, date)
 	}
+}
+
+func TestCreateShifts_NotifiesWithBothZonesAcrossDaylightSaving(t *testing.T) {
+	s := startInNewYork(t)
+
+	s.CreateShift(Object{"date": "2027-03-13", "hours": servertest.BuildHours("call", "19:00", "07:00")})
+
+	expected := []string{"Lakeside Anesthesia: Sat, Mar 13, 7:00 PM EST to Sun 7:00 AM EDT at Mercy Regional."}
+	assert.Equal(t, expected, s.ListNotificationBodies(s.Member.Client, "Added to your schedule"))
 }
 
 func TestCreateShifts_MovesASkippedLocalTimeForward(t *testing.T) {
@@ -139,14 +148,14 @@ func TestSchedule_HidesAnotherOrganizationsRecords(t *testing.T) {
 	s.Admin.Get("/shifts/" + otherShift.ID.String()).AssertNotFound()
 	s.Admin.Put(s.GetShiftPath(otherShift), s.BuildShift(nil)).AssertNotFound()
 	s.Admin.Delete(s.GetShiftPath(otherShift)).AssertNotFound()
-	s.Admin.Get(s.Path + "/shifts" + wholeYear + "&memberId=" + other.Member.ID.String()).AssertNotFound()
+	s.Admin.Get(s.Path + "/shifts" + wholeYearQuery + "&memberId=" + other.Member.ID.String()).AssertNotFound()
 }
 
 func TestSchedule_HidesAdminRoutesFromAMember(t *testing.T) {
 	s := servertest.StartScheduler(t)
 
 	s.Member.Post(s.Path+"/shifts", Object{"shift": s.BuildShift(nil)}).AssertNotFound()
-	for _, path := range []string{"/shifts" + wholeYear, "/attendance", "/shift-risks", "/assignments", "/shift-candidates?through=2027-01-11"} {
+	for _, path := range []string{"/shifts" + wholeYearQuery, "/attendance", "/shift-risks", "/assignments", "/shift-candidates?through=2027-01-11"} {
 		s.Member.Get(s.Path + path).AssertNotFound()
 	}
 }
@@ -159,6 +168,26 @@ func TestUpdateShift_NotifiesBothMembersOfAReassignment(t *testing.T) {
 
 	assert.Len(t, s.ListNotificationBodies(s.Member.Client, "Taken off your schedule"), 1)
 	assert.Len(t, s.ListNotificationBodies(replacement.Client, "Added to your schedule"), 1)
+}
+
+func TestUpdateShift_NotifiesWithThePreviousTimes(t *testing.T) {
+	s := servertest.StartScheduler(t)
+
+	s.Admin.Put(s.GetShiftPath(s.CreateShift(nil)), s.BuildShift(Object{"date": "2027-01-12"})).RequireSuccess()
+
+	expected := "Lakeside Anesthesia: Tue, Jan 12, 7:00 AM to 3:00 PM CST at Mercy Regional. It was Mon, Jan 11, 7:00 AM to 3:00 PM CST at Mercy Regional."
+	assert.Equal(t, []string{expected}, s.ListNotificationBodies(s.Member.Client, "Your shift changed"))
+}
+
+func TestUpdateShift_ChangesTheKindOfAFormerMembersWorkedShift(t *testing.T) {
+	s := servertest.StartScheduler(t)
+	shift := s.CreateShift(nil)
+	s.ClockIn(shift, 0).RequireSuccess()
+	s.Admin.Delete(s.Member.Path).RequireSuccess()
+
+	s.Admin.Put(s.GetShiftPath(shift), s.BuildShift(Object{"hours": servertest.BuildHours("call", "07:00", "15:00")})).RequireSuccess()
+
+	assert.Equal(t, schedule.ShiftKindCall, s.GetShift(shift.ID).Kind)
 }
 
 func TestUpdateShift_ExtendsAShiftInProgress(t *testing.T) {
@@ -199,7 +228,7 @@ func TestCancelShift_CancelsTheRestOfASeries(t *testing.T) {
 func TestListShifts_ContinuesFromACursor(t *testing.T) {
 	s := servertest.StartScheduler(t)
 	postSeries(s, nil, "2027-01-13", 1, 2, 3).RequireSuccess()
-	path := s.Path + "/shifts" + wholeYear + "&limit=2"
+	path := s.Path + "/shifts" + wholeYearQuery + "&limit=2"
 
 	first := servertest.Decode[schedule.ShiftPage](s.Admin.Get(path))
 	second := servertest.DecodeItems[schedule.Shift](s.Admin.Get(path + "&cursor=" + *first.NextCursor))
@@ -212,7 +241,26 @@ func TestListOwnShifts_SpansOrganizations(t *testing.T) {
 	s.CreateShift(Object{"memberId": s.AddMember().ID})
 	expected := []schedule.Shift{s.CreateShift(nil), s.CreateScheduler(s.Member.Client, nil).CreateShift(nil)}
 
-	assert.ElementsMatch(t, expected, servertest.DecodeItems[schedule.Shift](s.Member.Get("/shifts"+wholeYear)))
+	assert.ElementsMatch(t, expected, servertest.DecodeItems[schedule.Shift](s.Member.Get("/shifts"+wholeYearQuery)))
+}
+
+func TestListAttendance_IncludesAShiftInProgressOnAnotherDate(t *testing.T) {
+	for timeZone, testCase := range map[string]struct{ startTime, endTime, organizationDate string }{
+		"Pacific/Honolulu": {startTime: "21:00", endTime: "23:30", organizationDate: "2027-01-12"},
+		"America/New_York": {startTime: "00:00", endTime: "08:00", organizationDate: "2027-01-10"},
+	} {
+		t.Run(timeZone, func(t *testing.T) {
+			s := servertest.StartScheduler(t)
+			s.FacilityID = s.CreateFacility(Object{"timeZone": timeZone}).ID
+			shift := s.CreateShift(Object{"hours": servertest.BuildHours("regular", testCase.startTime, testCase.endTime)})
+			s.Clock.Set(shift.StartsAt.Add(30 * time.Minute))
+
+			actual := servertest.Decode[schedule.AttendancePage](s.Admin.Get(s.Path + "/attendance"))
+
+			assert.Equal(t, testCase.organizationDate, actual.Date.String())
+			assert.Len(t, actual.Items, 1)
+		})
+	}
 }
 
 func TestListAttendance_SaysWhoIsScheduledClockedInAndLate(t *testing.T) {

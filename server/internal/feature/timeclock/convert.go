@@ -15,13 +15,15 @@ func convertPunch(row db.PunchRecord, now time.Time) (TimePunch, error) {
 	if err != nil {
 		return TimePunch{}, err
 	}
-	return TimePunch{
+	punch := TimePunch{
 		ID: row.ID, ShiftID: row.ShiftID, Date: row.StartsOn, Kind: schedule.ShiftKind(row.Kind), LocationName: row.LocationName,
 		InAt: row.InAt.In(location), OutAt: localizeTime(row.OutAt, location), MinuteCount: countMinutes(row), Approved: row.Approved,
 		IsOverlong: isOverlong(row, now), IsWithinShift: isWithinShift(row, now), HasPendingRequest: row.HasPendingRequest, NeedsReview: needsReview(row, now),
 		CorrectionReason: row.CorrectionReason, OriginalInAt: localizeTime(row.OriginalInAt, location), OriginalOutAt: localizeTime(row.OriginalOutAt, location),
 		UpdatedAt: row.UpdatedAt,
-	}, nil
+	}
+	punch.StartZoneAbbreviation, punch.ZoneAbbreviation = schedule.GetZoneAbbreviations(punch.InAt, lo.FromPtrOr(punch.OutAt, punch.InAt))
+	return punch, nil
 }
 
 func convertPunches(rows []db.PunchRecord, now time.Time) ([]TimePunch, error) {
@@ -41,10 +43,12 @@ func convertRequest(row db.CorrectionRequestRecord, _ int) (CorrectionRequest, e
 	if err != nil {
 		return CorrectionRequest{}, err
 	}
-	return CorrectionRequest{
+	request := CorrectionRequest{
 		ID: row.ID, ShiftID: row.ShiftID, PunchID: row.PunchID, InAt: row.InAt.In(location), OutAt: row.OutAt.In(location),
 		MinuteCount: int(row.OutAt.Sub(row.InAt).Minutes()), Reason: row.Reason, State: CorrectionRequestState(row.State), DecisionNote: row.DecisionNote,
-	}, nil
+	}
+	request.StartZoneAbbreviation, request.ZoneAbbreviation = schedule.GetZoneAbbreviations(request.InAt, request.OutAt)
+	return request, nil
 }
 
 func localizeTime(instant *time.Time, location *time.Location) *time.Time {

@@ -46,22 +46,15 @@ func parseCorrection(ctx context.Context, tx *db.Tx, shift db.ShiftRecord, input
 			return parsed, problem.ErrNotFound
 		}
 	}
-	if parsed.inAt, err = resolvePunchTime(input.InDate, input.InTime, location, &current.InAt); err != nil {
+	enteredIn := enteredTime{date: input.InDate, timeOfDay: input.InTime, isAfterClockChange: input.IsInAfterClockChange}
+	if parsed.inAt, err = enteredIn.resolveInstant(location, &current.InAt); err != nil {
 		return parsed, err
 	}
-	if parsed.outAt, err = resolvePunchTime(input.OutDate, input.OutTime, location, current.OutAt); err != nil {
+	enteredOut := enteredTime{date: input.OutDate, timeOfDay: input.OutTime, isAfterClockChange: input.IsOutAfterClockChange}
+	if parsed.outAt, err = enteredOut.resolveInstant(location, current.OutAt); err != nil {
 		return parsed, err
 	}
 	return parsed, parsed.checkValues(tx.Now)
-}
-
-// resolvePunchTime keeps an unedited time's instant, which the local time alone does not identify in the hour
-// that repeats when daylight saving ends.
-func resolvePunchTime(date calendar.Date, timeOfDay schedule.TimeOfDay, location *time.Location, current *time.Time) (time.Time, error) {
-	if local := localizeTime(current, location); local != nil && calendar.GetDate(*local, location) == date && local.Format(schedule.TimeOfDayLayout) == timeOfDay {
-		return *local, nil
-	}
-	return schedule.ResolveLocalTime(date, timeOfDay, location)
 }
 
 // checkValues accepts equal times for an existing punch, which is how a punch made by mistake is voided.
@@ -81,6 +74,15 @@ func (c correction) checkValues(now time.Time) error {
 	default:
 		return nil
 	}
+}
+
+// checkOverlap refuses a request that writePunch would refuse on acceptance.
+func (c correction) checkOverlap(ctx context.Context, tx *db.Tx) error {
+	hasOverlap, err := tx.HasOverlappingPunch(ctx, db.HasOverlappingPunchParams{MemberID: c.shift.MemberID, PunchID: c.punchID, InAt: c.inAt, OutAt: c.outAt})
+	if err == nil && hasOverlap {
+		return errPunchOverlap
+	}
+	return err
 }
 
 func (c correction) writePunch(ctx context.Context, tx *db.Tx) error {

@@ -38,7 +38,8 @@ func (h *handler) ListOwnPunches(ctx context.Context, request ListOwnPunchesRequ
 }
 
 func (h *handler) GetTimecard(ctx context.Context, request GetTimecardRequestObject) (GetTimecardResponseObject, error) {
-	if _, err := schedule.RequireVisibleShift(ctx, h.Database.Queries, request.ID); err != nil {
+	shift, err := schedule.RequireVisibleShift(ctx, h.Database.Queries, request.ID)
+	if err != nil {
 		return nil, err
 	}
 	punches, err := h.Database.ListShiftPunches(ctx, request.ID)
@@ -50,5 +51,9 @@ func (h *handler) GetTimecard(ctx context.Context, request GetTimecardRequestObj
 		return nil, err
 	}
 	timecard, err := convertTimecard(punches, requests, h.Clock.Now())
+	if err != nil {
+		return nil, err
+	}
+	timecard.RepeatedHourStartsAt, err = findRepeatedHour(shift)
 	return GetTimecard200JSONResponse(timecard), err
 }

@@ -31,6 +31,9 @@ func (h *handler) RequestCorrection(ctx context.Context, request RequestCorrecti
 		if err != nil {
 			return err
 		}
+		if err := requested.checkOverlap(ctx, tx); err != nil {
+			return err
+		}
 		// The replacement gets a new id, so that an admin cannot accept times that they have not seen.
 		if err := tx.DeletePendingCorrectionRequest(ctx, db.DeletePendingCorrectionRequestParams{ShiftID: shift.ID, PunchID: requested.punchID}); err != nil {
 			return err
@@ -134,10 +137,11 @@ func notifyAdmins(ctx context.Context, tx *db.Tx, requested correction) error {
 	if err != nil {
 		return err
 	}
-	return notification.Create(ctx, tx, lo.Map(adminIDs, func(adminID uuid.UUID, _ int) notification.Entry {
+	return notification.Create(ctx, tx, lo.Map(lo.Without(adminIDs, authorization.GetUserID(ctx)), func(adminID uuid.UUID, _ int) notification.Entry {
 		return notification.Entry{
 			UserID: adminID, OrganizationID: &shift.OrganizationID, Kind: "timesheet_request", Title: "A time correction needs your answer",
-			Body: requested.formatTimes() + ".", Path: fmt.Sprintf("/organizations/%s/shifts/%s", shift.OrganizationID, shift.ID),
+			Body: shift.MemberName + ": " + requested.formatTimes() + ".", SubjectID: shift.UserID,
+			Path: fmt.Sprintf("/organizations/%s/shifts/%s", shift.OrganizationID, shift.ID),
 		}
 	})...)
 }

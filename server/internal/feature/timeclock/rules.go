@@ -15,8 +15,8 @@ import (
 const (
 	// overlongThreshold is the longest that a punch can be open without a flag.
 	overlongThreshold = 16 * time.Hour
-	// handoverTolerance is how long after its shift a punch can end and still be inside it.
-	handoverTolerance = 30 * time.Minute
+	// overrunTolerance is how long after its shift a punch can end and still be inside it.
+	overrunTolerance = 30 * time.Minute
 )
 
 var (
@@ -66,7 +66,7 @@ func isOverlong(punch db.PunchRecord, now time.Time) bool {
 }
 
 func isWithinShift(punch db.PunchRecord, now time.Time) bool {
-	return punch.StartsAt.Sub(punch.InAt) <= schedule.ClockInLeadTime && lo.FromPtrOr(punch.OutAt, now).Sub(punch.EndsAt) <= handoverTolerance
+	return punch.StartsAt.Sub(punch.InAt) <= schedule.ClockInLeadTime && lo.FromPtrOr(punch.OutAt, now).Sub(punch.EndsAt) <= overrunTolerance
 }
 
 // needsReview reports whether an admin has to look at the punch by itself.

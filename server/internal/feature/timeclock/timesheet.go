@@ -77,10 +77,15 @@ func (h *handler) GetTimesheetBacklog(ctx context.Context, request GetTimesheetB
 		return nil, err
 	}
 	dates, err := h.Database.ListTimesheetBacklog(ctx, db.ListTimesheetBacklogParams{OrganizationID: request.ID, OverlongBefore: h.Clock.Now().Add(-overlongThreshold)})
-	if len(dates) == 0 {
-		return GetTimesheetBacklog200JSONResponse{}, err
+	if err != nil {
+		return nil, err
 	}
-	return GetTimesheetBacklog200JSONResponse{MemberCount: len(dates), EarliestDate: &dates[0]}, err
+	backlog := GetTimesheetBacklog200JSONResponse{MemberCount: len(dates)}
+	if len(dates) > 0 {
+		backlog.EarliestDate = &dates[0]
+	}
+	backlog.HasPunches, err = h.Database.HasPunches(ctx, request.ID)
+	return backlog, err
 }
 
 func (r timesheetReader) listMembers(ctx context.Context, after schedule.MemberKey, rowLimit int) ([]db.MemberRecord, error) {

@@ -15,7 +15,7 @@ import (
 	"capnora.app/server/internal/servertest"
 )
 
-const wholeYear = "?from=2027-01-01&to=2027-12-31"
+const wholeYearQuery = "?from=2027-01-01&to=2027-12-31"
 
 func approveAll(s servertest.Scheduler, overrides Object) timeclock.TimesheetApprovalResult {
 	body := lo.Assign(Object{"from": "2027-01-01", "to": "2027-12-31"}, overrides)
@@ -26,6 +26,10 @@ func approvePunch(s servertest.Scheduler, punch timeclock.TimePunch) servertest.
 	return s.Admin.Post(s.Path+"/punches/"+punch.ID.String()+"/approval", Object{"baseUpdatedAt": punch.UpdatedAt})
 }
 
+func getBacklog(s servertest.Scheduler) timeclock.TimesheetBacklog {
+	return servertest.Decode[timeclock.TimesheetBacklog](s.Admin.Get(s.Path + "/timesheet-backlog"))
+}
+
 // downloadPayroll returns the rows keyed by column name. The last one is the total.
 func downloadPayroll(t *testing.T, s servertest.Scheduler, query string) []map[string]string {
 	content := bytes.TrimPrefix(s.Admin.Get(s.Path+"/payroll.csv"+query).RequireSuccess(), []byte("\uFEFF"))
@@ -34,6 +38,14 @@ func downloadPayroll(t *testing.T, s servertest.Scheduler, query string) []map[s
 	return lo.Map(rows[1:], func(row []string, _ int) map[string]string {
 		return lo.SliceToMap(lo.Zip2(rows[0], row), lo.Unpack2)
 	})
+}
+
+// startAsSecondAdmin returns a scheduler whose Admin and Member are one user, who is not the only admin.
+func startAsSecondAdmin(t *testing.T) servertest.Scheduler {
+	s := servertest.StartScheduler(t)
+	s.Member = s.AddAdmin()
+	s.Admin = s.Member.Client
+	return s
 }
 
 func startAfterAccountDeletion(t *testing.T) servertest.Scheduler {
@@ -50,7 +62,7 @@ func TestListTimesheets_SumsHoursByKindAndCountsFlags(t *testing.T) {
 	workShift(s, s.CreateShift(nil), 17*time.Hour)
 	workShift(s, s.CreateShift(Object{"date": "2027-01-13", "hours": servertest.BuildHours("call", "19:00", "07:00")}), 12*time.Hour)
 
-	actual := servertest.DecodeItems[timeclock.TimesheetSummary](s.Admin.Get(s.Path + "/timesheets" + wholeYear))
+	actual := servertest.DecodeItems[timeclock.TimesheetSummary](s.Admin.Get(s.Path + "/timesheets" + wholeYearQuery))
 
 	assert.Equal(t, []timeclock.TimesheetSummary{{
 		ID: s.Member.ID, Name: "Dana Whitfield", RegularMinuteCount: 17 * 60, CallMinuteCount: 12 * 60,
@@ -62,12 +74,11 @@ func TestGetTimesheetBacklog_CountsAnOpenPunchOnlyAfter16Hours(t *testing.T) {
 	s := servertest.StartScheduler(t)
 	shift := s.CreateShift(nil)
 	s.ClockIn(shift, 0).RequireSuccess()
-	require.Zero(t, servertest.Decode[timeclock.TimesheetBacklog](s.Admin.Get(s.Path+"/timesheet-backlog")))
+	require.Zero(t, getBacklog(s).MemberCount)
 
 	s.Clock.Advance(17 * time.Hour)
 
-	actual := servertest.Decode[timeclock.TimesheetBacklog](s.Admin.Get(s.Path + "/timesheet-backlog"))
-	assert.Equal(t, timeclock.TimesheetBacklog{MemberCount: 1, EarliestDate: &shift.Date}, actual)
+	assert.Equal(t, timeclock.TimesheetBacklog{MemberCount: 1, EarliestDate: &shift.Date, HasPunches: true}, getBacklog(s))
 }
 
 func TestTimesheets_AreHiddenFromAMember(t *testing.T) {
@@ -75,7 +86,7 @@ func TestTimesheets_AreHiddenFromAMember(t *testing.T) {
 
 	s.Member.Post(s.Path+"/timesheet-approvals", Object{"from": "2027-01-01", "to": "2027-12-31"}).AssertNotFound()
 	for _, path := range []string{"/timesheets", "/timesheets/" + s.Member.ID.String(), "/timesheet-backlog", "/payroll.csv"} {
-		s.Member.Get(s.Path + path + wholeYear).AssertNotFound()
+		s.Member.Get(s.Path + path + wholeYearQuery).AssertNotFound()
 	}
 }
 
@@ -117,16 +128,27 @@ func TestApproveTimesheets_LimitsItselfToTheGivenMember(t *testing.T) {
 	assert.Zero(t, approveAll(s, Object{"memberId": s.AddMember().ID}))
 }
 
-func TestTimesheets_RejectSelfReviewWhileAnotherAdminExists(t *testing.T) {
-	s := servertest.StartScheduler(t)
-	s.Member = s.AddAdmin()
-	s.Admin = s.Member.Client
-	shift := s.CreateShift(nil)
-	punch := workShift(s, shift, 8*time.Hour)
+func TestApproveTimesheets_SkipsOwnPunchesWhileAnotherAdminExists(t *testing.T) {
+	s := startAsSecondAdmin(t)
+	workShift(s, s.CreateShift(nil), 8*time.Hour)
 
-	approvePunch(s, punch).AssertProblem(http.StatusForbidden, "self_review")
-	correctPunch(s, shift, Object{"punchId": punch.ID}).AssertProblem(http.StatusForbidden, "self_review")
 	assert.Equal(t, timeclock.TimesheetApprovalResult{SkippedCount: 1}, approveAll(s, nil))
+}
+
+func TestApprovePunch_RejectsAnOwnPunchWhileAnotherAdminExists(t *testing.T) {
+	s := startAsSecondAdmin(t)
+
+	approvePunch(s, workShift(s, s.CreateShift(nil), 8*time.Hour)).AssertProblem(http.StatusForbidden, "self_review")
+}
+
+func TestApprovePunch_RejectsAPunchThatChangedAfterItLoaded(t *testing.T) {
+	s := servertest.StartScheduler(t)
+	shift := s.CreateShift(nil)
+	loaded := workShift(s, shift, 8*time.Hour)
+	s.Clock.Advance(time.Minute)
+	correctPunch(s, shift, Object{"punchId": loaded.ID}).RequireSuccess()
+
+	approvePunch(s, loaded).AssertProblem(http.StatusConflict, "punch_changed")
 }
 
 func TestApprovePunch_ApprovesAFlaggedPunch(t *testing.T) {
@@ -160,7 +182,7 @@ func TestPayroll_TotalEqualsTheApprovedPunchesToTheMinute(t *testing.T) {
 	approveAll(s, nil)
 	workShift(s, s.CreateShift(Object{"date": "2027-01-18"}), 8*time.Hour)
 
-	rows := downloadPayroll(t, s, wholeYear)
+	rows := downloadPayroll(t, s, wholeYearQuery)
 
 	require.Len(t, rows, 5)
 	assert.Subset(t, rows[4], map[string]string{"Member": "Total", "Regular minutes": "1443", "Regular hours": "24.05", "Call minutes": "727"})
@@ -175,7 +197,7 @@ func TestPayroll_ReportsElapsedHoursAndFacilityTimesAcrossDaylightSaving(t *test
 	}
 	approveAll(s, nil)
 
-	rows := downloadPayroll(t, s, wholeYear)
+	rows := downloadPayroll(t, s, wholeYearQuery)
 
 	assert.Subset(t, rows[0], map[string]string{"Clock in": "2027-03-13 19:00", "Clock out": "2027-03-14 07:00", "Call hours": "11.00"})
 	assert.Subset(t, rows[1], map[string]string{"Clock in": "2027-11-06 19:00", "Clock out": "2027-11-07 07:00", "Call hours": "13.00"})
@@ -195,14 +217,14 @@ func TestPayroll_KeepsAFormulaAsText(t *testing.T) {
 	workShift(s, s.CreateShift(Object{"facilityId": s.CreateFacility(Object{"name": "=1+1"}).ID}), time.Hour)
 	approveAll(s, nil)
 
-	assert.Equal(t, "'=1+1", downloadPayroll(t, s, wholeYear)[0]["Facility"])
+	assert.Equal(t, "'=1+1", downloadPayroll(t, s, wholeYearQuery)[0]["Facility"])
 }
 
 func TestDeleteAccount_TellsAdminsToExportPayroll(t *testing.T) {
 	s := startAfterAccountDeletion(t)
 
 	assert.Len(t, s.ListNotificationBodies(s.Admin, "Export payroll now"), 1)
-	assert.Equal(t, "Dana Whitfield", downloadPayroll(t, s, wholeYear)[0]["Member"])
+	assert.Equal(t, "Dana Whitfield", downloadPayroll(t, s, wholeYearQuery)[0]["Member"])
 }
 
 func TestPurgeAccount_KeepsHoursWithoutTheName(t *testing.T) {
@@ -211,5 +233,5 @@ func TestPurgeAccount_KeepsHoursWithoutTheName(t *testing.T) {
 	s.Clock.Advance(30 * 24 * time.Hour)
 	s.RunPeriodicJobs()
 
-	assert.Subset(t, downloadPayroll(t, s, wholeYear)[0], map[string]string{"Member": "Former member", "Email": "", "Regular minutes": "480"})
+	assert.Subset(t, downloadPayroll(t, s, wholeYearQuery)[0], map[string]string{"Member": "Former member", "Email": "", "Regular minutes": "480"})
 }
