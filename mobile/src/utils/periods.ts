@@ -8,6 +8,7 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 import { type CalendarDate, countDaysBetween, formatMonthAndDay, parseCalendarDate, toCalendarDate } from './dates';
 
 export const DAYS_PER_WEEK = 7;
+const DAYS_IN_FIRST_HALF_MONTH = 15;
 
 /** A range of dates that includes both ends. */
 export interface Period {
@@ -30,6 +31,13 @@ export function getMonth(date: CalendarDate): Period {
   return { from: toCalendarDate(startOfMonth(day)), to: toCalendarDate(endOfMonth(day)) };
 }
 
+/** Returns the 1st to the 15th, or the 16th to the last day, of the month of `date`. */
+export function getHalfMonth(date: CalendarDate): Period {
+  const { from, to } = getMonth(date);
+  const secondHalfStart = addCalendarDays(from, DAYS_IN_FIRST_HALF_MONTH);
+  return date < secondHalfStart ? { from, to: addCalendarDays(secondHalfStart, -1) } : { from: secondHalfStart, to };
+}
+
 export function isSamePeriod(first: Period, second: Period): boolean {
   return first.from === second.from && first.to === second.to;
 }
@@ -38,10 +46,11 @@ export function listDates({ from, to }: Period): CalendarDate[] {
   return eachDayOfInterval({ start: parseCalendarDate(from), end: parseCalendarDate(to) }).map(toCalendarDate);
 }
 
-/** Returns the next or previous month for a month, and otherwise the adjacent period of equal length. */
+/** Returns the adjacent month or half month for one of those, and otherwise the adjacent period of equal length. */
 export function getAdjacentPeriod(period: Period, direction: 1 | -1): Period {
   const { from, to } = period;
-  if (isSamePeriod(period, getMonth(from))) return getMonth(addCalendarDays(direction === 1 ? to : from, direction));
+  const getCalendarPeriod = [getMonth, getHalfMonth].find((getPeriod) => isSamePeriod(period, getPeriod(from)));
+  if (getCalendarPeriod) return getCalendarPeriod(addCalendarDays(direction === 1 ? to : from, direction));
   const dayCount = direction * (countDaysBetween(from, to) + 1);
   return { from: addCalendarDays(from, dayCount), to: addCalendarDays(to, dayCount) };
 }

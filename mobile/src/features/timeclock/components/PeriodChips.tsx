@@ -9,7 +9,7 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useToday } from '@/hooks/useToday';
 import { type CalendarDate, countDaysBetween } from '@/utils/dates';
-import { getAdjacentPeriod, getMonth, getWeek, isSamePeriod, type Period } from '@/utils/periods';
+import { getAdjacentPeriod, getHalfMonth, getMonth, getWeek, isSamePeriod, type Period } from '@/utils/periods';
 
 const CUSTOM_LABEL = 'Custom';
 const MAX_DAYS_BETWEEN = 365;
@@ -23,6 +23,7 @@ const PRESETS = [
       to: getWeek(date).to,
     }),
   },
+  { label: 'Half month', getPeriod: getHalfMonth },
   { label: 'Month', getPeriod: getMonth },
 ];
 const OPTIONS = [...PRESETS, { label: CUSTOM_LABEL }].map(({ label }) => ({ value: label, label }));
