@@ -12,12 +12,11 @@ import {
   readDownload,
   selectOption,
 } from '../support/app';
-import { createOrganization } from '../support/organizations';
+import { createOrganizationWithMember, openAdminTab } from '../support/organizations';
 import { createShift } from '../support/schedules';
 
 async function scheduleMember(minutesUntilStart: number) {
-  const organization = await createOrganization();
-  const member = await organization.addMember();
+  const { organization, member } = await createOrganizationWithMember();
   return { organization, account: member.account, shiftId: await createShift(organization, member, minutesUntilStart) };
 }
 
@@ -53,14 +52,10 @@ test('records the server’s time on a phone whose clock is three days slow', as
 });
 
 test('an admin in Chicago schedules 7:00 in New York with an audited override', async ({ page }) => {
-  const organization = await createOrganization();
-  const member = await organization.addMember();
-  const { id: requirementSetId } = await organization.createRequirementSet(['PALS']);
-  await organization.createFacility({ state: 'NY', timeZone: 'America/New_York', requirementSetId });
-  await openApp(page, organization.admin);
-  await openTab(page, 'Schedule');
+  const { organization, member } = await createOrganizationWithMember();
+  await organization.createFacilityRequiring(['PALS'], { state: 'NY', timeZone: 'America/New_York' });
+  await openAdminTab(page, organization, 'Schedule');
   await pressButton(page, 'Add a shift');
-  await selectOption(page, 'Facility', 'Mercy Regional');
   await selectOption(page, 'Person', 'Dana Whitfield');
   await pressButton(page, 'Schedule');
   await expectText(page, /isn’t ready for Mercy Regional/);
@@ -68,7 +63,7 @@ test('an admin in Chicago schedules 7:00 in New York with an audited override', 
   await fillField(page, 'Reason to schedule anyway', 'Class is booked');
   await pressButton(page, 'Schedule');
 
-  await expectText(page, /^7:00\sAM to 3:00\sPM E[SD]T$/);
+  await expectText(page, /^7:00\sAM to 3:00\sPM\sE[SD]T$/);
   const history = await member.account.listItems(`/memberships/${member.id}/activity`);
   expect(history).toContainEqual(expect.objectContaining({ summary: 'Overrode the credential check' }));
 });
@@ -86,8 +81,7 @@ test('a missed punch reaches payroll after its request is accepted and approved'
   await expectText(page, 'Requested');
 
   const adminPage = await browser.newPage();
-  await openApp(adminPage, organization.admin);
-  await openTab(adminPage, 'More');
+  await openAdminTab(adminPage, organization, 'More');
   await findRow(adminPage, 'Hours and payroll').click();
   await pressButton(adminPage, 'Show');
   await findRow(adminPage, 'Dana Whitfield').click();

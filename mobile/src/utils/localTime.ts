@@ -15,12 +15,20 @@ export type TimeOfDay = string;
  */
 type LocalInstant = string;
 
+/** `auto` names a time zone only when the device's clock differs from it. */
+export type ZoneDisplay = 'auto' | 'always';
+
 export function getLocalDate(instant: LocalInstant): CalendarDate {
   return instant.slice(0, 10);
 }
 
 export function getLocalTime(instant: LocalInstant): TimeOfDay {
   return instant.slice(11, 16);
+}
+
+export function getUtcOffsetMinutes(instant: LocalInstant): number {
+  const localTimeAsUtc = instant.replace(/[+-]\d\d:\d\d$/, 'Z');
+  return (Date.parse(localTimeAsUtc) - Date.parse(instant)) / MS_PER_MINUTE;
 }
 
 /** Returns the time on a fixed day without a daylight saving change, for pickers and formatting. */
@@ -53,9 +61,23 @@ export function formatLocalTime(instant: LocalInstant, referenceDate: CalendarDa
   return date === referenceDate ? time : `${formatWeekday(date)} ${time}`;
 }
 
-export function formatTimeRange(start: LocalInstant, end: LocalInstant): string {
+/** Returns text such as " EST", or none when the device's clock shows the same time at `instant`. */
+export function formatZoneSuffix(instant: LocalInstant, abbreviation: string, display: ZoneDisplay = 'auto'): string {
+  const isImplied = display === 'auto' && getUtcOffsetMinutes(instant) === -new Date(instant).getTimezoneOffset();
+  return isImplied ? '' : `\u00A0${abbreviation}`;
+}
+
+/** Returns text such as "7:00 PM to Sun 7:00 AM EST". Both ends have a zone when the clocks change between them. */
+export function formatTimeRange(
+  start: LocalInstant,
+  end: LocalInstant,
+  { zoneAbbreviation, startZoneAbbreviation }: { zoneAbbreviation: string; startZoneAbbreviation?: string },
+  display?: ZoneDisplay,
+): string {
   const date = getLocalDate(start);
-  return `${formatLocalTime(start, date)} to ${formatLocalTime(end, date)}`;
+  const startSuffix = startZoneAbbreviation ? formatZoneSuffix(start, startZoneAbbreviation, 'always') : '';
+  const endSuffix = formatZoneSuffix(end, zoneAbbreviation, startZoneAbbreviation ? 'always' : display);
+  return `${formatLocalTime(start, date)}${startSuffix} to ${formatLocalTime(end, date)}${endSuffix}`;
 }
 
 /** Returns text such as "8 h 12 min", "8 h" or "12 min". */

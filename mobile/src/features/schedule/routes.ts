@@ -3,6 +3,7 @@ import type { FeatureRoutes } from '@/config/routes';
 import { scopeToOrganization } from '@/features/workspace/scopeToOrganization';
 import type { CalendarDate } from '@/utils/dates';
 
+import { AssignmentDetailScreen } from './screens/AssignmentDetailScreen';
 import { AssignmentFormScreen } from './screens/AssignmentFormScreen';
 import { AssignmentsScreen } from './screens/AssignmentsScreen';
 import { AttendanceScreen } from './screens/AttendanceScreen';
@@ -24,9 +25,16 @@ declare global {
     ManagedShift: { shiftId: string };
     Attendance: undefined;
     ShiftRisks: undefined;
-    ShiftForm: { shift?: Shift; date?: CalendarDate; memberId?: string; facilityId?: string };
+    ShiftForm: {
+      shift?: Shift;
+      hasRecordedTime?: boolean;
+      date?: CalendarDate;
+      memberId?: string;
+      facilityId?: string;
+    };
     Assignments: undefined;
-    AssignmentForm: { assignment?: FacilityAssignment; memberId?: string };
+    AssignmentDetail: { assignmentId: string; memberId: string };
+    AssignmentForm: { assignment?: FacilityAssignment; generatesShifts?: boolean; memberId?: string };
   }
 }
 
@@ -43,6 +51,7 @@ export const scheduleRoutes: FeatureRoutes = {
       ManagedShift: ManagedShiftScreen,
       Attendance: AttendanceScreen,
       ShiftRisks: ShiftRisksScreen,
+      AssignmentDetail: AssignmentDetailScreen,
     }),
   },
   forms: scopeToOrganization({ ShiftForm: ShiftFormScreen, AssignmentForm: AssignmentFormScreen }),

@@ -37,15 +37,23 @@ it('offers a retry when the week fails to load', async () => {
 });
 
 it('shows a shift in its facility’s time zone', async () => {
-  const times = { startsAt: '2027-01-09T19:00:00-05:00', endsAt: '2027-01-10T07:00:00-05:00' };
+  const times = { startsAt: '2027-01-09T19:00:00-11:00', endsAt: '2027-01-10T07:00:00-11:00' };
   await renderApp({
     records: {
-      '/shifts': [buildShift({ ...times, kind: 'call', timeZone: 'America/New_York', zoneAbbreviation: 'EST' })],
+      '/shifts': [buildShift({ ...times, kind: 'call', timeZone: 'Pacific/Pago_Pago', zoneAbbreviation: 'SST' })],
     },
   });
   await openTab('Schedule');
 
-  expect(await screen.findByText('Call · 7:00 PM to Sun 7:00 AM EST')).toBeVisible();
+  expect(await screen.findByText('Call · 7:00 PM to Sun 7:00 AM SST')).toBeVisible();
+});
+
+it('shows the next shift when the week has none left', async () => {
+  await renderApp({ records: { '/shifts': [buildShift({ date: '2027-01-25' })] } });
+  await openTab('Schedule');
+
+  expect(await screen.findByRole('heading', { name: 'Next shift' })).toBeVisible();
+  expect(screen.getByText('Jan 25')).toBeVisible();
 });
 
 it('warns about shifts at risk in a later week', async () => {
@@ -120,6 +128,16 @@ it('requests a missed punch with the shift’s times', async () => {
       reason: 'Phone was in my locker',
     },
   ]);
+});
+
+it('offers no correction for a punch that is still open', async () => {
+  await renderApp({ records: { '/shifts': [buildShift({ attendance: 'clocked_in' })], '/punches': [OPEN_PUNCH] } });
+  await openTab('Schedule');
+
+  await pressControl(/Mercy Regional/);
+
+  expect(await screen.findByText('Not clocked out yet')).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Request a correction' })).toBeNull();
 });
 
 it('creates a calendar link to copy', async () => {

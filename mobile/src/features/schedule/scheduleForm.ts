@@ -2,6 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import type {
+  Facility,
   FacilityAssignment,
   FacilityAssignmentInput,
   Shift,
@@ -48,6 +49,11 @@ export const shiftSchema = weekdaysSchema.refine(
   UNTIL_ISSUE,
 );
 export const assignmentSchema = weekdaysSchema.refine(({ date, until }) => until >= date, UNTIL_ISSUE);
+
+/** Returns the only possible choice, or an empty field when there are several facilities. */
+export function getDefaultFacilityId(facilities: Facility[]): string {
+  return facilities.length > 1 ? '' : (facilities[0]?.id ?? NO_FACILITY_ID);
+}
 
 export function buildDefaultValues(date: CalendarDate, memberId = '', facilityId = ''): ScheduleFormValues {
   return {

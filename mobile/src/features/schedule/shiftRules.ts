@@ -1,10 +1,17 @@
-import type { Attendance, Shift, ShiftKind, ShiftRisk } from '@/api/schema.gen';
+import type { Attendance, FacilityAssignment, Shift, ShiftKind, ShiftRisk } from '@/api/schema.gen';
 import type { IconName } from '@/components/ui/Icon';
 import type { StatusPillProps } from '@/components/ui/StatusPill';
 import { CLOCKED_IN_PILL } from '@/features/timeclock/punchRules';
-import { formatMonthAndDay } from '@/utils/dates';
-import { formatDuration, formatTimeRange } from '@/utils/localTime';
-import { compareText, joinDetails } from '@/utils/text';
+import { sumBy } from '@/utils/aggregates';
+import { type CalendarDate, formatMonthAndDay } from '@/utils/dates';
+import {
+  formatDuration,
+  formatTimeRange,
+  formatWholeHours,
+  getUtcOffsetMinutes,
+  type ZoneDisplay,
+} from '@/utils/localTime';
+import { compareText, formatCount, joinDetails } from '@/utils/text';
 
 export const SHIFT_KIND_LABELS: Record<ShiftKind, string> = { regular: 'Regular', call: 'Call' };
 export const SHIFT_KIND_ICONS: Record<ShiftKind, IconName> = { regular: 'sunny', call: 'moon' };
@@ -27,21 +34,37 @@ export function getShiftPill(shift: Shift): StatusPillProps | undefined {
   return ATTENDANCE_PILLS[shift.attendance ?? 'upcoming'] ?? (isAtRisk(shift) ? AT_RISK_PILL : undefined);
 }
 
+export function getAssignmentPill(assignment: FacilityAssignment, today: CalendarDate): StatusPillProps {
+  if (isAtRisk(assignment)) return AT_RISK_PILL;
+  if (assignment.endsOn < today) return { label: 'Ended', icon: 'checkmark-done', tone: 'neutral' };
+  return { label: 'Ready', icon: 'shield-checkmark', tone: 'success' };
+}
+
 export function getLocationName(shift: Shift): string {
   return shift.facilityName ?? shift.organizationName;
 }
 
-/** Returns text such as "Mercy Regional · Main OR". */
-export function getShiftTitle(shift: Shift): string {
-  return joinDetails(getLocationName(shift), shift.label);
-}
-
-/** Names the shift's time zone unless it is `impliedTimeZone`. */
-export function describeShiftHours(shift: Shift, impliedTimeZone?: string): string {
-  const zoneSuffix = shift.timeZone === impliedTimeZone ? '' : ` ${shift.zoneAbbreviation}`;
+export function describeShiftHours(shift: Shift, zoneDisplay?: ZoneDisplay): string {
   return joinDetails(
     shift.kind === 'call' && SHIFT_KIND_LABELS.call,
-    formatTimeRange(shift.startsAt, shift.endsAt) + zoneSuffix,
+    formatTimeRange(shift.startsAt, shift.endsAt, shift, zoneDisplay),
+  );
+}
+
+/** Explains why a shift's length differs from what its local times suggest. */
+export function describeClockChange({ startsAt, endsAt }: Shift): string | undefined {
+  const addedMinutes = getUtcOffsetMinutes(startsAt) - getUtcOffsetMinutes(endsAt);
+  if (addedMinutes === 0) return undefined;
+  return addedMinutes > 0
+    ? `The clocks go back during this shift, so it’s ${formatDuration(addedMinutes)} longer.`
+    : `The clocks go forward during this shift, so it’s ${formatDuration(-addedMinutes)} shorter.`;
+}
+
+/** Returns text such as "3 shifts · 24 h". */
+export function describeShiftTotal(shifts: Shift[]): string {
+  return joinDetails(
+    formatCount(shifts.length, 'shift'),
+    formatWholeHours(sumBy(shifts, (shift) => shift.minuteCount)),
   );
 }
 

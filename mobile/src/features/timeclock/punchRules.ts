@@ -1,6 +1,6 @@
-import type { CorrectionInput, Shift, TimePunch } from '@/api/schema.gen';
+import type { Timecard, TimePunch } from '@/api/schema.gen';
 import type { StatusPillProps } from '@/components/ui/StatusPill';
-import { formatLocalTime, formatTimeRange, getLocalDate, getLocalTime } from '@/utils/localTime';
+import { formatLocalTime, formatTimeRange, formatZoneSuffix } from '@/utils/localTime';
 
 export const CLOCKED_IN_PILL: StatusPillProps = { label: 'Clocked in', icon: 'checkmark-circle', tone: 'success' };
 const APPROVED_PILL: StatusPillProps = { label: 'Approved', icon: 'checkmark-circle', tone: 'success' };
@@ -13,33 +13,20 @@ export function getPunchPill(punch: TimePunch): StatusPillProps {
   return punch.outAt ? { label: 'Pending', icon: 'hourglass', tone: 'primary' } : CLOCKED_IN_PILL;
 }
 
-export function describePunchTimes({ inAt, outAt, date }: TimePunch): string {
-  return outAt ? formatTimeRange(inAt, outAt) : `Since ${formatLocalTime(inAt, date)}`;
-}
-
-export function describeOverlongPunch({ isWithinShift }: TimePunch): string {
-  return isWithinShift
-    ? 'It’s inside the scheduled shift.'
-    : 'It runs outside the scheduled shift, so it needs a closer look.';
+export function describePunchTimes(punch: TimePunch): string {
+  const { inAt, outAt, date, zoneAbbreviation } = punch;
+  if (outAt) return formatTimeRange(inAt, outAt, punch);
+  return `Since ${formatLocalTime(inAt, date)}${formatZoneSuffix(inAt, zoneAbbreviation)}`;
 }
 
 /** Says what the clock recorded for a corrected punch. */
 export function describeOriginalTimes({ originalInAt, originalOutAt, date }: TimePunch): string {
   if (!originalInAt) return 'Added by a correction';
-  if (!originalOutAt) return `Originally ${formatLocalTime(originalInAt, date)}, with no clock-out`;
-  return `Originally ${formatTimeRange(originalInAt, originalOutAt)}`;
+  const ending = originalOutAt ? ` to ${formatLocalTime(originalOutAt, date)}` : ', with no clock-out';
+  return `Originally ${formatLocalTime(originalInAt, date)}${ending}`;
 }
 
-/** Starts from the punch's times, and from the shift's where it has none. */
-export function buildCorrectionValues(shift: Shift, punch?: TimePunch): CorrectionInput {
-  const inAt = punch?.inAt ?? shift.startsAt;
-  const outAt = punch?.outAt ?? shift.endsAt;
-  return {
-    punchId: punch?.id,
-    inDate: getLocalDate(inAt),
-    inTime: getLocalTime(inAt),
-    outDate: getLocalDate(outAt),
-    outTime: getLocalTime(outAt),
-    reason: '',
-  };
+/** Reports whether the shift has a punch or a pending request, which fixes its member, facility and date. */
+export function hasRecordedTime({ punches, requests }: Timecard): boolean {
+  return punches.length > 0 || requests.some(({ state }) => state === 'pending');
 }

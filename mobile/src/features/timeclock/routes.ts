@@ -1,8 +1,8 @@
-import type { CorrectionInput } from '@/api/schema.gen';
 import type { FeatureRoutes } from '@/config/routes';
 import { scopeToOrganization } from '@/features/workspace/scopeToOrganization';
 import type { Period } from '@/utils/periods';
 
+import type { CorrectionDraft } from './correctionForm';
 import { CorrectPunchScreen, RequestCorrectionScreen } from './screens/CorrectionScreens';
 import { MemberTimesheetScreen } from './screens/MemberTimesheetScreen';
 import { PunchHistoryScreen } from './screens/PunchHistoryScreen';
@@ -11,8 +11,8 @@ import { TimesheetsScreen } from './screens/TimesheetsScreen';
 declare global {
   interface RouteParams {
     PunchHistory: undefined;
-    RequestCorrection: { shiftId: string; initialValues: CorrectionInput };
-    CorrectPunch: RouteParams['RequestCorrection'];
+    RequestCorrection: CorrectionDraft;
+    CorrectPunch: CorrectionDraft;
     Timesheets: { period?: Period } | undefined;
     MemberTimesheet: { memberId: string; period?: Period };
   }

@@ -1,19 +1,21 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Shift, TimePunch } from '@/api/schema.gen';
+import type { Shift } from '@/api/schema.gen';
 import { Row } from '@/components/layout/Stack';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { CardHeading, OverlongBanner } from '@/features/timeclock/components/TimeCards';
-import { type TimeclockState, usePunchActions, useServerMinute } from '@/features/timeclock/hooks/useTimeclock';
-import { useIsOnline } from '@/hooks/useIsOnline';
-import { formatDuration, formatLocalTime, MS_PER_MINUTE } from '@/utils/localTime';
+import { CardHeading } from '@/features/timeclock/components/CardHeading';
+import { OverlongBanner } from '@/features/timeclock/components/PunchCard';
+import { type TimeclockState, useServerMinute } from '@/features/timeclock/hooks/useTimeclock';
+import { toCalendarDate } from '@/utils/dates';
+import { formatDuration, formatLocalTime, formatWeekday, MS_PER_MINUTE } from '@/utils/localTime';
+import { joinDetails } from '@/utils/text';
 
-import { describeShiftHours, getShiftPill, getShiftTitle } from '../shiftRules';
+import { ClockButton } from './ClockButton';
+import { describeShiftHours, getLocationName, getShiftPill } from '../shiftRules';
 
 interface ClockCardProps {
   shift: Shift;
@@ -22,52 +24,35 @@ interface ClockCardProps {
 }
 
 /** Clock in for a current or imminent shift, or the running punch with Clock out. All times are the server's. */
-export function ClockCard({ shift, timeclock: { openPunch, clockOffsetMs }, onOpenShift }: ClockCardProps): ReactNode {
+export function ClockCard({ shift, timeclock, onOpenShift }: ClockCardProps): ReactNode {
+  const { openPunch, clockOffsetMs } = timeclock;
   const nowMs = useServerMinute(clockOffsetMs);
-  const isOnline = useIsOnline();
-  const { clockIn, clockOut } = usePunchActions(shift.id);
-  const opensAt = shift.clockInOpensAt ?? shift.startsAt;
-  const hasOpened = nowMs >= Date.parse(opensAt);
-  const minutesUntilStart = (Date.parse(shift.startsAt) - nowMs) / MS_PER_MINUTE;
+  const today = toCalendarDate(new Date(nowMs));
+  const minutesSinceStart = (nowMs - Date.parse(shift.startsAt)) / MS_PER_MINUTE;
 
   return (
     <Card>
       <Touchable onPress={onOpenShift}>
-        <CardHeading title={getShiftTitle(shift)} subtitle={describeShiftHours(shift)} pill={getShiftPill(shift)} />
+        <CardHeading
+          title={joinDetails(shift.date !== today && formatWeekday(shift.date), getLocationName(shift))}
+          subtitle={`${describeShiftHours(shift, 'always')}\n${shift.label}`.trim()}
+          pill={getShiftPill(shift)}
+        />
       </Touchable>
       {openPunch ? (
         <>
-          <RunningPunch shift={shift} punch={openPunch} nowMs={nowMs} />
-          <Button label="Clock out" icon="stop-circle" isLoading={clockOut.isRunning} onPress={clockOut.run} />
+          <Duration
+            minuteCount={Math.max(0, nowMs - Date.parse(openPunch.inAt)) / MS_PER_MINUTE}
+            caption={`since ${formatLocalTime(openPunch.inAt, today)}`}
+          />
+          <ProgressBar label="Shift progress" fraction={minutesSinceStart / shift.minuteCount} />
+          <OverlongBanner punch={openPunch} />
         </>
       ) : (
-        <>
-          {minutesUntilStart > 0 && <Duration minuteCount={minutesUntilStart} caption="until it starts" />}
-          <Button
-            label="Clock in"
-            icon="play-circle"
-            variant={hasOpened ? 'primary' : 'secondary'}
-            isDisabled={!hasOpened || nowMs >= Date.parse(shift.endsAt)}
-            isLoading={clockIn.isRunning}
-            onPress={clockIn.run}
-          />
-          {!hasOpened && <Note text={`Clock-in opens at ${formatLocalTime(opensAt, shift.date)}`} />}
-        </>
+        minutesSinceStart < 0 && <Duration minuteCount={-minutesSinceStart} caption="until it starts" />
       )}
-      {!isOnline && <Note text="The timeclock needs a connection." />}
+      <ClockButton shift={shift} timeclock={timeclock} />
     </Card>
-  );
-}
-
-function RunningPunch({ shift, punch, nowMs }: { shift: Shift; punch: TimePunch; nowMs: number }): ReactNode {
-  const minuteCount = Math.max(0, nowMs - Date.parse(punch.inAt)) / MS_PER_MINUTE;
-  const minutesSinceStart = (nowMs - Date.parse(shift.startsAt)) / MS_PER_MINUTE;
-  return (
-    <>
-      <Duration minuteCount={minuteCount} caption={`since ${formatLocalTime(punch.inAt, shift.date)}`} />
-      <ProgressBar label="Shift progress" fraction={minutesSinceStart / shift.minuteCount} />
-      <OverlongBanner punch={punch} />
-    </>
   );
 }
 
@@ -81,14 +66,6 @@ function Duration({ minuteCount, caption }: { minuteCount: number; caption: stri
         {caption}
       </Text>
     </Row>
-  );
-}
-
-function Note({ text }: { text: string }): ReactNode {
-  return (
-    <Text variant="caption" color="secondaryText" align="center">
-      {text}
-    </Text>
   );
 }
 

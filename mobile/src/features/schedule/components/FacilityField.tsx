@@ -24,7 +24,7 @@ export function FacilityField({
       name="facilityId"
       label="Facility"
       options={isOptional ? [...options, NO_FACILITY_OPTION] : options}
-      hint={facilities.length === 0 ? 'Add facilities under More, then Facilities.' : undefined}
+      hint={facilities.length === 0 ? 'To check credentials, add facilities under More.' : undefined}
       // An override is given for one person at one facility.
       onSelect={() => form.setValue('overrideReason', '')}
     />

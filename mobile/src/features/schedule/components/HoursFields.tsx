@@ -1,19 +1,18 @@
 import type { ReactNode } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 
 import { ChipField } from '@/components/form/ChipField';
-import { Field, FieldRow } from '@/components/form/Field';
+import { FieldRow } from '@/components/form/Field';
 import { TimeField } from '@/components/form/TimeField';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { formatTimeZone } from '@/config/timeZones';
-import { toggleItem, toOptions } from '@/utils/collections';
+import { toOptions } from '@/utils/collections';
 
 import { countMidnights, type ScheduleForm } from '../scheduleForm';
 import { SHIFT_KIND_LABELS } from '../shiftRules';
 
 const END_DAY_LABELS = ['Same day', 'Next day', '2 days later', '3 days later'];
 const END_DAY_OPTION_COUNT = 3;
-const WEEKDAY_OPTIONS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'].map((label, value) => ({ value, label }));
 
 export function HoursFields({ form, timeZone }: { form: ScheduleForm; timeZone: string }): ReactNode {
   const [kind, startTime, endTime, extraDayCount] = useWatch({
@@ -40,19 +39,5 @@ export function HoursFields({ form, timeZone }: { form: ScheduleForm; timeZone: 
       </FieldRow>
       {canSpanDays && <ChipField form={form} name="extraDayCount" label="Ends" options={endDayOptions} isScrollable />}
     </>
-  );
-}
-
-export function WeekdaysField({ form }: { form: ScheduleForm }): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name: 'weekdays' });
-  return (
-    <Field label="Days" error={fieldState.error?.message}>
-      <ChipGroup
-        role="checkbox"
-        options={WEEKDAY_OPTIONS}
-        selectedValues={field.value}
-        onPress={(weekday) => field.onChange(toggleItem(field.value, weekday))}
-      />
-    </Field>
   );
 }

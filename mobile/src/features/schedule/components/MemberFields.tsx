@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
@@ -20,10 +21,13 @@ interface MemberFieldsProps {
   computeLastDate: (values: ScheduleFormValues) => CalendarDate;
   /** Hides the picker, and keeps the eligibility check. */
   isMemberFixed?: boolean;
+  /** Shown while the saved member is not a candidate, as after they left. */
+  savedMemberName?: string;
 }
 
 /** The member picker, with each person's eligibility through the last day, and the override for one who lacks it. */
-export function MemberFields({ form, computeLastDate, isMemberFixed }: MemberFieldsProps): ReactNode {
+export function MemberFields({ form, computeLastDate, isMemberFixed, savedMemberName }: MemberFieldsProps): ReactNode {
+  const navigation = useNavigation();
   const { control } = form;
   const [memberId, selectedFacilityId] = useWatch({ control, name: ['memberId', 'facilityId'] });
   const through = useWatch({ control, compute: computeLastDate });
@@ -46,9 +50,16 @@ export function MemberFields({ form, computeLastDate, isMemberFixed }: MemberFie
           name="memberId"
           label="Person"
           options={options}
-          placeholder={candidates || error ? undefined : 'Loading…'}
-          hint={candidates?.length === 0 ? 'Invite people from the roster first.' : undefined}
+          placeholder={savedMemberName ?? (candidates || error ? undefined : 'Loading…')}
           onSelect={() => form.setValue('overrideReason', '')}
+        />
+      )}
+      {!isMemberFixed && candidates?.length === 0 && (
+        <Banner
+          tone="primary"
+          icon="person-add"
+          message="You can schedule people once they accept your invitation."
+          action={{ label: 'Invite', onPress: () => navigation.navigate('InviteMembers') }}
         />
       )}
       {error ? (
@@ -78,17 +89,11 @@ export function MemberFields({ form, computeLastDate, isMemberFixed }: MemberFie
 }
 
 function buildOption(candidate: ShiftCandidate, hasFacility: boolean): Option {
-  const { id: value, name: label, isEligible, eligibleUntil, gapTitles } = candidate;
-  const profession = candidate.profession && PROFESSION_LABELS[candidate.profession];
-  if (!hasFacility) return { value, label, icon: 'person', description: profession };
+  const { id: value, name, profession, isEligible, eligibleUntil, gapTitles } = candidate;
+  const label = joinDetails(name, profession && PROFESSION_LABELS[profession]);
+  if (!hasFacility) return { value, label, icon: 'person' };
   if (!isEligible)
-    return {
-      value,
-      label,
-      icon: 'alert-circle',
-      tone: 'danger',
-      description: joinDetails(profession, `Not ready: ${gapTitles.join(', ')}`),
-    };
-  const readiness = eligibleUntil ? `Ready through ${formatDate(eligibleUntil)}` : 'Ready';
-  return { value, label, icon: 'shield-checkmark', tone: 'success', description: joinDetails(profession, readiness) };
+    return { value, label, icon: 'alert-circle', tone: 'danger', description: `Not ready: ${gapTitles.join(', ')}` };
+  const description = eligibleUntil ? `Ready through ${formatDate(eligibleUntil)}` : 'Ready';
+  return { value, label, icon: 'shield-checkmark', tone: 'success', description };
 }

@@ -6,13 +6,14 @@ import { PendingContent } from '@/components/feedback/LoadedContent';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
-import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
+import { useHasTimesheets } from '@/features/timeclock/hooks/useTimesheets';
 import { useToday } from '@/hooks/useToday';
 import { combineLoadables } from '@/utils/loadable';
 import { addCalendarDays, DAYS_PER_WEEK } from '@/utils/periods';
 
-import { AssignmentRow, ShiftRow } from './Rows';
+import { AssignmentRow } from './AssignmentRow';
 import { RowSection } from './RowSection';
+import { ShiftRow } from './ShiftRow';
 import { useAssignments, useAssignmentTerms } from '../hooks/useAssignments';
 import { useShifts } from '../hooks/useShifts';
 
@@ -21,7 +22,7 @@ export function MemberSchedule({ member: { id: memberId, name, status } }: { mem
   const navigation = useNavigation();
   const today = useToday();
   const terms = useAssignmentTerms();
-  const hasTimeclock = useWorkspace().kind !== 'program';
+  const hasTimesheets = useHasTimesheets();
   const query = combineLoadables(
     useShifts({ from: today, to: addCalendarDays(today, DAYS_PER_WEEK - 1), memberId }),
     useAssignments({ memberId }),
@@ -59,7 +60,7 @@ export function MemberSchedule({ member: { id: memberId, name, status } }: { mem
             <AssignmentRow
               key={assignment.id}
               assignment={assignment}
-              onPress={() => navigation.navigate('AssignmentForm', { assignment })}
+              onPress={() => navigation.navigate('AssignmentDetail', { assignmentId: assignment.id, memberId })}
             />
           ))}
           {isActive && (
@@ -71,7 +72,7 @@ export function MemberSchedule({ member: { id: memberId, name, status } }: { mem
           )}
         </RowSection>
       )}
-      {hasTimeclock && (
+      {hasTimesheets && (
         <RowGroup>
           <ListRow
             icon="stopwatch"

@@ -4,35 +4,46 @@ import type { ReactNode } from 'react';
 import type { Shift } from '@/api/schema.gen';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { ListRow } from '@/components/ui/ListRow';
-import type { CalendarDate } from '@/utils/dates';
+import { type CalendarDate, formatMonthAndDay } from '@/utils/dates';
 import { formatDay } from '@/utils/localTime';
 
-import { ShiftRow } from './Rows';
 import { RowSection } from './RowSection';
+import { ShiftRow } from './ShiftRow';
 
 interface OwnWeekProps {
   shifts: Shift[];
   /** The shifts that already have a ClockCard. */
   clockShifts: Shift[];
+  /** The first shift of a later week, which is shown when this week has no later one. */
+  nextShift: Shift | undefined;
   selectedDate: CalendarDate;
   isToday: boolean;
   onShowToday: () => void;
 }
 
 /** A member's shifts around the selected day. Earlier shifts with punches are left to the timesheet. */
-export function OwnWeek({ shifts, clockShifts, selectedDate, isToday, onShowToday }: OwnWeekProps): ReactNode {
+export function OwnWeek({
+  shifts,
+  clockShifts,
+  nextShift,
+  selectedDate,
+  isToday,
+  onShowToday,
+}: OwnWeekProps): ReactNode {
   const navigation = useNavigation();
-  const listed = shifts.filter(({ id }) => !clockShifts.some((shift) => shift.id === id));
+  const hasClockCard = ({ id }: Shift): boolean => clockShifts.some((shift) => shift.id === id);
+  const listed = shifts.filter((shift) => !hasClockCard(shift));
   const onSelectedDay = listed.filter(({ date }) => date === selectedDate);
   const hasClockShift = clockShifts.some(({ date }) => (isToday ? date <= selectedDate : date === selectedDate));
   const todayAction = isToday ? undefined : { label: 'Go to today', onPress: onShowToday };
-  const sections = [
-    { title: 'Later this week', items: listed.filter(({ date }) => date > selectedDate) },
-    {
-      title: 'Earlier this week',
-      items: listed.filter(({ date, attendance }) => date < selectedDate && attendance !== 'clocked_out'),
-    },
-  ];
+  const later = listed.filter(({ date }) => date > selectedDate);
+  const earlier = listed.filter(({ date, attendance }) => date < selectedDate && attendance !== 'clocked_out');
+  const hasLaterShift = shifts.some(({ date, state }) => date > selectedDate && state !== 'cancelled');
+  const nextShiftSection = nextShift && !hasLaterShift && !hasClockCard(nextShift) && (
+    <RowSection title="Next shift" summary={formatMonthAndDay(nextShift.date)}>
+      {renderRow(nextShift)}
+    </RowSection>
+  );
 
   function renderRow(shift: Shift): ReactNode {
     return (
@@ -42,12 +53,15 @@ export function OwnWeek({ shifts, clockShifts, selectedDate, isToday, onShowToda
 
   if (shifts.length === 0 && clockShifts.length === 0) {
     return (
-      <EmptyState
-        icon="calendar"
-        title="No shifts this week"
-        message="When an organization you belong to schedules you, the shift shows up here and we let you know."
-        action={todayAction && { ...todayAction, variant: 'secondary' }}
-      />
+      <>
+        <EmptyState
+          icon="calendar"
+          title="No shifts this week"
+          message="When an organization you belong to schedules you, the shift shows up here and we let you know."
+          action={todayAction && { ...todayAction, variant: 'secondary' }}
+        />
+        {nextShiftSection}
+      </>
     );
   }
   return (
@@ -61,14 +75,9 @@ export function OwnWeek({ shifts, clockShifts, selectedDate, isToday, onShowToda
           )}
         </RowSection>
       )}
-      {sections.map(
-        ({ title, items }) =>
-          items.length > 0 && (
-            <RowSection key={title} title={title}>
-              {items.map(renderRow)}
-            </RowSection>
-          ),
-      )}
+      {later.length > 0 && <RowSection title="Later this week">{later.map(renderRow)}</RowSection>}
+      {nextShiftSection}
+      {earlier.length > 0 && <RowSection title="Earlier this week">{earlier.map(renderRow)}</RowSection>}
     </>
   );
 }

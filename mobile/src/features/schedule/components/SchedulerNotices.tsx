@@ -14,7 +14,7 @@ import { selectByAttendance } from '../shiftRules';
 /** Today's attendance in one row, which opens the Today view. */
 export function AttendanceSummary(): ReactNode {
   const navigation = useNavigation();
-  const { data: shifts } = useAttendance();
+  const shifts = useAttendance().data?.shifts;
   const lateCount = selectByAttendance(shifts ?? [], 'late').length;
   return (
     <RowGroup>

@@ -14,7 +14,7 @@ import { formatDay } from '@/utils/localTime';
 import { useCancelShift } from '../hooks/useShifts';
 
 /** The footer from which an admin edits or cancels a shift. */
-export function ShiftActions({ shift, canCancel }: { shift: Shift; canCancel: boolean }): ReactNode {
+export function ShiftActions({ shift, hasRecordedTime }: { shift: Shift; hasRecordedTime: boolean }): ReactNode {
   const navigation = useNavigation();
   const cancelShift = useCancelShift(shift.id);
   const confirm = useConfirm();
@@ -37,7 +37,7 @@ export function ShiftActions({ shift, canCancel }: { shift: Shift; canCancel: bo
 
   return (
     <Footer>
-      {canCancel && (
+      {!hasRecordedTime && (
         <Button
           isFlexible
           variant="danger"
@@ -48,9 +48,9 @@ export function ShiftActions({ shift, canCancel }: { shift: Shift; canCancel: bo
       )}
       <Button
         isFlexible
-        variant={canCancel ? 'primary' : 'secondary'}
+        variant={hasRecordedTime ? 'secondary' : 'primary'}
         label="Edit shift"
-        onPress={() => navigation.navigate('ShiftForm', { shift })}
+        onPress={() => navigation.navigate('ShiftForm', { shift, hasRecordedTime })}
       />
       {scopeSheet.isOpen && (
         <ActionSheet

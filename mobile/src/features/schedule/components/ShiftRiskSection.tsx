@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/feedback/Banner';
 
-import { ShiftRiskRow } from './Rows';
 import { RowSection } from './RowSection';
+import { ShiftRiskRow } from './ShiftRiskRow';
 import { useShiftRisks } from '../hooks/useShifts';
 
 const MAX_SHOWN_COUNT = 3;

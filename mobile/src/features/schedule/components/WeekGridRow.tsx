@@ -8,13 +8,12 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/useTheme';
-import { sumBy } from '@/utils/aggregates';
 import type { CalendarDate } from '@/utils/dates';
-import { formatWeekday, formatWholeHours } from '@/utils/localTime';
+import { formatWeekday } from '@/utils/localTime';
 import { listDates, type Period } from '@/utils/periods';
-import { formatCount, joinDetails } from '@/utils/text';
+import { joinDetails } from '@/utils/text';
 
-import { isAtRisk, SHIFT_KIND_ICONS } from '../shiftRules';
+import { describeShiftTotal, isAtRisk, SHIFT_KIND_ICONS } from '../shiftRules';
 import type { WeekRow } from '../weekRows';
 
 interface WeekGridRowProps {
@@ -27,13 +26,11 @@ interface WeekGridRowProps {
 
 /** One facility's or member's week, with a cell for each day. */
 export function WeekGridRow({ row: { name, shifts }, week, showsCounts, onPress }: WeekGridRowProps): ReactNode {
-  const total = joinDetails(
-    formatCount(shifts.length, 'shift'),
-    formatWholeHours(sumBy(shifts, (shift) => shift.minuteCount)),
-  );
+  const total = describeShiftTotal(shifts);
+  const weekdays = [...new Set(shifts.map(({ date }) => formatWeekday(date)))].join(', ');
   return (
     <Touchable
-      aria-label={joinDetails(name, total, shifts.some(isAtRisk) && 'At risk')}
+      aria-label={joinDetails(name, total, weekdays, shifts.some(isAtRisk) && 'At risk')}
       style={styles.row}
       onPress={onPress}
     >

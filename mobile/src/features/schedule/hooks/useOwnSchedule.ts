@@ -5,11 +5,15 @@ import { fetchAllPages } from '@/api/paging';
 import type { CalendarFeed, CreatedCalendarFeed, FacilityAssignment, Shift, ShiftRisk } from '@/api/schema.gen';
 import { useApi } from '@/contexts/RuntimeContext';
 import type { Loadable } from '@/utils/loadable';
-import type { Period } from '@/utils/periods';
+import { addCalendarDays, type Period } from '@/utils/periods';
+
+const NEXT_SHIFT_SEARCH_DAYS = 90;
 
 export interface OwnSchedule {
   /** The shifts of the requested week. Risks and assignments are not limited to it. */
   shifts: Shift[];
+  /** The first shift after that week that is still to be worked. */
+  nextShift: Shift | undefined;
   risks: ShiftRisk[];
   assignments: FacilityAssignment[];
 }
@@ -24,22 +28,19 @@ export function useOwnSchedule(week: Period): Loadable<OwnSchedule> {
   return useQuery({
     queryKey: ['schedule', week],
     async queryFn() {
+      const period = { from: week.from, to: addCalendarDays(week.to, NEXT_SHIFT_SEARCH_DAYS) };
       const [shifts, risks, assignments] = await Promise.all([
-        fetchAllPages((page) => api.GET('/shifts', { params: { query: { ...page, ...week } } })),
+        fetchAllPages((page) => api.GET('/shifts', { params: { query: { ...page, ...period } } })),
         readBody(api.GET('/shift-risks')),
         readBody(api.GET('/assignments')),
       ]);
-      return { shifts, risks: risks.items, assignments: assignments.items };
+      return {
+        shifts: shifts.filter(({ date }) => date <= week.to),
+        nextShift: shifts.find(({ date, state }) => date > week.to && state === 'scheduled'),
+        risks: risks.items,
+        assignments: assignments.items,
+      };
     },
-    staleTime: 0,
-  });
-}
-
-export function useShift(id: string): Loadable<Shift> {
-  const api = useApi();
-  return useQuery({
-    queryKey: ['shifts', id],
-    queryFn: () => readBody(api.GET('/shifts/{id}', { params: { path: { id } } })),
     staleTime: 0,
   });
 }

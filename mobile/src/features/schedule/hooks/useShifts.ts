@@ -34,15 +34,31 @@ export function useShifts(selection: Period & { facilityId?: string; memberId?: 
   });
 }
 
-/** Returns today's shifts, and keeps them current while the screen is in front. */
-export function useAttendance(): Loadable<Shift[]> {
+/** Returns a shift to its member or to an admin. */
+export function useShift(id: string): Loadable<Shift> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['shifts', id],
+    queryFn: () => readBody(api.GET('/shifts/{id}', { params: { path: { id } } })),
+    staleTime: 0,
+  });
+}
+
+/** Returns the organization's current date with its shifts, and polls while the screen is focused. */
+export function useAttendance(): Loadable<{ date: CalendarDate; shifts: Shift[] }> {
   const api = useApi();
   const { id } = useOrganization();
   return useQuery({
     queryKey: ['organizations', id, 'attendance'],
-    queryFn: () =>
-      fetchAllPages((query) => api.GET('/organizations/{id}/attendance', { params: { path: { id }, query } })),
-    select: sortShifts,
+    async queryFn() {
+      let date = '';
+      const shifts = await fetchAllPages(async (query) => {
+        const page = await readBody(api.GET('/organizations/{id}/attendance', { params: { path: { id }, query } }));
+        date = page.date;
+        return { data: page };
+      });
+      return { date, shifts: sortShifts(shifts) };
+    },
     refetchInterval: useIsFocused() && MS_PER_MINUTE,
   });
 }

@@ -15,7 +15,7 @@ import { useToday } from '@/hooks/useToday';
 import { groupBy } from '@/utils/aggregates';
 import { matchesSearch } from '@/utils/text';
 
-import { AssignmentRow } from '../components/Rows';
+import { AssignmentRow } from '../components/AssignmentRow';
 import { useAssignments, useAssignmentTerms } from '../hooks/useAssignments';
 
 const SCOPE_OPTIONS = [
@@ -48,7 +48,7 @@ export function AssignmentsScreen({ navigation }: ScreenProps<'Assignments'>): R
     return (
       <EmptyState
         icon="business"
-        title={`No ${terms.noun}s yet`}
+        title={`No current ${terms.noun}s`}
         message="Place someone at a facility for a range of dates. We check their credentials through the last day."
         action={{ ...addAction, icon: 'add' }}
       />
@@ -86,7 +86,9 @@ export function AssignmentsScreen({ navigation }: ScreenProps<'Assignments'>): R
           <AssignmentRow
             showsMember
             assignment={assignment}
-            onPress={() => navigation.navigate('AssignmentForm', { assignment })}
+            onPress={() =>
+              navigation.navigate('AssignmentDetail', { assignmentId: assignment.id, memberId: assignment.memberId })
+            }
           />
         )}
         emptyState={renderEmptyState()}

@@ -8,13 +8,12 @@ import { Header } from '@/components/layout/Header';
 import { HeaderStats } from '@/components/layout/HeaderStats';
 import { Screen } from '@/components/layout/Screen';
 import type { ScreenProps } from '@/config/routes';
-import { useToday } from '@/hooks/useToday';
 import { toOptions } from '@/utils/collections';
 import { formatMonthAndDay } from '@/utils/dates';
 import { formatDay } from '@/utils/localTime';
 import { joinDetails } from '@/utils/text';
 
-import { MemberShiftRow } from '../components/Rows';
+import { MemberShiftRow } from '../components/ShiftRow';
 import { useAttendance } from '../hooks/useShifts';
 import { describeLateness, selectByAttendance } from '../shiftRules';
 
@@ -27,9 +26,8 @@ const GROUP_TITLES: Record<Attendance, string> = {
 };
 
 export function AttendanceScreen({ navigation }: ScreenProps<'Attendance'>): ReactNode {
-  const today = useToday();
   const query = useAttendance();
-  const shifts = query.data ?? [];
+  const shifts = query.data?.shifts ?? [];
   const stats = [
     { label: 'Scheduled', value: shifts.length },
     { label: 'Clocked in', value: selectByAttendance(shifts, 'clocked_in').length },
@@ -39,13 +37,13 @@ export function AttendanceScreen({ navigation }: ScreenProps<'Attendance'>): Rea
   return (
     <Screen
       header={
-        <Header eyebrow={formatDay(today)} title="Today">
+        <Header eyebrow={query.data && formatDay(query.data.date)} title="Today">
           {query.data && <HeaderStats stats={stats} />}
         </Header>
       }
     >
       <LoadedContent query={query}>
-        {() => (
+        {({ date }) => (
           <GroupedList
             onRefresh={query.refetch}
             groups={toOptions(GROUP_TITLES).map(({ value, label }) => ({
@@ -55,9 +53,12 @@ export function AttendanceScreen({ navigation }: ScreenProps<'Attendance'>): Rea
             renderRow={(shift) => (
               <MemberShiftRow
                 shift={shift}
+                // The group's title already gives the status.
+                trailing={undefined}
                 details={joinDetails(
                   shift.facilityName,
-                  shift.date < today && `Since ${formatMonthAndDay(shift.date)}`,
+                  shift.label,
+                  shift.date < date && `Since ${formatMonthAndDay(shift.date)}`,
                   describeLateness(shift),
                 )}
               />
@@ -67,7 +68,11 @@ export function AttendanceScreen({ navigation }: ScreenProps<'Attendance'>): Rea
                 icon="pulse"
                 title="Nobody is scheduled today"
                 message="Once there are shifts, you’ll see who’s in and who’s late."
-                action={{ label: 'Add a shift', icon: 'add', onPress: () => navigation.navigate('ShiftForm', {}) }}
+                action={{
+                  label: 'Add a shift',
+                  icon: 'add',
+                  onPress: () => navigation.navigate('ShiftForm', { date }),
+                }}
               />
             }
           />

@@ -13,7 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { CardHeading } from '@/features/timeclock/components/TimeCards';
+import { CardHeading } from '@/features/timeclock/components/CardHeading';
 import { useAction } from '@/hooks/useAction';
 import { useCopyText } from '@/hooks/useCopyText';
 import { formatDate } from '@/utils/dates';

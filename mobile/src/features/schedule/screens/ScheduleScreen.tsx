@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import { Banner } from '@/components/feedback/Banner';
 import { PendingContent } from '@/components/feedback/LoadedContent';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
@@ -11,22 +10,21 @@ import type { ScreenProps } from '@/config/routes';
 import { PunchRow } from '@/features/timeclock/components/PunchRow';
 import { useOwnPunches } from '@/features/timeclock/hooks/usePunches';
 import { useTimeclock } from '@/features/timeclock/hooks/useTimeclock';
-import { useOpenPath } from '@/hooks/useOpenPath';
 import { useToday } from '@/hooks/useToday';
 import { type CalendarDate, toCalendarDate } from '@/utils/dates';
 import { combineLoadables } from '@/utils/loadable';
 import { getWeek, isSamePeriod } from '@/utils/periods';
 
+import { AssignmentRow } from '../components/AssignmentRow';
 import { ClockCard } from '../components/ClockCard';
 import { OwnWeek } from '../components/OwnWeek';
-import { AssignmentRow } from '../components/Rows';
+import { OwnRiskBanner } from '../components/RiskNotices';
 import { RowSection } from '../components/RowSection';
 import { WeekHeader } from '../components/WeekHeader';
 import { useOwnSchedule } from '../hooks/useOwnSchedule';
 import { describeRisk } from '../shiftRules';
 
 export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>): ReactNode {
-  const openPath = useOpenPath();
   const timeclockQuery = useTimeclock();
   const timeclock = timeclockQuery.data;
   const deviceDate = useToday();
@@ -63,21 +61,16 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>): 
         {schedule && timeclock ? (
           <>
             {schedule.risks.map((risk) => (
-              <Banner
+              <OwnRiskBanner
                 key={risk.firstShift.id}
-                tone="danger"
                 title={`At risk: ${describeRisk(risk)}.`}
-                message={`Needs ${risk.firstShift.riskReasons.join(', ')}.`}
-                action={{
-                  label: 'Fix',
-                  accessibilityLabel: 'See requirements',
-                  onPress: () => openPath('/requirements'),
-                }}
+                reasons={risk.firstShift.riskReasons}
               />
             ))}
             <OwnWeek
               shifts={schedule.shifts}
               clockShifts={clockShifts}
+              nextShift={week.to >= today ? schedule.nextShift : undefined}
               selectedDate={selectedDate}
               isToday={selectedDate === today}
               onShowToday={() => selectDate(today)}

@@ -1,6 +1,5 @@
 import { type ReactNode, useState } from 'react';
 
-import { HeaderMenu } from '@/components/feedback/ActionSheet';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { PendingContent } from '@/components/feedback/LoadedContent';
@@ -17,13 +16,13 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { useToday } from '@/hooks/useToday';
 import { toOptions } from '@/utils/collections';
 import { formatDay } from '@/utils/localTime';
-import { addCalendarDays, getWeek, isSamePeriod } from '@/utils/periods';
+import { getWeek, isSamePeriod } from '@/utils/periods';
 import { joinDetails } from '@/utils/text';
 
-import { CopyWeekSheet } from '../components/CopyWeekSheet';
-import { MemberShiftRow } from '../components/Rows';
+import { SchedulerMenu } from '../components/SchedulerMenu';
 import { AttendanceSummary, ShiftRiskBanner } from '../components/SchedulerNotices';
 import { ShiftFilterSheet } from '../components/ShiftFilterSheet';
+import { MemberShiftRow } from '../components/ShiftRow';
 import { WeekGridRow } from '../components/WeekGridRow';
 import { WeekHeader } from '../components/WeekHeader';
 import { useShifts } from '../hooks/useShifts';
@@ -39,7 +38,6 @@ export function SchedulerScreen({ navigation }: ScreenProps<'Scheduler'>): React
   const [view, setView] = useState<keyof typeof VIEW_LABELS>('day');
   const [filter, setFilter] = useState<ShiftFilter>({});
   const filterSheet = useDisclosure();
-  const copySheet = useDisclosure();
   const week = getWeek(date);
   const query = useShifts({ ...week, facilityId: filter.facilityId });
   const shifts = filterShifts(query.data ?? [], filter);
@@ -66,17 +64,7 @@ export function SchedulerScreen({ navigation }: ScreenProps<'Scheduler'>): React
     });
   }
 
-  const menu = (
-    <HeaderMenu
-      title="Schedule"
-      actions={[
-        date !== today && { icon: 'today', title: 'Go to today', onPress: () => setDate(today) },
-        { icon: 'copy', title: 'Copy this week', onPress: copySheet.open },
-        hasTimeclock && { icon: 'stopwatch', title: 'Timesheets', onPress: () => navigation.navigate('Timesheets') },
-        hasTimeclock && { icon: 'briefcase', title: 'Assignments', onPress: () => navigation.navigate('Assignments') },
-      ]}
-    />
-  );
+  const menu = <SchedulerMenu date={date} hasShifts={shifts.length > 0} facility={facility} onSelectDate={setDate} />;
   const listProps = {
     hasFloatingButton: true,
     onRefresh: query.refetch,
@@ -105,7 +93,7 @@ export function SchedulerScreen({ navigation }: ScreenProps<'Scheduler'>): React
         icon="calendar"
         title={filterText ? 'No matching shifts' : 'Nobody is scheduled'}
         message={
-          view === 'day' ? `Add a shift for ${formatDay(date)}.` : 'Add a shift, or go to an earlier week and copy it.'
+          view === 'day' ? `Add a shift for ${formatDay(date)}.` : 'Add a shift, or copy the week before from the menu.'
         }
         action={{ label: 'Add a shift', icon: 'add', onPress: addShift }}
       />
@@ -140,14 +128,6 @@ export function SchedulerScreen({ navigation }: ScreenProps<'Scheduler'>): React
       {rows.length > 0 && <FloatingButton label="New shift" onPress={addShift} />}
       {filterSheet.isOpen && (
         <ShiftFilterSheet facilities={facilities} filter={filter} onApply={setFilter} onClose={filterSheet.close} />
-      )}
-      {copySheet.isOpen && (
-        <CopyWeekSheet
-          week={week}
-          facility={facility}
-          onCopied={(dayOffset) => setDate(addCalendarDays(date, dayOffset))}
-          onClose={copySheet.close}
-        />
       )}
     </Screen>
   );

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
+import type { Facility } from '@/api/schema.gen';
 import { LoadedContent } from '@/components/feedback/LoadedContent';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { DateField } from '@/components/form/DateField';
-import { FieldRow } from '@/components/form/Field';
+import { FieldMessage, FieldRow } from '@/components/form/Field';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
@@ -14,26 +15,49 @@ import type { ScreenProps } from '@/config/routes';
 import { useFacilities } from '@/features/organization/hooks/useFacilities';
 import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
 import { useToday } from '@/hooks/useToday';
-import { formatCount } from '@/utils/text';
+import { formatDay } from '@/utils/localTime';
+import { formatCount, joinDetails } from '@/utils/text';
 
 import { FacilityField } from '../components/FacilityField';
-import { HoursFields, WeekdaysField } from '../components/HoursFields';
+import { FixedMemberRow } from '../components/FixedMemberRow';
+import { HoursFields } from '../components/HoursFields';
 import { MemberFields } from '../components/MemberFields';
+import { WeekdaysField } from '../components/WeekdaysField';
 import { useSaveShifts } from '../hooks/useShifts';
 import {
   buildDefaultValues,
   buildShiftSeriesInput,
   computeLastShiftDate,
   convertShiftToValues,
+  getDefaultFacilityId,
   type ScheduleFormValues,
   shiftSchema,
 } from '../scheduleForm';
 
-export function ShiftFormScreen({ navigation, route }: ScreenProps<'ShiftForm'>): ReactNode {
+export function ShiftFormScreen(props: ScreenProps<'ShiftForm'>): ReactNode {
+  const title = props.route.params.shift ? 'Edit shift' : 'New shift';
+  return (
+    <LoadedContent query={useFacilities()} fallbackHeader={<Header title={title} isModal />}>
+      {(facilities) => <ShiftForm {...props} title={title} facilities={facilities} />}
+    </LoadedContent>
+  );
+}
+
+function ShiftForm({
+  navigation,
+  route,
+  title,
+  facilities,
+}: ScreenProps<'ShiftForm'> & { title: string; facilities: Facility[] }): ReactNode {
   const today = useToday();
-  const { shift, date = today, memberId, facilityId } = route.params;
+  const {
+    shift,
+    hasRecordedTime,
+    date = today,
+    memberId,
+    facilityId = getDefaultFacilityId(facilities),
+  } = route.params;
   const organization = useOrganization();
-  const facilitiesQuery = useFacilities();
   const saveShifts = useSaveShifts(shift?.id);
   const showToast = useToast();
   const form = useZodForm(
@@ -41,8 +65,7 @@ export function ShiftFormScreen({ navigation, route }: ScreenProps<'ShiftForm'>)
     shift ? convertShiftToValues(shift) : buildDefaultValues(date, memberId, facilityId),
   );
   const [selectedFacilityId, isRepeating] = useWatch({ control: form.control, name: ['facilityId', 'isRepeating'] });
-  const { timeZone } = facilitiesQuery.data?.find(({ id }) => id === selectedFacilityId) ?? organization;
-  const title = shift ? 'Edit shift' : 'New shift';
+  const { timeZone } = facilities.find(({ id }) => id === selectedFacilityId) ?? organization;
 
   async function submitForm(values: ScheduleFormValues): Promise<void> {
     const savedCount = await saveShifts(buildShiftSeriesInput(values));
@@ -51,25 +74,33 @@ export function ShiftFormScreen({ navigation, route }: ScreenProps<'ShiftForm'>)
   }
 
   return (
-    <LoadedContent query={facilitiesQuery} fallbackHeader={<Header title={title} isModal />}>
-      {(facilities) => (
-        <FormScreen form={form} title={title} submitLabel={shift ? 'Save shift' : 'Schedule'} onSubmit={submitForm}>
-          <FacilityField form={form} facilities={facilities} isOptional />
-          <FieldRow>
-            <DateField form={form} name="date" label={isRepeating ? 'First day' : 'Date'} />
-            <TextField form={form} name="label" label="Room or service" placeholder="Optional" maxLength={60} />
-          </FieldRow>
-          <HoursFields form={form} timeZone={timeZone} />
-          {!shift && <SwitchField form={form} name="isRepeating" label="Repeat weekly" />}
-          {isRepeating && (
-            <>
-              <WeekdaysField form={form} />
-              <DateField form={form} name="until" label="Last day" />
-            </>
-          )}
-          <MemberFields form={form} computeLastDate={computeLastShiftDate} />
-        </FormScreen>
+    <FormScreen form={form} title={title} submitLabel={shift ? 'Save shift' : 'Schedule'} onSubmit={submitForm}>
+      {shift && hasRecordedTime ? (
+        <>
+          <FixedMemberRow name={shift.memberName} details={joinDetails(formatDay(shift.date), shift.facilityName)} />
+          <FieldMessage hint="This shift has recorded time, so its person, facility and day stay." />
+        </>
+      ) : (
+        <FacilityField form={form} facilities={facilities} isOptional />
       )}
-    </LoadedContent>
+      <FieldRow>
+        {!hasRecordedTime && <DateField form={form} name="date" label={isRepeating ? 'First day' : 'Date'} />}
+        <TextField form={form} name="label" label="Room or service" placeholder="Optional" maxLength={60} />
+      </FieldRow>
+      <HoursFields form={form} timeZone={timeZone} />
+      {!shift && <SwitchField form={form} name="isRepeating" label="Repeat weekly" />}
+      {isRepeating && (
+        <>
+          <WeekdaysField form={form} />
+          <DateField form={form} name="until" label="Last day" />
+        </>
+      )}
+      <MemberFields
+        form={form}
+        computeLastDate={computeLastShiftDate}
+        isMemberFixed={hasRecordedTime}
+        savedMemberName={shift?.memberName}
+      />
+    </FormScreen>
   );
 }

@@ -6,7 +6,7 @@ import { GroupedList } from '@/components/layout/GroupedList';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 
-import { ShiftRiskRow } from '../components/Rows';
+import { ShiftRiskRow } from '../components/ShiftRiskRow';
 import { useShiftRisks } from '../hooks/useShifts';
 
 export function ShiftRisksScreen(): ReactNode {

@@ -14,7 +14,7 @@ import { formatDay, formatDuration } from '@/utils/localTime';
 import { addCalendarDays, DAYS_PER_WEEK, formatPeriod, getWeek } from '@/utils/periods';
 import { formatCount } from '@/utils/text';
 
-import { MemberShiftRow, ShiftRow } from '../components/Rows';
+import { MemberShiftRow, ShiftRow } from '../components/ShiftRow';
 import { useShifts } from '../hooks/useShifts';
 import { filterShifts, toFacilityId } from '../weekRows';
 

@@ -9,24 +9,27 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { useAction } from '@/hooks/useAction';
 
+import { PunchCard } from './PunchCard';
 import { RequestReview } from './RequestReview';
-import { PunchCard } from './TimeCards';
+import { buildCorrectionDraft } from '../correctionForm';
 import { useApprovePunch } from '../hooks/useTimesheets';
-import { buildCorrectionValues } from '../punchRules';
 
 /** The punches and pending requests of one shift, with an admin's actions. */
 export function ManagedTimecard({ shift, timecard }: { shift: Shift; timecard: Timecard }): ReactNode {
   const navigation = useNavigation();
 
   function openCorrectionForm(punch?: TimePunch): void {
-    navigation.navigate('CorrectPunch', { shiftId: shift.id, initialValues: buildCorrectionValues(shift, punch) });
+    navigation.navigate('CorrectPunch', buildCorrectionDraft(shift, timecard, punch));
   }
 
   return (
     <>
       <SectionHeader title="Recorded time" />
       {timecard.requests.map(
-        (request) => request.state === 'pending' && <RequestReview key={request.id} request={request} />,
+        (request) =>
+          request.state === 'pending' && (
+            <RequestReview key={request.id} request={request} punches={timecard.punches} />
+          ),
       )}
       {timecard.punches.map((punch) => (
         <PunchCard key={punch.id} punch={punch}>
@@ -38,8 +41,8 @@ export function ManagedTimecard({ shift, timecard }: { shift: Shift; timecard: T
         <ListRow
           icon="stopwatch"
           title="Add a missed punch"
-          subtitle="For time off the clock"
-          onPress={openCorrectionForm}
+          subtitle="For time worked without clocking in"
+          onPress={() => openCorrectionForm()}
         />
       </RowGroup>
     </>

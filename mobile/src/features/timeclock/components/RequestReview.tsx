@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 
-import type { CorrectionRequest } from '@/api/schema.gen';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { FormSheet } from '@/components/form/FormSheet';
 import { TextField } from '@/components/form/TextField';
@@ -11,12 +10,12 @@ import { Button } from '@/components/ui/Button';
 import { useAction } from '@/hooks/useAction';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
-import { RequestCard } from './TimeCards';
+import { RequestCard, type RequestCardProps } from './RequestCard';
 import { useDecideCorrection } from '../hooks/useTimesheets';
 
 const declineSchema = z.object({ note: z.string().trim().min(1, 'Say why you’re declining it.') });
 
-export function RequestReview({ request }: { request: CorrectionRequest }): ReactNode {
+export function RequestReview({ request, punches }: RequestCardProps): ReactNode {
   const decideCorrection = useDecideCorrection(request.id);
   const showToast = useToast();
   const declineSheet = useDisclosure();
@@ -32,7 +31,7 @@ export function RequestReview({ request }: { request: CorrectionRequest }): Reac
   }
 
   return (
-    <RequestCard request={request}>
+    <RequestCard request={request} punches={punches}>
       <Row canWrap>
         <Button isFlexible isCompact variant="danger" label="Decline" onPress={declineSheet.open} />
         <Button isFlexible isCompact label="Accept" isLoading={acceptance.isRunning} onPress={acceptance.run} />

@@ -48,6 +48,13 @@ export function useTimesheetBacklog(): Loadable<TimesheetBacklog> {
   });
 }
 
+/** A program has timesheets only for the hours recorded while it had another type. */
+export function useHasTimesheets(): boolean {
+  const { type } = useOrganization();
+  const { data: backlog } = useTimesheetBacklog();
+  return type !== 'program' || (backlog !== undefined && (backlog.hasPunches || backlog.memberCount > 0));
+}
+
 export function useApproveTimesheets(): (input: TimesheetApprovalInput) => Promise<TimesheetApprovalResult> {
   const api = useApi();
   const params = { path: { id: useOrganization().id } };

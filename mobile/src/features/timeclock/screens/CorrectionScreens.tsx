@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { z } from 'zod';
+import { useWatch } from 'react-hook-form';
 
 import type { CorrectionInput } from '@/api/schema.gen';
 import { Banner } from '@/components/feedback/Banner';
@@ -8,29 +8,24 @@ import { useToast } from '@/components/feedback/ToastProvider';
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/Field';
 import { FormScreen } from '@/components/form/FormScreen';
+import { SwitchField } from '@/components/form/SwitchField';
 import { TextField } from '@/components/form/TextField';
 import { TimeField } from '@/components/form/TimeField';
 import { useZodForm } from '@/components/form/useZodForm';
 import type { ScreenProps } from '@/config/routes';
+import { formatTimeZone } from '@/config/timeZones';
+import { formatTimeOfDay } from '@/utils/localTime';
 
+import { type CorrectionDraft, correctionSchema, isRepeatedTime } from '../correctionForm';
 import { useRequestCorrection } from '../hooks/usePunches';
 import { useCorrectPunch } from '../hooks/useTimesheets';
-
-const correctionSchema = z.object({
-  punchId: z.string().optional(),
-  inDate: z.string(),
-  inTime: z.string(),
-  outDate: z.string(),
-  outTime: z.string(),
-  reason: z.string().trim().min(1, 'Say why the times need to change.'),
-});
 
 interface CorrectionFormProps {
   title: string;
   explanation: string;
   submitLabel: string;
   successMessage: string;
-  initialValues: CorrectionInput;
+  draft: CorrectionDraft;
   onSave: (input: CorrectionInput) => Promise<unknown>;
 }
 
@@ -41,40 +36,45 @@ export function RequestCorrectionScreen({ route: { params } }: ScreenProps<'Requ
       explanation="Your timesheet changes once an admin accepts this."
       submitLabel="Send request"
       successMessage="Request sent"
-      initialValues={params.initialValues}
+      draft={params}
       onSave={useRequestCorrection(params.shiftId)}
     />
   );
 }
 
 export function CorrectPunchScreen({ route: { params } }: ScreenProps<'CorrectPunch'>): ReactNode {
-  const { punchId } = params.initialValues;
   return (
     <CorrectionForm
-      title={punchId ? 'Correct punch' : 'Add a missed punch'}
-      explanation={
-        punchId
-          ? 'The original times are kept, and the punch needs approval again.'
-          : 'The new punch needs approval like any other.'
-      }
+      title={params.initialValues.punchId ? 'Correct punch' : 'Add a missed punch'}
+      explanation={describeEffect(params)}
       submitLabel="Save correction"
       successMessage="Correction saved"
-      initialValues={params.initialValues}
+      draft={params}
       onSave={useCorrectPunch(params.shiftId)}
     />
   );
 }
 
+function describeEffect({ initialValues, isPunchOpen }: CorrectionDraft): string {
+  if (!initialValues.punchId) return 'The new punch needs approval like any other.';
+  if (isPunchOpen) return 'This person is still on the clock, and saving clocks them out.';
+  return 'The original times are kept, and the punch needs approval again. To void it, make both times the same.';
+}
+
 function CorrectionForm({
   explanation,
   successMessage,
-  initialValues,
+  draft: { initialValues, timeZone, repeatedHourStartsAt },
   onSave,
   ...text
 }: CorrectionFormProps): ReactNode {
   const navigation = useNavigation();
   const showToast = useToast();
   const form = useZodForm(correctionSchema, initialValues);
+  const [inDate, inTime, outDate, outTime] = useWatch({
+    control: form.control,
+    name: ['inDate', 'inTime', 'outDate', 'outTime'],
+  });
 
   async function saveCorrection(values: CorrectionInput): Promise<void> {
     await onSave(values);
@@ -84,15 +84,36 @@ function CorrectionForm({
 
   return (
     <FormScreen {...text} form={form} onSubmit={saveCorrection}>
-      <Banner tone="primary" icon="information-circle" message={`Use the facility’s local time. ${explanation}`} />
+      <Banner
+        tone="primary"
+        icon="information-circle"
+        title={`Use ${formatTimeZone(timeZone)}.`}
+        message={explanation}
+      />
       <FieldRow>
         <DateField form={form} name="inDate" label="Clock-in date" />
         <TimeField form={form} name="inTime" label="Clock-in time" />
       </FieldRow>
+      {isRepeatedTime(inDate, inTime, repeatedHourStartsAt) && (
+        <SwitchField
+          form={form}
+          name="isInAfterClockChange"
+          label="In after the clocks went back"
+          hint={`${formatTimeOfDay(inTime)} happened twice that night.`}
+        />
+      )}
       <FieldRow>
         <DateField form={form} name="outDate" label="Clock-out date" />
         <TimeField form={form} name="outTime" label="Clock-out time" />
       </FieldRow>
+      {isRepeatedTime(outDate, outTime, repeatedHourStartsAt) && (
+        <SwitchField
+          form={form}
+          name="isOutAfterClockChange"
+          label="Out after the clocks went back"
+          hint={`${formatTimeOfDay(outTime)} happened twice that night.`}
+        />
+      )}
       <TextField
         form={form}
         name="reason"

@@ -5,6 +5,8 @@ import { EmptyState } from '@/components/feedback/EmptyState';
 import { LoadedContent } from '@/components/feedback/LoadedContent';
 import { GroupedList } from '@/components/layout/GroupedList';
 import { Screen } from '@/components/layout/Screen';
+import { RowGroup } from '@/components/ui/Card';
+import { ListRow } from '@/components/ui/ListRow';
 import type { ScreenProps } from '@/config/routes';
 import { useToday } from '@/hooks/useToday';
 import { formatDuration } from '@/utils/localTime';
@@ -12,8 +14,8 @@ import { getWeek, type Period } from '@/utils/periods';
 
 import { PeriodChips } from '../components/PeriodChips';
 import { PunchRow } from '../components/PunchRow';
+import { RequestCard } from '../components/RequestCard';
 import { RequestReview } from '../components/RequestReview';
-import { RequestCard } from '../components/TimeCards';
 import { TimesheetFooter } from '../components/TimesheetFooter';
 import { TimesheetHeader } from '../components/TimesheetHeader';
 import { useTimesheet } from '../hooks/useTimesheets';
@@ -47,9 +49,9 @@ export function MemberTimesheetScreen({ navigation, route }: ScreenProps<'Member
                   )}
                   {requests.map((request) =>
                     summary.canReview ? (
-                      <RequestReview key={request.id} request={request} />
+                      <RequestReview key={request.id} request={request} punches={punches} />
                     ) : (
-                      <RequestCard key={request.id} request={request} />
+                      <RequestCard key={request.id} request={request} punches={punches} />
                     ),
                   )}
                 </>
@@ -73,8 +75,20 @@ export function MemberTimesheetScreen({ navigation, route }: ScreenProps<'Member
                 <EmptyState
                   icon="stopwatch"
                   title="No punches in this period"
-                  message="To add a missed punch, open its shift on the schedule."
+                  message="Hours appear here when they clock in to a shift."
                 />
+              }
+              footer={
+                <RowGroup>
+                  <ListRow
+                    icon="calendar"
+                    title="Scheduled shifts"
+                    subtitle="Open one to add a missed punch"
+                    onPress={() =>
+                      navigation.navigate('WeekShifts', { title: summary.name, memberId, date: period.from })
+                    }
+                  />
+                </RowGroup>
               }
             />
             {punches.length > 0 && <TimesheetFooter period={period} timesheets={[summary]} memberId={memberId} />}
