@@ -1,4 +1,7 @@
-import type { Member, Organization } from './organizations';
+import { randomUUID } from 'node:crypto';
+
+import { createAccount, getDateFromToday } from './api';
+import { createOrganization, type Member, type Organization } from './organizations';
 
 const MS_PER_MINUTE = 60_000;
 
@@ -17,4 +20,31 @@ export async function createShift(organization: Organization, member: Member, mi
     shift: { memberId: member.id, date, hours, ...fields },
   });
   return ids[0];
+}
+
+/** Creates a four-week assignment that starts today. `fields` must include `facilityId`. */
+export function createAssignment(organization: Organization, member: Member, fields: object) {
+  return organization.sendRequest('PUT', `/assignments/${randomUUID()}`, {
+    memberId: member.id,
+    startsOn: getDateFromToday(0),
+    endsOn: getDateFromToday(27),
+    ...fields,
+  });
+}
+
+/** Creates a member and a facility that they are not eligible for, with long names. `fields` schedule them there. */
+export async function createIneligiblePlacement() {
+  const organization = await createOrganization({ type: 'agency' });
+  const member = await organization.addMember(
+    await createAccount({ name: 'Maria-Guadalupe Featherstonehaugh-Okonkwo' }),
+  );
+  const facility = await organization.createFacilityRequiring(['PALS', 'Neonatal resuscitation'], {
+    name: 'Saint Catherine of Siena Children’s Medical Center',
+  });
+  const fields = {
+    facilityId: facility.id,
+    label: 'Pediatric cardiac catheterization and electrophysiology lab',
+    overrideReason: 'Both classes are booked, and the medical staff office granted temporary privileges',
+  };
+  return { organization, member, fields };
 }
