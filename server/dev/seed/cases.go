@@ -63,7 +63,6 @@ func (s *seeder) createCases(account localapp.Account, role string, caseCount in
 		}
 	})
 	lo.Must0(s.instance.Database.Transact(s.ctx, func(tx *db.Tx) error {
-		_, err := caselog.InsertCases(s.ctx, tx, account.ID, inputs)
-		return err
+		return caselog.InsertCases(s.ctx, tx, account.ID, inputs)
 	}))
 }

@@ -12,17 +12,13 @@ import (
 	"capnora.app/server/internal/record"
 )
 
-// InsertCases adds cases for ownerID with one COPY and returns their new ids, in the order of inputs.
+// InsertCases adds cases for ownerID with one COPY.
 // The inputs must satisfy the contract's CaseLogInput. Their UpdatedAt is ignored.
-func InsertCases(ctx context.Context, tx *db.Tx, ownerID uuid.UUID, inputs []CaseLogInput) ([]uuid.UUID, error) {
-	ids := make([]uuid.UUID, len(inputs))
-	rows := make([]db.CopyCaseLogsParams, len(inputs))
-	for index, input := range inputs {
-		ids[index] = uuid.New()
-		rows[index] = db.CopyCaseLogsParams(buildRow(ids[index], input, record.Metadata{OwnerID: ownerID, UpdatedAt: tx.Now}))
-	}
-	_, err := tx.CopyCaseLogs(ctx, rows)
-	return ids, err
+func InsertCases(ctx context.Context, tx *db.Tx, ownerID uuid.UUID, inputs []CaseLogInput) error {
+	_, err := tx.CopyCaseLogs(ctx, lo.Map(inputs, func(input CaseLogInput, _ int) db.CopyCaseLogsParams {
+		return db.CopyCaseLogsParams(buildRow(uuid.New(), input, record.Metadata{OwnerID: ownerID, UpdatedAt: tx.Now}))
+	}))
+	return err
 }
 
 func storeCaseLog(ctx context.Context, tx *db.Tx, id uuid.UUID, input CaseLogInput, metadata record.Metadata) error {

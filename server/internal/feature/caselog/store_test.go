@@ -32,8 +32,7 @@ func TestInsertCases_AddsEveryCaseToTheOwnersLog(t *testing.T) {
 	}}, 150)
 
 	require.NoError(t, server.Database.Transact(t.Context(), func(tx *db.Tx) error {
-		_, err := caselog.InsertCases(t.Context(), tx, user.User.ID, inputs)
-		return err
+		return caselog.InsertCases(t.Context(), tx, user.User.ID, inputs)
 	}))
 
 	assert.Len(t, servertest.DecodeItems[caselog.CaseLog](user.Get("/case-logs")), 150)

@@ -22,18 +22,18 @@ var caseLogImporter = importer{
 		{key: "procedureType", label: "Procedure", isRequired: true, headers: "procedure|procedure type|procedure name|surgical procedure|surgery|operation|case type|case"},
 		{key: "anesthesiaType", label: "Anesthesia type", isRequired: true, headers: "anesthesia type|anesthesia|type of anesthesia|primary anesthetic|anesthetic type|anesthetic|anes type|type|technique"},
 		{key: "asaClass", label: "ASA class", isRequired: true, headers: "asa class|asa|asa status|asa ps|asa physical status|physical status|ps"},
-		{key: "ageBand", label: "Patient age", isRequired: true, headers: "patient age|age|age band|age group|age range|pt age"},
+		{key: "ageBand", label: "Patient age", isRequired: true, headers: "patient age|age|age band|age group|age range|pt age|age in years|age in months|age years|age months"},
 		{key: "emergency", label: "Emergency", headers: "emergency|emergent|emergency case|e"},
 		{key: "role", label: "Role", headers: "role|my role|participation"},
-		{key: "hours", label: "Hours", headers: "hours|hrs|case hours|anesthesia hours|duration|anesthesia time"},
-		{key: "minutes", label: "Minutes", headers: "minutes|mins|min|anesthesia minutes|duration min|duration mins|duration minutes|anesthesia time min|anesthesia time minutes"},
+		{key: "hours", label: "Hours", headers: "hours|hrs|case hours|anesthesia hours|total hours|duration|case duration|anesthesia time|total time"},
+		{key: "minutes", label: "Minutes", headers: "minutes|mins|min|anesthesia minutes|total minutes|duration in minutes|duration min|duration mins|duration minutes|anesthesia time min|anesthesia time minutes"},
 		{key: "techniques", label: "Techniques", headers: "techniques|technique|skills"},
 	},
-	newRowParser: func() func(dataRow) []entry { return parseCase },
-	loadMatcher:  loadCaseMatcher,
+	correctMappings: correctDurationMapping,
+	newRowParser:    func() func(dataRow) []entry { return parseCase },
+	loadMatcher:     loadCaseMatcher,
 	insertEntries: func(ctx context.Context, tx *db.Tx, source db.Import, entries []entry) error {
-		_, err := caselog.InsertCases(ctx, tx, source.OwnerID, lo.Map(entries, func(added entry, _ int) caselog.CaseLogInput { return *added.Case }))
-		return err
+		return caselog.InsertCases(ctx, tx, source.OwnerID, lo.Map(entries, func(added entry, _ int) caselog.CaseLogInput { return *added.Case }))
 	},
 }
 
@@ -49,16 +49,23 @@ func parseCase(row dataRow) []entry {
 	reader.requireFields("date", "procedureType", "anesthesiaType", "asaClass", "ageBand")
 	asaClass, hasEmergencySuffix := readASAClass(reader)
 	input := caselog.CaseLogInput{
-		Date: lo.FromPtr(reader.readDate("date")), ProcedureType: reader.readText("procedureType", maxCaseLabelLength),
-		AnesthesiaType: anesthesiaTypes.readValue(reader, "anesthesiaType", "General, Regional, MAC, Neuraxial or Other"),
-		AsaClass:       asaClass, Emergency: booleans.readValue(reader, "emergency", "Yes or No") || hasEmergencySuffix,
-		AgeBand: readAgeBand(reader), Role: cmp.Or(reader.readText("role", maxCaseLabelLength), "Not recorded"),
-		Hours: readDuration(reader), Techniques: readTechniques(reader),
+		Date:           lo.FromPtr(reader.readDate("date")),
+		ProcedureType:  reader.readText("procedureType", maxCaseLabelLength),
+		AnesthesiaType: readAnesthesiaType(reader),
+		AsaClass:       asaClass,
+		Emergency:      booleans.readValue(reader, "emergency", "Yes or No") || hasEmergencySuffix,
+		AgeBand:        readAgeBand(reader),
+		Role:           cmp.Or(reader.readText("role", maxCaseLabelLength), "Not recorded"),
+		Hours:          readDuration(reader),
+		Techniques:     readTechniques(reader),
+	}
+	if input.Date.After(reader.today) {
+		reader.rejectField("date", "is in the future. Check its year and the date order.")
 	}
 	return []entry{reader.buildEntry(entry{Case: &input}, input.ProcedureType,
 		input.Date.FormatForDisplay(), findLabel(caselog.AnesthesiaTypeLabels, string(input.AnesthesiaType)),
 		fmt.Sprintf("ASA %d%s", input.AsaClass, lo.Ternary(input.Emergency, "E", "")), findLabel(caselog.AgeBandLabels, string(input.AgeBand)),
-		lo.Ternary(input.Hours > 0, fmt.Sprintf("%.3g h", input.Hours), ""))}
+		lo.Ternary(input.Hours > 0, formatHours(input.Hours), ""))}
 }
 
 // loadCaseMatcher counts, because equal cases on one day are common: a stored case matches one row only.

@@ -3,6 +3,7 @@ package dataimport
 import (
 	"cmp"
 	"fmt"
+	"math"
 	"regexp"
 	"slices"
 	"strconv"
@@ -29,7 +30,7 @@ var (
 	serialPattern   = regexp.MustCompile(`^\d{5}(\.\d+)?$`)
 )
 
-// layout says where each field is.
+// layout says where each field is, and how its dates are read.
 type layout struct {
 	columnIndexes map[ImportMapping]int
 	columns       []ImportColumn
@@ -37,6 +38,8 @@ type layout struct {
 	// credentialTitles lists the credentials that have their own columns.
 	credentialTitles []string
 	dateOrder        calendar.DateOrder
+	// today is the date in the uploader's time zone.
+	today calendar.Date
 }
 
 type dataRow struct {
@@ -52,9 +55,9 @@ type cellReader struct {
 	causesByField map[string]string
 }
 
-func newLayout(settings ImportSettings, columns []ImportColumn, fields []field) *layout {
+func newLayout(settings ImportSettings, columns []ImportColumn, fields []field, today calendar.Date) *layout {
 	result := &layout{
-		columnIndexes: map[ImportMapping]int{}, columns: columns, fields: fields,
+		columnIndexes: map[ImportMapping]int{}, columns: columns, fields: fields, today: today,
 		credentialTitles: lo.Compact(lo.Uniq(lo.Map(settings.Mappings, func(mapping ImportMapping, _ int) string { return mapping.CredentialTitle }))),
 		dateOrder:        calendar.DateOrder(lo.FromPtrOr(settings.DateOrder, ImportDateOrderMonthFirst)),
 	}
@@ -72,12 +75,17 @@ func (r *cellReader) getCell(key string) spreadsheet.TableCell {
 	return r.GetCell(index)
 }
 
+// getHeader returns the name of the field's column, or the field's label when it has no column.
+func (r *cellReader) getHeader(key string) string {
+	if index, isMapped := r.columnIndexes[ImportMapping{Field: key, CredentialTitle: r.credentialTitle}]; isMapped {
+		return r.columns[index].Header
+	}
+	return lo.FindOrElse(r.fields, field{}, func(candidate field) bool { return candidate.key == key }).label
+}
+
 // rejectField records a cause, which continues a sentence that starts with the column's name and the cell's text.
 func (r *cellReader) rejectField(key, cause string) {
-	subject := lo.FindOrElse(r.fields, field{}, func(candidate field) bool { return candidate.key == key }).label
-	if index, isMapped := r.columnIndexes[ImportMapping{Field: key, CredentialTitle: r.credentialTitle}]; isMapped {
-		subject = r.columns[index].Header
-	}
+	subject := r.getHeader(key)
 	if value := r.getCell(key).Text; value != "" {
 		subject += ": " + quoteValue(value)
 	}
@@ -113,10 +121,15 @@ func (r *cellReader) readDate(key string) *calendar.Date {
 	if date, isValid := calendar.ParseSpelledDate(cmp.Or(cell.ISODate, cell.Text), r.dateOrder); isValid {
 		return &date
 	}
-	if serialPattern.MatchString(cell.Text) {
+	advice := lo.Ternary(r.dateOrder == calendar.DayFirst, "Write it as day/month/year.", "Write it as month/day/year.")
+	switch _, isMonth := calendar.ParseMonthEnd(cell.Text); {
+	case serialPattern.MatchString(cell.Text):
 		r.rejectField(key, "is a number. Format the column as dates and save the file again.")
+	case isMonth:
+		r.rejectField(key, "has no day. "+advice)
+	default:
+		r.rejectField(key, "isn’t a date. "+advice)
 	}
-	r.rejectField(key, "isn’t a date. Write it as "+lo.Ternary(r.dateOrder == calendar.DayFirst, "day/month/year.", "month/day/year."))
 	return nil
 }
 
@@ -146,30 +159,6 @@ func (r *cellReader) buildEntry(result entry, title string, details ...string) e
 	return result
 }
 
-// vocabulary maps folded spellings to values.
-type vocabulary[Value comparable] map[string]Value
-
-// newVocabulary takes each value's spellings, separated by "|".
-func newVocabulary[Value comparable](spellingsByValue map[Value]string) vocabulary[Value] {
-	result := vocabulary[Value]{}
-	for value, spellings := range spellingsByValue {
-		for spelling := range strings.SplitSeq(spellings, "|") {
-			result[text.FoldWords(spelling)] = value
-		}
-	}
-	return result
-}
-
-// readValue returns the zero Value for an empty cell.
-func (v vocabulary[Value]) readValue(reader *cellReader, key, expectation string) Value {
-	spelling := reader.getCell(key).Text
-	value, isKnown := v[text.FoldWords(spelling)]
-	if !isKnown && spelling != "" {
-		reader.rejectField(key, "isn’t "+expectation+".")
-	}
-	return value
-}
-
 func isBlank(value string) bool {
 	return slices.ContainsFunc(blankSpellings, func(spelling string) bool { return strings.EqualFold(spelling, value) })
 }
@@ -179,6 +168,11 @@ func quoteValue(value string) string {
 		value = shortened + "…"
 	}
 	return "“" + value + "”"
+}
+
+// formatHours rounds to the hundredths that are stored.
+func formatHours(hours float64) string {
+	return fmt.Sprintf("%g h", math.Round(hours*100)/100)
 }
 
 func joinDetails(details ...string) string {

@@ -108,6 +108,11 @@ func matchCredentialColumns(columns []ImportColumn, mappings []ImportMapping) {
 			mappings[index] = mapping
 		}
 	}
+	// In a list of courses, "Date" is when the credit was earned.
+	dateIndex := slices.IndexFunc(columns, func(column ImportColumn) bool { return text.FoldWords(column.Header) == "date" })
+	if dateIndex >= 0 && isMapped(mappings, "ceuHours") && !isMapped(mappings, "issuedOn") {
+		mappings[dateIndex].Field = "issuedOn"
+	}
 	hasOwnDate := isMapped(mappings, "expiresOn") || isMapped(mappings, "issuedOn")
 	if !hasOwnDate && (hasCredentialColumns(mappings) || isMapped(mappings, "email")) {
 		// In a row that describes a person, "Title" and "State" are the person's.

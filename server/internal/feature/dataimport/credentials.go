@@ -3,7 +3,6 @@ package dataimport
 import (
 	"cmp"
 	"context"
-	"fmt"
 	"regexp"
 	"slices"
 	"strings"
@@ -18,7 +17,12 @@ import (
 	"capnora.app/server/internal/platform/text"
 )
 
-const maxNumberLength, maxCreditHours = 100, 1000
+const (
+	maxNumberLength = 100
+	maxCreditHours  = 1000
+	// maxDaysUntilIssue admits a renewal that is not in effect yet.
+	maxDaysUntilIssue = 366
+)
 
 var (
 	titleField = field{key: "title", label: "Credential", headers: "credential|credential name|credential title|title|course|course title|activity|" +
@@ -26,10 +30,11 @@ var (
 	credentialDetailFields = []field{
 		{key: "expiresOn", label: "Expiry date", headers: "expires|expires on|expiry|expiry date|expiration|expiration date|date of expiration|exp|exp date|" +
 			"expire date|valid through|valid thru|valid until|good through|renew by|renewal date|due date"},
-		{key: "issuedOn", label: "Issue date", headers: "issued|issued on|issue date|date issued|date of issue|effective|effective date|completed|date completed|completion date"},
+		{key: "issuedOn", label: "Issue date", headers: "issued|issued on|issue date|date issued|date of issue|effective|effective date|" +
+			"completed|date completed|completion date|date earned|date attended|activity date|course date|date given"},
 		{key: "number", label: "Number", headers: "license number|credential number|certificate number|number|credential id"},
 		{key: "state", label: "State", headers: "license state|issuing state|state|st|jurisdiction"},
-		{key: "issuer", label: "Issuer", headers: "issuer|issued by|issuing body|issuing authority|issuing organization|board"},
+		{key: "issuer", label: "Issuer", headers: "issuer|issued by|issuing body|issuing authority|issuing organization|board|sponsor|ce provider"},
 		{key: "category", label: "Category", headers: "category|credential type|type|kind"},
 		{key: "ceuHours", label: "CE hours", headers: "ce hours|ceu hours|cme hours|credit hours|hours|credits|ceus|ceu"},
 		{key: "creditType", label: "Credit type", headers: "credit type|credit class"},
@@ -96,7 +101,7 @@ func readCredential(reader *cellReader) credential.CredentialInput {
 	}
 	hours := reader.readQuantity("ceuHours", maxCreditHours, "h", "hr", "hrs", "hour", "hours", "credit", "credits")
 	// The catalog's category is the one that requirements match, but a course can have a catalog title.
-	if statedCategory := categories[text.FoldWords(reader.getCell("category").Text)]; input.Category == "" || statedCategory == apitypes.CredentialCategoryCeu {
+	if statedCategory := categories.findValue(reader.getCell("category").Text); input.Category == "" || statedCategory == apitypes.CredentialCategoryCeu {
 		input.Category = cmp.Or(categories.readValue(reader, "category", "a category, such as License or Certification"), inferCategory(title, hours))
 	}
 	if input.Category == apitypes.CredentialCategoryCeu {
@@ -108,6 +113,10 @@ func readCredential(reader *cellReader) credential.CredentialInput {
 	}
 	if slices.Contains(datedCategories, input.Category) && reader.getCell("expiresOn").Text == "" {
 		reader.rejectField("expiresOn", "is missing. Enter the date, or write “Never”.")
+	}
+	// A year of two digits up to 68 is read as 20xx, which is wrong for a vaccine of the 1960s.
+	if input.IssuedOn != nil && input.IssuedOn.DaysSince(reader.today) > maxDaysUntilIssue {
+		reader.rejectField("issuedOn", "reads as "+input.IssuedOn.FormatForDisplay()+", over a year from now. Check it, and write all four digits of the year.")
 	}
 	if input.IssuedOn != nil && input.ExpiresOn != nil && input.ExpiresOn.Before(*input.IssuedOn) {
 		reader.rejectField("expiresOn", "is before the issue date.")
@@ -163,7 +172,7 @@ func describeCredential(input credential.CredentialInput) string {
 		details = append(details, "Issued "+input.IssuedOn.FormatForDisplay())
 	}
 	if input.CeuHours != nil {
-		details = append(details, fmt.Sprintf("%g h", *input.CeuHours))
+		details = append(details, formatHours(*input.CeuHours))
 	}
 	return cmp.Or(joinDetails(append(details, lo.FromPtr(input.Number))...), "Does not expire")
 }

@@ -19,6 +19,8 @@ const maxEntryCount = 300_000
 // importer is what differs between the kinds of import.
 type importer struct {
 	fields []field
+	// correctMappings is optional. It changes the mappings that column names gave, in view of the rows.
+	correctMappings func(mappings []ImportMapping, columns []ImportColumn, rows []spreadsheet.TableRow)
 	// newRowParser returns the function that is given each data row in order.
 	newRowParser  func() func(row dataRow) []entry
 	loadMatcher   func(ctx context.Context, queries *db.Queries, source db.Import) (matcher, error)
@@ -50,7 +52,7 @@ type parsedTable struct {
 }
 
 // parseTable completes settings by detection. It returns no entries while the preview has a message.
-func (i importer) parseTable(table spreadsheet.Table, settings ImportSettings) (parsedTable, error) {
+func (i importer) parseTable(table spreadsheet.Table, settings ImportSettings, today calendar.Date) (parsedTable, error) {
 	headerIndex := findHeaderIndex(table.Rows, i.fields)
 	header, rows := table.Rows[headerIndex], table.Rows[headerIndex+1:]
 	if len(rows) > spreadsheet.MaxDataRowCount {
@@ -60,13 +62,16 @@ func (i importer) parseTable(table spreadsheet.Table, settings ImportSettings) (
 	settings.SheetName = table.SheetName
 	if len(settings.Mappings) != len(columns) {
 		settings.Mappings = matchColumns(columns, i.fields)
+		if i.correctMappings != nil {
+			i.correctMappings(settings.Mappings, columns, rows)
+		}
 	}
 	parsed := parsedTable{settings: settings, preview: ImportPreview{SheetNames: table.SheetNames, HeaderRowNumber: header.Number, Columns: columns}}
 	if message := findSettingsGap(settings, i.fields, rows); message != "" {
 		parsed.preview.Message = &message
 		return parsed, nil
 	}
-	layout, parseRow := newLayout(settings, columns, i.fields), i.newRowParser()
+	layout, parseRow := newLayout(settings, columns, i.fields, today), i.newRowParser()
 	for _, row := range rows {
 		if cause := describeNonDataRow(row, header); cause != "" {
 			parsed.entries = append(parsed.entries, entry{rowNumber: row.Number, title: "Not a record", detail: cause, isInvalid: true})

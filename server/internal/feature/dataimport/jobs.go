@@ -14,6 +14,7 @@ import (
 	"capnora.app/server/internal/authorization"
 	"capnora.app/server/internal/db"
 	"capnora.app/server/internal/feature"
+	"capnora.app/server/internal/platform/calendar"
 	"capnora.app/server/internal/platform/converter"
 	"capnora.app/server/internal/platform/spreadsheet"
 )
@@ -21,7 +22,7 @@ import (
 const retentionPeriod = 24 * time.Hour
 
 var readErrorMessages = map[spreadsheet.ReadCause]string{
-	spreadsheet.CauseEmpty:          "This file is empty.",
+	spreadsheet.CauseEmpty:          "This sheet is empty.",
 	spreadsheet.CauseEncoding:       "This file isn’t UTF-8 text, so names could be misread. Save it as “CSV UTF-8” or as an Excel workbook (.xlsx).",
 	spreadsheet.CauseUnclosedQuote:  "A quotation mark opens and never closes. Remove it or add its pair.",
 	spreadsheet.CauseLegacyWorkbook: "This is an older Excel file, or it has a password. Save it as an .xlsx file without one.",
@@ -94,6 +95,19 @@ func (h *handler) describeFailure(ctx context.Context, importID uuid.UUID, err e
 	return readErrorMessages[readError.Cause]
 }
 
+// getUserDate returns the current date in the time zone of userID.
+func (h *handler) getUserDate(ctx context.Context, userID uuid.UUID) (calendar.Date, error) {
+	user, err := h.Database.GetUser(ctx, userID)
+	if err != nil {
+		return calendar.Date{}, err
+	}
+	location, err := calendar.LoadLocation(user.TimeZone)
+	if err != nil {
+		return calendar.Date{}, err
+	}
+	return calendar.GetDate(h.Clock.Now(), location), nil
+}
+
 func (h *handler) readFile(ctx context.Context, row db.Import) error {
 	updated := convertImport(row)
 	content, err := h.Files.ReadAll(row.StorageKey)
@@ -104,8 +118,12 @@ func (h *handler) readFile(ctx context.Context, row db.Import) error {
 	if err != nil {
 		return err
 	}
+	today, err := h.getUserDate(ctx, row.OwnerID)
+	if err != nil {
+		return err
+	}
 	importer := importers[updated.Kind]
-	parsed, err := importer.parseTable(table, updated.Settings)
+	parsed, err := importer.parseTable(table, updated.Settings, today)
 	if err != nil {
 		return err
 	}

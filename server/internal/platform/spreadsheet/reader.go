@@ -57,7 +57,7 @@ type TableRow struct {
 	Cells  []TableCell
 }
 
-// TableCell is a cell as it is displayed, on one line.
+// TableCell is a cell as it is displayed, on one line, with the digits that its format hides.
 type TableCell struct {
 	Text string
 	// ISODate is the day that a workbook's formatted number denotes if it is a date. Its Text can be in either order.

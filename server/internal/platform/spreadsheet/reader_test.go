@@ -72,11 +72,14 @@ func TestReadTable_NamesTheCauseOfARefusal(t *testing.T) {
 func TestReadTable_ReadsWorkbookCells(t *testing.T) {
 	date := time.Date(2028, time.March, 4, 0, 0, 0, 0, time.UTC)
 	for cell, expected := range map[samplefile.FormattedCell]spreadsheet.TableCell{
-		{Value: date, Format: "dd/mm/yyyy"}:       {Text: "04/03/2028", ISODate: "2028-03-04"},
-		{Value: date, Format: "mmm-yy"}:           {Text: "Mar-28", ISODate: "2028-03-04"},
-		{Value: 4471, Format: "000000"}:           {Text: "004471"},
-		{Value: 1.5, Format: "0.00"}:              {Text: "1.50"},
-		{Value: 255418803127, Format: "0.00E+00"}: {Text: "255418803127"},
+		{Value: date, Format: "dd/mm/yyyy"}:               {Text: "04/03/2028", ISODate: "2028-03-04"},
+		{Value: date, Format: "mmm-yy"}:                   {Text: "Mar-28", ISODate: "2028-03-04"},
+		{Value: 4471, Format: "000000"}:                   {Text: "004471"},
+		{Value: date.AddDate(0, 0, -3), Format: "mmm-yy"}: {Text: "Mar 2028"},
+		{Value: date.AddDate(0, 0, -3), Format: "d-mmm"}:  {Text: "1-Mar", ISODate: "2028-03-01"},
+		{Value: 1.25, Format: "0"}:                        {Text: "1.25"},
+		{Value: 1.5, Format: "0.00"}:                      {Text: "1.50"},
+		{Value: 255418803127, Format: "0.00E+00"}:         {Text: "255418803127"},
 	} {
 		rows := readRows(t, samplefile.BuildWorkbook([][]any{{cell}}))
 

@@ -3,6 +3,7 @@ package spreadsheet
 import (
 	"bytes"
 	"errors"
+	"math"
 	"slices"
 	"strconv"
 	"strings"
@@ -15,6 +16,9 @@ import (
 )
 
 const maxUnzippedBytes = 400 << 20
+
+// monthLayouts are the displays of a date without its day, after punctuation has become spaces.
+var monthLayouts = []string{"Jan 06", "January 06", "01 06", "1 06", "Jan 2006", "January 2006", "01 2006", "1 2006"}
 
 func readWorkbook(content []byte, sheetName string) (Table, error) {
 	table, err := readSelectedSheet(content, sheetName)
@@ -85,13 +89,30 @@ func convertWorkbookCell(displayed, stored string, uses1904Epoch bool) TableCell
 	if err != nil {
 		return cell
 	}
-	// Scientific notation hides the last digits of a long card number.
-	if strings.Contains(displayed, "E+") {
+	// A format can hide digits: the last ones of a long card number, or the decimals of 1.25 hours.
+	if strings.Contains(displayed, "E+") || isRoundedFrom(cell.Text, number) {
 		return TableCell{Text: strconv.FormatFloat(number, 'f', -1, 64)}
 	}
-	isDisplayedAsNumber := strings.Trim(displayed, "0123456789,$% ") == "" || strings.Count(displayed, ".") == 1 && !strings.Contains(displayed, " ")
-	if instant, err := excelize.ExcelDateToTime(number, uses1904Epoch); err == nil && !isDisplayedAsNumber {
-		cell.ISODate = instant.Format(time.DateOnly)
+	isDisplayedAsNumber := strings.Trim(cell.Text, "0123456789,$% ") == "" || strings.Count(cell.Text, ".") == 1 && !strings.Contains(cell.Text, " ")
+	instant, err := excelize.ExcelDateToTime(number, uses1904Epoch)
+	switch {
+	case err != nil || isDisplayedAsNumber:
+		return cell
+	case isMonthOnly(instant, cell.Text):
+		return TableCell{Text: instant.Format("Jan 2006")}
+	default:
+		return TableCell{Text: cell.Text, ISODate: instant.Format(time.DateOnly)}
 	}
-	return cell
+}
+
+func isRoundedFrom(displayed string, stored float64) bool {
+	number, err := strconv.ParseFloat(displayed, 64)
+	return err == nil && number != stored && math.Abs(number-stored) <= 0.5
+}
+
+// isMonthOnly reports whether the user typed a month, such as 03/2028, which a spreadsheet stores as its first day.
+func isMonthOnly(instant time.Time, displayed string) bool {
+	return instant.Day() == 1 && slices.ContainsFunc(monthLayouts, func(layout string) bool {
+		return strings.EqualFold(instant.Format(layout), text.FoldWords(displayed))
+	})
 }
