@@ -53,8 +53,8 @@ func printHTML(ctx context.Context, page []byte) (content []byte, err error) {
 	}
 	defer func() { err = errors.Join(err, os.RemoveAll(workDirectory)) }()
 	pageServer := httptest.NewServer(http.HandlerFunc(func(w http.ResponseWriter, _ *http.Request) {
-		// The page can run no script, load nothing and navigate nowhere.
-		w.Header().Set("Content-Security-Policy", "sandbox; default-src 'none'; style-src 'unsafe-inline'")
+		// The page can run no script, load nothing but its embedded fonts, and navigate nowhere.
+		w.Header().Set("Content-Security-Policy", "sandbox; default-src 'none'; style-src 'unsafe-inline'; font-src data:")
 		w.Header().Set("Content-Type", "text/html; charset=utf-8")
 		_, _ = w.Write(page)
 	}))

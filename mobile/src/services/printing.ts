@@ -3,6 +3,7 @@ import { printAsync, printToFileAsync } from 'expo-print';
 import { PAGE_MARGIN_POINTS } from '@/theme/print';
 
 import { type LocalFile, nativeFiles } from './files';
+import { embedFonts } from './printFonts';
 
 /** iOS ignores the margins of the stylesheet, and Android ignores these. */
 const PAGE_MARGINS = {
@@ -14,7 +15,7 @@ const PAGE_MARGINS = {
 
 export interface Printing {
   printFile: (file: LocalFile) => Promise<void>;
-  /** Lays HTML out on Letter pages in a temporary file. `name` must be a valid file name. */
+  /** Lays HTML out on Letter pages, with Inter available, in a temporary file. `name` must be a valid file name. */
   renderPdf: (html: string, name: string) => Promise<LocalFile>;
 }
 
@@ -32,7 +33,11 @@ export const nativePrinting: Printing = {
   async renderPdf(html, name) {
     const mimeType = 'application/pdf';
     // Without textZoom, Android scales the page by the system's text size.
-    const { uri } = await printToFileAsync({ html, margins: PAGE_MARGINS, textZoom: 100 });
+    const { uri } = await printToFileAsync({
+      html: await embedFonts(html, nativeFiles),
+      margins: PAGE_MARGINS,
+      textZoom: 100,
+    });
     // The share sheet shows the name on disk, and expo-print chooses a random one.
     const content = await nativeFiles.readFile({ uri, name, mimeType });
     const writer = nativeFiles.createTemporaryFile(name, mimeType);

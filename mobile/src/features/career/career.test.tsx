@@ -7,7 +7,7 @@ import { fillField, pressControl } from '@test/renderApp';
 
 import { buildResumeContent } from './resumeContent';
 import { buildResumeHtml } from './resumeHtml';
-import { findGaps } from './timeline';
+import { buildTimeline, findGaps, formatPeriod } from './timeline';
 
 function renderResume(career: Partial<Career>, credentials: Credential[] = []) {
   return buildResumeHtml(
@@ -17,6 +17,7 @@ function renderResume(career: Partial<Career>, credentials: Credential[] = []) {
       credentials,
       today: TODAY,
     }),
+    TODAY,
   );
 }
 
@@ -44,6 +45,27 @@ it('points out the time since the last position ended', () => {
   expect(findGaps([{ start: '2020-01-01', end: '2026-11-30' }], TODAY)).toEqual([
     { start: '2026-12-01', dayCount: 40 },
   ]);
+});
+
+it('ends an ongoing break at the next position, so that a later gap shows', () => {
+  const workHistory = [
+    buildPosition({ start: '2020-01-01', isBreak: true }),
+    buildPosition({ start: '2020-06-01', end: '2025-12-31' }),
+  ];
+
+  expect(buildTimeline({ workHistory, education: [] }, TODAY)).toMatchObject([
+    { kind: 'gap', start: '2026-01-01' },
+    { kind: 'position' },
+    { kind: 'break', end: '2020-05-31' },
+  ]);
+});
+
+it.each([
+  [{ start: TODAY }, 'Jan 2027 to present'],
+  [{ start: '2027-09-01' }, 'Starts Sep 2027'],
+  [{ start: '2026-03-02', end: '2026-03-20' }, 'Mar 2026'],
+])('writes the period %j as %s', (period, expected) => {
+  expect(formatPeriod(period, TODAY)).toBe(expected);
 });
 
 it('replaces a gap with its explanation', async () => {

@@ -41,14 +41,14 @@ export function buildResumeContent({ person, career, credentials, today }: Resum
       id: entry.id,
       title: entry.title,
       subtitle: entry.employer,
-      dates: formatPeriod(entry),
+      dates: formatPeriod(entry, today),
       highlights: splitLines(entry.notes),
     }));
   const degrees = career.education.map((entry) => ({
     id: entry.id,
     title: entry.degree,
     subtitle: entry.institution,
-    dates: entry.end && entry.end > today ? `Expected ${formatMonth(entry.end)}` : formatPeriod(entry),
+    dates: entry.end && entry.end > today ? `Expected ${formatMonth(entry.end)}` : formatPeriod(entry, today),
     highlights: splitLines(entry.notes),
   }));
   return {

@@ -1,8 +1,12 @@
-import { buildPrintDocument, markup, type Markup } from '@/utils/html';
+import type { CalendarDate } from '@/utils/dates';
+import { markup, type Markup } from '@/utils/html';
+import { buildPrintDocument } from '@/utils/printDocument';
+import { joinDetails } from '@/utils/text';
 
 import type { ResumeContent, ResumeEntry } from './resumeContent';
 
-export function buildResumeHtml({ name, headline, contactLine, summary, skills, sections }: ResumeContent): string {
+export function buildResumeHtml(content: ResumeContent, today: CalendarDate): string {
+  const { name, headline, contactLine, summary, skills, sections } = content;
   const body = markup`
     <header>
       <h1>${name}</h1>
@@ -12,7 +16,7 @@ export function buildResumeHtml({ name, headline, contactLine, summary, skills, 
     ${summary && markup`<h2>Summary</h2><p>${summary}</p>`}
     ${sections.map(renderSection)}
     ${skills.length > 0 && markup`<div class="entry"><h2>Clinical skills</h2><ul class="columns">${renderItems(skills)}</ul></div>`}`;
-  return buildPrintDocument(`${name} resume`, body);
+  return buildPrintDocument(joinDetails(name, 'Resume'), today, body);
 }
 
 function renderSection({ title, entries, isCompact }: ResumeContent['sections'][number]): Markup {

@@ -22,12 +22,12 @@ export interface TimelineEntry extends Period {
 
 /** Returns each run of more than 30 days, from the first period until today, that no period covers. */
 export function findGaps(periods: Period[], today: CalendarDate): (Period & { dayCount: number })[] {
-  const [first, ...others] = periods
+  const [earliest, ...others] = periods
     .filter(({ start }) => start <= today)
-    .sort((a, b) => compareCodeUnits(a.start, b.start));
-  if (!first) return [];
+    .sort((first, second) => compareCodeUnits(first.start, second.start));
+  if (!earliest) return [];
   const uncovered: Period[] = [];
-  let coveredThrough = first.end ?? today;
+  let coveredThrough = earliest.end ?? today;
   for (const { start, end = today } of others) {
     uncovered.push({ start: shiftDate(coveredThrough, 1), end: shiftDate(start, -1) });
     if (end > coveredThrough) coveredThrough = end;
@@ -40,10 +40,11 @@ export function findGaps(periods: Period[], today: CalendarDate): (Period & { da
 
 /** Returns positions, breaks, education and the gaps between them, latest start first. */
 export function buildTimeline({ workHistory, education }: Career, today: CalendarDate): TimelineEntry[] {
+  const startDates = [...workHistory, ...education].map(({ start }) => start).sort();
   const entries = [
     ...workHistory.map((entry): TimelineEntry =>
       entry.isBreak
-        ? { ...entry, kind: 'break', subtitle: 'Time away' }
+        ? { ...entry, kind: 'break', subtitle: 'Time away', end: findBreakEnd(entry, startDates) }
         : { ...entry, kind: 'position', subtitle: entry.employer },
     ),
     ...education.map((entry): TimelineEntry => ({
@@ -67,8 +68,17 @@ export function formatMonth(date: CalendarDate): string {
   return format(parseCalendarDate(date), 'MMM yyyy');
 }
 
-export function formatPeriod({ start, end }: Period): string {
-  return `${formatMonth(start)} to ${end ? formatMonth(end) : 'present'}`;
+export function formatPeriod({ start, end }: Period, today: CalendarDate): string {
+  const startMonth = formatMonth(start);
+  if (!end) return start > today ? `Starts ${startMonth}` : `${startMonth} to present`;
+  const endMonth = formatMonth(end);
+  return endMonth === startMonth ? startMonth : `${startMonth} to ${endMonth}`;
+}
+
+/** A break without an end date lasts until the next entry, so that it cannot hide later gaps. `startDates` ascend. */
+function findBreakEnd({ start, end }: Period, startDates: CalendarDate[]): CalendarDate | undefined {
+  const nextStart = startDates.find((date) => date > start);
+  return end ?? (nextStart && shiftDate(nextStart, -1));
 }
 
 function shiftDate(date: CalendarDate, dayCount: number): CalendarDate {

@@ -2,8 +2,9 @@ import type { CaseLog } from '@/api/schema.gen';
 import { groupBy } from '@/utils/aggregates';
 import { buildCsv } from '@/utils/csv';
 import { type CalendarDate, formatDate } from '@/utils/dates';
-import { buildPrintDocument, markup, type Markup } from '@/utils/html';
+import { markup, type Markup } from '@/utils/html';
 import { formatNumber } from '@/utils/numbers';
+import { buildPrintDocument } from '@/utils/printDocument';
 import { joinDetails } from '@/utils/text';
 
 import { type Breakdown, computeCaseTotals, listBreakdowns } from './caseTotals';
@@ -11,6 +12,7 @@ import { AGE_BAND_LABELS, ANESTHESIA_TYPE_LABELS, formatAsaClass, TECHNIQUE_LABE
 
 /** A breakdown with more rows takes the page's width and has two columns of its own. */
 const MAX_HALF_WIDTH_ROW_COUNT = 9;
+const COLUMN_WIDTH_PERCENTAGES = [13, 25, 24, 6, 13.5, 12.5, 6];
 
 interface CaseLogHeading {
   clinicianName: string;
@@ -40,13 +42,11 @@ export function buildCaseLogHtml(
   const totals = computeCaseTotals(cases);
   const breakdowns = listBreakdowns(totals);
   const isWide = ({ rows }: Breakdown): boolean => rows.length > MAX_HALF_WIDTH_ROW_COUNT;
-  const [newest, oldest] = [cases.at(0), cases.at(-1)];
-  const period = newest && oldest && `${formatDate(oldest.date)} to ${formatDate(newest.date)}`;
   const body = markup`
     <header>
+      <p class="secondary">Anesthesia case log</p>
       <h1>${clinicianName}</h1>
-      <p class="headline">Anesthesia case log</p>
-      <p class="secondary">${joinDetails(period, 'Self-reported', `Prepared ${formatDate(today)}`)}</p>
+      <p class="secondary">${joinDetails(formatDateRange(cases), 'Self-reported')}</p>
       ${filterDescription && markup`<p class="secondary">Filtered: ${filterDescription}</p>`}
     </header>
     <div class="figures">
@@ -56,14 +56,20 @@ export function buildCaseLogHtml(
     </div>
     <div class="columns">${breakdowns.filter((breakdown) => !isWide(breakdown)).map((breakdown) => renderBreakdown(breakdown, ''))}</div>
     ${breakdowns.filter(isWide).map((breakdown) => renderBreakdown(breakdown, 'columns'))}
-    <h2>Cases</h2>
+    <h2 class="table-title">Cases</h2>
     <table>
+      <colgroup>${COLUMN_WIDTH_PERCENTAGES.map((width) => markup`<col style="width: ${width}%">`)}</colgroup>
       <thead>
         <tr><th>Date</th><th>Procedure</th><th>Anesthesia</th><th>ASA</th><th>Age</th><th>Role</th><th class="numeric">Hours</th></tr>
       </thead>
       <tbody>${groupBy(cases, ({ date }) => date).flatMap(([date, dayCases]) => renderDay(formatDate(date), dayCases))}</tbody>
     </table>`;
-  return buildPrintDocument(`${clinicianName} case log`, body);
+  return buildPrintDocument(joinDetails(clinicianName, 'Case log'), today, body);
+}
+
+function formatDateRange(cases: CaseLog[]): string {
+  const dates = [cases.at(-1), cases.at(0)].flatMap((caseLog) => caseLog?.date ?? []);
+  return [...new Set(dates)].map((date) => formatDate(date)).join(' to ');
 }
 
 function renderBreakdown({ title, rows }: Breakdown, className: string): Markup {
@@ -82,7 +88,7 @@ function renderDay(dateText: string, cases: CaseLog[]): Markup[] {
       <td>${formatAsaClass(caseLog)}</td>
       <td>${AGE_BAND_LABELS[caseLog.ageBand]}</td>
       <td>${caseLog.role}</td>
-      <td class="numeric">${caseLog.hours.toFixed(2)}</td>
+      <td class="numeric">${caseLog.hours > 0 && caseLog.hours.toFixed(2)}</td>
     </tr>`,
   );
 }

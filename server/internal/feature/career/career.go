@@ -3,8 +3,10 @@ package career
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"capnora.app/server/internal/authorization"
 	"capnora.app/server/internal/db"
@@ -39,12 +41,27 @@ func LoadCareer(ctx context.Context, queries *db.Queries, ownerID uuid.UUID) (Ca
 		return Career{}, err
 	}
 	career := Career{WorkHistory: workHistory.ConvertRows(workRows), Education: education.ConvertRows(educationRows)}
+	closeBreaks(career)
 	resumeRow, err := queries.GetCurrentResume(ctx, ownerID)
 	if db.IsNoRows(err) {
 		return career, nil
 	}
 	career.Resume = new(convertResume(resumeRow))
 	return career, err
+}
+
+// closeBreaks ends each break without an end date on the day before the next entry starts, if there is one.
+func closeBreaks(career Career) {
+	startDates := slices.Concat(
+		lo.Map(career.WorkHistory, func(entry WorkHistory, _ int) calendar.Date { return entry.Start }),
+		lo.Map(career.Education, func(entry Education, _ int) calendar.Date { return entry.Start }),
+	)
+	slices.SortFunc(startDates, calendar.Date.DaysSince)
+	for index, entry := range career.WorkHistory {
+		if nextStart, exists := lo.Find(startDates, entry.Start.Before); exists && entry.IsBreak && entry.End == nil {
+			career.WorkHistory[index].End = new(nextStart.AddDays(-1))
+		}
+	}
 }
 
 func checkPeriod(start calendar.Date, end *calendar.Date) error {

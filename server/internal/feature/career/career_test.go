@@ -11,18 +11,34 @@ import (
 	"capnora.app/server/internal/servertest"
 )
 
-func TestPeriod_RefusesAnEndBeforeTheStart(t *testing.T) {
+func TestPutWorkHistory_RefusesAnEndBeforeTheStart(t *testing.T) {
 	user := servertest.Start(t).CreateUser()
 
 	user.PutRecord("/work-history", uuid.New(), servertest.Object{"title": "CRNA", "employer": "Lakeside", "start": "2024-05-02", "end": "2024-05-01"}).AssertFieldError("end")
+}
+
+func TestPutEducation_RefusesAnEndBeforeTheStart(t *testing.T) {
+	user := servertest.Start(t).CreateUser()
+
 	user.PutRecord("/education", uuid.New(), servertest.Object{"degree": "DNP", "institution": "Riverbend", "start": "2024-05-02", "end": "2024-05-01"}).AssertFieldError("end")
 }
 
-func TestWorkHistory_RequiresAnEmployerUnlessItIsABreak(t *testing.T) {
+func TestPutWorkHistory_RequiresAnEmployerForAPosition(t *testing.T) {
 	user := servertest.Start(t).CreateUser()
 
 	user.PutRecord("/work-history", uuid.New(), servertest.Object{"title": "CRNA", "employer": " ", "start": "2024-05-01"}).AssertFieldError("employer")
+}
+
+func TestGetCareer_EndsAnOngoingBreakBeforeTheNextPosition(t *testing.T) {
+	user := servertest.Start(t).CreateUser()
 	user.PutRecord("/work-history", uuid.New(), servertest.Object{"title": "Relocation", "isBreak": true, "start": "2024-05-01"}).RequireSuccess()
+	for _, start := range []string{"2020-01-01", "2024-08-01", "2025-01-01"} {
+		user.PutRecord("/work-history", uuid.New(), servertest.Object{"title": "CRNA", "employer": "Lakeside", "start": start}).RequireSuccess()
+	}
+
+	actual := servertest.Decode[career.Career](user.Get("/career"))
+
+	assert.Equal(t, "2024-07-31", actual.WorkHistory[2].End.String())
 }
 
 func TestGetCareer_ReturnsTheMostRecentlyUpdatedResume(t *testing.T) {

@@ -7,6 +7,7 @@ import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { SyncStatus } from '@/components/ui/SyncStatus';
 import { Text } from '@/components/ui/Text';
+import { useToday } from '@/hooks/useToday';
 import type { Tone } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
@@ -28,6 +29,7 @@ interface TimelineRowProps {
 
 export function TimelineRow({ entry, isFirst, isLast }: TimelineRowProps): ReactNode {
   const navigation = useNavigation();
+  const today = useToday();
   const styles = useStyles();
   const { id, kind, start, end } = entry;
 
@@ -57,7 +59,7 @@ export function TimelineRow({ entry, isFirst, isLast }: TimelineRowProps): React
       onPress={openForm}
     >
       <Text variant="label" color={TIMELINE_MARKERS[kind].tone} style={styles.period}>
-        {formatPeriod(entry)}
+        {formatPeriod(entry, today)}
       </Text>
       <SyncStatus recordId={id} />
     </ListRow>

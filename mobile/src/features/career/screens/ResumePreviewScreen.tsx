@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { Banner } from '@/components/feedback/Banner';
 import { LoadedContent } from '@/components/feedback/LoadedContent';
 import { Footer } from '@/components/layout/Footer';
 import { Header } from '@/components/layout/Header';
@@ -42,10 +44,24 @@ export function ResumePreviewScreen({ navigation }: ScreenProps<'ResumePreview'>
 }
 
 function ResumePreview({ fileName, content }: { fileName: string; content: ResumeContent }): ReactNode {
-  const { sharePdf, savePdf } = usePdfExport(fileName, () => buildResumeHtml(content));
+  const navigation = useNavigation();
+  const today = useToday();
+  const { sharePdf, savePdf } = usePdfExport(fileName, () => buildResumeHtml(content, today));
   return (
     <>
       <ScrollBody>
+        {!content.headline && !content.summary && (
+          <Banner
+            tone="primary"
+            icon="create"
+            message="Introduce yourself with a headline and a summary."
+            action={{
+              label: 'Add',
+              accessibilityLabel: 'Add a headline and a summary',
+              onPress: () => navigation.navigate('ResumeForm'),
+            }}
+          />
+        )}
         <ResumeCard content={content} />
         <Text variant="caption" color="secondaryText" align="center">
           Built from your timeline and the current licenses and certifications in your Wallet, without their numbers.

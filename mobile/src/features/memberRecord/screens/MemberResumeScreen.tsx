@@ -22,7 +22,7 @@ export function MemberResumeScreen({ route }: ScreenProps<'MemberResume'>): Reac
   const { member } = route.params;
   const query = useMemberCareer(member);
   return (
-    <Screen header={<Header title="Resume" />}>
+    <Screen header={<Header eyebrow={member.name} title="Resume" />}>
       <LoadedContent query={query}>
         {(career) => (
           <ScrollBody onRefresh={query.refetch}>
@@ -57,7 +57,7 @@ function MemberResume({ member, career }: { member: Member; career: Career }): R
             key={entry.id}
             {...TIMELINE_MARKERS[entry.kind]}
             title={entry.title}
-            subtitle={formatPeriod(entry)}
+            subtitle={formatPeriod(entry, today)}
           />
         ))}
       </RowGroup>
