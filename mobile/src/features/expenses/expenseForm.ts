@@ -30,14 +30,10 @@ export const expenseSchema = z
     path: ['miles'],
     message: 'Enter up to 10,000 miles, like 42.5.',
   })
-  .refine(
-    ({ kind, ratePerMileCents }) =>
-      kind !== 'mileage' || isPositiveUpTo(parseDecimal(ratePerMileCents, 1), MAX_RATE_CENTS),
-    {
-      path: ['ratePerMileCents'],
-      message: 'Enter up to 1,000 cents, with at most one decimal.',
-    },
-  )
+  .refine(({ kind, ratePerMileCents }) => kind !== 'mileage' || isValidRate(parseRateCents(ratePerMileCents)), {
+    path: ['ratePerMileCents'],
+    message: 'Enter 1 to 1,000 cents, with at most one decimal.',
+  })
   .refine(({ kind, amount }) => kind !== 'expense' || isPositiveUpTo(parseCents(amount), MAX_AMOUNT_CENTS), {
     path: ['amount'],
     message: 'Enter an amount up to $1,000,000, like 24.50.',
@@ -90,8 +86,28 @@ export function parseMileage(
   rateText: string,
 ): Required<Pick<ExpenseEntry, 'miles' | 'ratePerMileCents' | 'amountCents'>> {
   const miles = parseDecimal(milesText, 2);
-  const ratePerMileCents = parseDecimal(rateText, 1);
+  const ratePerMileCents = parseRateCents(rateText);
   return { miles, ratePerMileCents, amountCents: computeMileageCents(miles, ratePerMileCents) };
+}
+
+/** Returns the cents that a rate below 1 would be if it was meant as dollars, such as 70 for "0.70". */
+export function suggestRateInCents(rateText: string): number | undefined {
+  const rateCents = parseDollarRate(rateText);
+  return isValidRate(rateCents) && rateCents < 100 ? rateCents : undefined;
+}
+
+/** Reads "72.5", "72.5¢" or "$0.725" as cents, and anything else as NaN. */
+function parseRateCents(rateText: string): number {
+  const text = rateText.trim();
+  return text.startsWith('$') ? parseDollarRate(text.slice(1)) : parseDecimal(text.replace(/¢$/, ''), 1);
+}
+
+function parseDollarRate(text: string): number {
+  return Math.round(parseDecimal(text, 3) * 1000) / 10;
+}
+
+function isValidRate(rateCents: number): boolean {
+  return rateCents >= 1 && rateCents <= MAX_RATE_CENTS;
 }
 
 function isPositiveUpTo(value: number, maximum: number): boolean {

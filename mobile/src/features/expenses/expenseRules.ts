@@ -1,6 +1,5 @@
 import type { ExpenseEntry, ExpenseKind } from '@/api/schema.gen';
 import { groupBy, sumBy, sumDecimalsBy } from '@/utils/aggregates';
-import { buildCsv } from '@/utils/csv';
 import type { CalendarDate } from '@/utils/dates';
 
 export const KIND_LABELS: Record<ExpenseKind, string> = { mileage: 'Mileage', expense: 'Expense' };
@@ -64,20 +63,4 @@ export function computeTaxSummary(entries: ExpenseEntry[]): TaxSummary {
       .map(([taxCategory, categoryEntries]) => ({ taxCategory, amountCents: sumAmountCents(categoryEntries) }))
       .sort((first, second) => second.amountCents - first.amountCents),
   };
-}
-
-export function buildExpenseCsv(entries: ExpenseEntry[]): string {
-  return buildCsv(entries, {
-    Date: ({ date }) => date,
-    Type: ({ kind }) => KIND_LABELS[kind],
-    'Tax category': ({ taxCategory }) => taxCategory,
-    Destination: ({ destination }) => destination,
-    Purpose: ({ purpose }) => purpose,
-    Miles: ({ miles }) => miles,
-    'Cents per mile': ({ ratePerMileCents }) => ratePerMileCents,
-    Amount: ({ amountCents }) => (amountCents / 100).toFixed(2),
-    Reimbursable: ({ reimbursable }) => reimbursable,
-    Reimbursed: ({ reimbursed }) => reimbursed,
-    Receipt: ({ receiptFileId }) => receiptFileId !== undefined,
-  });
 }

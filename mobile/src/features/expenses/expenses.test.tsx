@@ -4,6 +4,7 @@ import { buildLocalFile } from '@test/factories';
 import { buildExpense, renderTile } from '@test/professionalRecord';
 import { fillField, pressControl, setConnection } from '@test/renderApp';
 
+import { parseMileage } from './expenseForm';
 import { computeMileageCents, computeTaxSummary } from './expenseRules';
 import vectors from '../../../../server/internal/feature/expense/testdata/mileage.json';
 
@@ -47,11 +48,24 @@ it('offers the last rate without filling it in', async () => {
 it('refuses a rate that was typed in dollars', async () => {
   await openNewEntry();
   await fillField('Miles', '120');
-  await fillField('Cents per mile', '0.67');
+  await fillField('Cents per mile', '0.70');
 
   await pressControl('Save');
 
-  expect(await screen.findByText(/at most one decimal/)).toBeVisible();
+  expect(await screen.findByText(/^Enter 1 to 1,000 cents/)).toBeVisible();
+});
+
+it('offers the cents of a rate that was typed in dollars', async () => {
+  await openNewEntry();
+  await fillField('Cents per mile', '.725');
+
+  await pressControl('Use 72.5¢');
+
+  expect(screen.getByLabelText('Cents per mile')).toHaveDisplayValue('72.5');
+});
+
+it.each(['72.5', '72,5', '72.5¢', '$0.725'])('reads the rate %p as 72.5 cents', (rateText) => {
+  expect(parseMileage('120', rateText).ratePerMileCents).toBe(72.5);
 });
 
 it('shows the amount of a trip that is waiting to sync', async () => {
@@ -76,6 +90,20 @@ it('attaches a photo as the receipt', async () => {
   await screen.findByText('Trip saved');
   const [receipt] = server.listRecords<{ id: string }>('/files');
   expect(server.listRecords('/expenses')).toMatchObject([{ receiptFileId: receipt.id }]);
+});
+
+it('marks every owed entry as reimbursed at once', async () => {
+  const { server } = await renderTile('Expenses', {
+    '/expenses': [buildExpense({ reimbursable: true }), buildExpense({ reimbursable: true }), buildExpense()],
+  });
+  await pressControl('$20.00 Still owed to you', 'checkbox');
+
+  await pressControl('Mark all as repaid');
+  await pressControl('Mark repaid');
+
+  await screen.findByText('2 entries marked repaid');
+  const expected = { amountCents: 1000, reimbursed: true };
+  expect(server.listRequestBodies('PUT /expenses/{id}')).toMatchObject([expected, expected]);
 });
 
 it('filters the list to what is still owed', async () => {

@@ -6,9 +6,10 @@ import { FieldRow } from '@/components/form/Field';
 import { TextField } from '@/components/form/TextField';
 import { RowGroup } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
+import type { TextButtonProps } from '@/components/ui/TextButton';
 import { formatCents } from '@/utils/numbers';
 
-import { type ExpenseFormValues, parseMileage } from '../expenseForm';
+import { type ExpenseFormValues, parseMileage, suggestRateInCents } from '../expenseForm';
 
 interface MileageFieldsProps {
   form: UseFormReturn<ExpenseFormValues>;
@@ -18,8 +19,15 @@ interface MileageFieldsProps {
 
 export function MileageFields({ form, lastRate }: MileageFieldsProps): ReactNode {
   const [milesText, rateText] = useWatch({ control: form.control, name: ['miles', 'ratePerMileCents'] });
-  const { ratePerMileCents, amountCents } = parseMileage(milesText, rateText);
-  const looksLikeDollars = ratePerMileCents > 0 && ratePerMileCents < 1;
+  const { amountCents } = parseMileage(milesText, rateText);
+  const suggestedRate = suggestRateInCents(rateText);
+
+  function buildRateAction(rate: number): TextButtonProps {
+    return {
+      label: `Use ${rate}¢`,
+      onPress: () => form.setValue('ratePerMileCents', String(rate), { shouldDirty: true, shouldValidate: true }),
+    };
+  }
 
   return (
     <>
@@ -32,7 +40,6 @@ export function MileageFields({ form, lastRate }: MileageFieldsProps): ReactNode
           label="Cents per mile"
           maxLength={7}
           nextField="destination"
-          warning={looksLikeDollars ? 'That is less than one cent a mile.' : undefined}
         />
       </FieldRow>
       {rateText === '' && lastRate !== undefined && (
@@ -40,14 +47,13 @@ export function MileageFields({ form, lastRate }: MileageFieldsProps): ReactNode
           tone="primary"
           icon="time"
           message={`Your last rate was ${lastRate}¢ a mile.`}
-          action={{
-            label: `Use ${lastRate}¢`,
-            onPress: () =>
-              form.setValue('ratePerMileCents', String(lastRate), { shouldDirty: true, shouldValidate: true }),
-          }}
+          action={buildRateAction(lastRate)}
         />
       )}
-      {amountCents > 0 && (
+      {suggestedRate !== undefined && (
+        <Banner tone="warning" message="That rate looks like dollars." action={buildRateAction(suggestedRate)} />
+      )}
+      {amountCents > 0 && suggestedRate === undefined && (
         <RowGroup>
           <DetailRow label="Amount" value={formatCents(amountCents)} />
         </RowGroup>

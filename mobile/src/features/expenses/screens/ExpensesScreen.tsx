@@ -19,15 +19,9 @@ import { parseCalendarDate } from '@/utils/dates';
 import { formatCents } from '@/utils/numbers';
 
 import { ExpenseRow } from '../components/ExpenseRow';
-import {
-  buildExpenseCsv,
-  computeTaxSummary,
-  filterByPeriod,
-  getMonth,
-  getYear,
-  isOwed,
-  sumAmountCents,
-} from '../expenseRules';
+import { ReimbursementRow } from '../components/ReimbursementRow';
+import { buildExpenseCsv } from '../expenseCsv';
+import { computeTaxSummary, filterByPeriod, getMonth, getYear, isOwed, sumAmountCents } from '../expenseRules';
 import { useExpenses } from '../hooks/useExpenses';
 
 export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactNode {
@@ -69,12 +63,27 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactNo
     </Header>
   );
 
+  const listHeader = shownEntries.length > 0 && (
+    <RowGroup>
+      {isOwedOnly ? (
+        <ReimbursementRow owedEntries={owedEntries} />
+      ) : (
+        <ListRow
+          icon="pie-chart"
+          title="Tax summary"
+          subtitle={`${formatCents(outOfPocketCents)} out of pocket in ${getYear(today)}`}
+          onPress={() => navigation.navigate('TaxSummary')}
+        />
+      )}
+    </RowGroup>
+  );
+
   const emptyState = hasEntries ? (
     <EmptyState
       icon="checkmark-circle"
       tone="success"
       title="Nothing is owed to you"
-      message="Reimbursable entries appear here until you mark them reimbursed."
+      message="Reimbursable entries appear here until you mark them repaid."
       action={{ label: 'Show everything', variant: 'secondary', onPress: () => setIsOwedOnly(false) }}
     />
   ) : (
@@ -93,19 +102,7 @@ export function ExpensesScreen({ navigation }: ScreenProps<'Expenses'>): ReactNo
           <GroupedList
             hasFloatingButton
             onRefresh={query.refetch}
-            header={
-              hasEntries &&
-              !isOwedOnly && (
-                <RowGroup>
-                  <ListRow
-                    icon="pie-chart"
-                    title="Tax summary"
-                    subtitle={`${formatCents(outOfPocketCents)} out of pocket in ${getYear(today)}`}
-                    onPress={() => navigation.navigate('TaxSummary')}
-                  />
-                </RowGroup>
-              )
-            }
+            header={listHeader}
             groups={groups}
             renderRow={(entry) => <ExpenseRow entry={entry} />}
             emptyState={emptyState}

@@ -16,14 +16,8 @@ import { useCsvExport } from '@/features/documents/hooks/useExports';
 import { useToday } from '@/hooks/useToday';
 import { formatCents, formatNumber } from '@/utils/numbers';
 
-import {
-  buildExpenseCsv,
-  computeTaxSummary,
-  filterByPeriod,
-  getYear,
-  listYears,
-  type TaxSummary,
-} from '../expenseRules';
+import { buildExpenseCsv } from '../expenseCsv';
+import { computeTaxSummary, filterByPeriod, getYear, listYears, type TaxSummary } from '../expenseRules';
 import { useExpenses } from '../hooks/useExpenses';
 
 export function TaxSummaryScreen({ navigation }: ScreenProps<'TaxSummary'>): ReactNode {
