@@ -1,5 +1,7 @@
+import { add } from 'date-fns/add';
+
 import type { AgeBand, AnesthesiaType, CaseLog, Technique } from '@/api/schema.gen';
-import { type CalendarDate, formatDate } from '@/utils/dates';
+import { type CalendarDate, formatDate, parseCalendarDate, toCalendarDate } from '@/utils/dates';
 import { joinDetails, matchesSearch } from '@/utils/text';
 
 import { AGE_BAND_LABELS, ANESTHESIA_TYPE_LABELS, TECHNIQUE_LABELS } from './presentation';
@@ -26,6 +28,15 @@ export const EMPTY_CASE_FILTER: CaseFilter = {
   techniques: [],
   isEmergencyOnly: false,
 };
+
+/** Returns the start dates of the periods that facilities usually ask for. */
+export function listPeriodOptions(today: CalendarDate): { value: CalendarDate; label: string }[] {
+  const periods = [12, 24].map((monthCount) => ({
+    value: toCalendarDate(add(parseCalendarDate(today), { months: -monthCount, days: 1 })),
+    label: `${monthCount} months`,
+  }));
+  return [{ value: '', label: 'All time' }, ...periods];
+}
 
 export function filterCases(cases: CaseLog[], filter: CaseFilter): CaseLog[] {
   return cases.filter(

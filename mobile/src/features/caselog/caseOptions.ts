@@ -34,6 +34,8 @@ const PROCEDURES = [
   'Vaginal delivery',
 ];
 const ROLES = ['Primary', 'Supervised', 'Assisting', 'Supervising'];
+/** The server gives it to an imported case whose file names no role. */
+const MISSING_ROLE = 'Not recorded';
 
 /** `cases` are newest first, so the procedures that the user logged last come first. */
 export function listProcedureOptions(cases: CaseLog[]): Option[] {
@@ -45,9 +47,13 @@ export function listProcedureOptions(cases: CaseLog[]): Option[] {
 
 export function listRoleOptions(cases: CaseLog[]): Option[] {
   return mergeOptions(
-    cases.map(({ role }) => role),
+    cases.map(({ role }) => role).filter((role) => role !== MISSING_ROLE),
     ROLES,
   );
+}
+
+export function findLatestRole(cases: CaseLog[]): string | undefined {
+  return cases.find(({ role }) => role !== MISSING_ROLE)?.role;
 }
 
 function mergeOptions(usedValues: string[], commonValues: string[]): Option[] {

@@ -4,8 +4,8 @@ import { sumBy } from '@/utils/aggregates';
 import { buildCase, TODAY } from '@test/professionalRecord';
 
 import { buildCaseLogCsv, buildCaseLogHtml } from './caseExports';
-import { EMPTY_CASE_FILTER, filterCases } from './caseFilter';
-import { listProcedureOptions } from './caseOptions';
+import { EMPTY_CASE_FILTER, filterCases, listPeriodOptions } from './caseFilter';
+import { findLatestRole, listProcedureOptions } from './caseOptions';
 import { CASE_STANDARDS, measureCaseTargets } from './caseTargets';
 import { computeCaseTotals, listBreakdowns } from './caseTotals';
 import { AGE_BAND_LABELS, ANESTHESIA_TYPE_LABELS } from './presentation';
@@ -55,6 +55,25 @@ it.each([
   expect(measureCaseTargets(getStandard(CASE_STANDARDS, standard), cases)).toContainEqual(
     expect.objectContaining({ label, value }),
   );
+});
+
+it.each([
+  ['Repeat C-section', ['Cesarean delivery']],
+  ['Labor epidural', ['Vaginal delivery']],
+  ['CABG x3', ['Cardiac']],
+  ['Cardiac catheterization', []],
+])('counts the procedure "%s" toward %j', (procedureType, expected) => {
+  const meters = measureCaseTargets(getStandard(CASE_STANDARDS, 'acgme'), [buildCase({ procedureType })]);
+
+  expect(meters.filter(({ fraction }) => fraction > 0).map(({ label }) => label)).toEqual(expected);
+});
+
+it('skips imported cases without a role when it finds the latest role', () => {
+  expect(findLatestRole([buildCase({ role: 'Not recorded' }), buildCase({ role: 'Supervised' })])).toBe('Supervised');
+});
+
+it('starts the last 12 months on the day after this date last year', () => {
+  expect(listPeriodOptions(TODAY)).toContainEqual({ value: '2026-01-10', label: '12 months' });
 });
 
 it('lists recent procedures first, once each', () => {

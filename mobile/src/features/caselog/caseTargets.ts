@@ -8,7 +8,16 @@ type CasePredicate = (caseLog: CaseLog) => boolean;
 
 export type CaseStandard = Standard<Target & { matchesCase: CasePredicate }>;
 
-const isLaborCase = matchProcedures('labor analgesia', 'vaginal delivery');
+/** Each matches a procedure of the app's list, and the typed or imported names that can mean nothing else. */
+const PROCEDURE_PATTERNS = {
+  cesarean: /\b(ca?esarean|c[- ]?section)\b/i,
+  labor: /^(labor (analgesia|epidural)|vaginal delivery)$/i,
+  cardiac: /^cardiac( surgery)?$|^(cabg|coronary artery bypass)\b/i,
+  vascular: /^major vascular( surgery)?$/i,
+  thoracic: /^intrathoracic$|\b(thoracotomy|vats)\b/i,
+  intracranial: /^intracranial$|\bcrani(o|ec)tomy\b/i,
+  trauma: /^trauma\b/i,
+};
 
 export const CASE_STANDARDS: CaseStandard[] = [
   {
@@ -31,8 +40,8 @@ export const CASE_STANDARDS: CaseStandard[] = [
       { key: 'spinal', label: 'Spinal', minimum: 10, matchesCase: matchTechnique('spinal') },
       { key: 'epidural', label: 'Epidural', minimum: 10, matchesCase: matchTechnique('epidural') },
       { key: 'block', label: 'Peripheral block', minimum: 10, matchesCase: matchTechnique('peripheral_block') },
-      { key: 'cesarean', label: 'Cesarean delivery', minimum: 10, matchesCase: matchProcedures('cesarean delivery') },
-      { key: 'labor', label: 'Labor analgesia', minimum: 10, matchesCase: isLaborCase },
+      { key: 'cesarean', label: 'Cesarean delivery', minimum: 10, matchesCase: matchProcedure('cesarean') },
+      { key: 'labor', label: 'Labor analgesia', minimum: 10, matchesCase: matchProcedure('labor') },
     ],
   },
   {
@@ -55,13 +64,13 @@ export const CASE_STANDARDS: CaseStandard[] = [
       { key: 'spinal', label: 'Spinal', minimum: 40, matchesCase: matchTechnique('spinal') },
       { key: 'epidural', label: 'Epidural', minimum: 40, matchesCase: matchTechnique('epidural') },
       { key: 'block', label: 'Peripheral block', minimum: 40, matchesCase: matchTechnique('peripheral_block') },
-      { key: 'labor', label: 'Vaginal delivery', minimum: 40, matchesCase: isLaborCase },
-      { key: 'cesarean', label: 'Cesarean delivery', minimum: 20, matchesCase: matchProcedures('cesarean delivery') },
-      { key: 'cardiac', label: 'Cardiac', minimum: 20, matchesCase: matchProcedures('cardiac') },
-      { key: 'vascular', label: 'Major vascular', minimum: 20, matchesCase: matchProcedures('major vascular') },
-      { key: 'thoracic', label: 'Intrathoracic', minimum: 20, matchesCase: matchProcedures('intrathoracic') },
-      { key: 'intracranial', label: 'Intracranial', minimum: 20, matchesCase: matchProcedures('intracranial') },
-      { key: 'trauma', label: 'Trauma', minimum: 20, matchesCase: matchProcedures('trauma') },
+      { key: 'labor', label: 'Vaginal delivery', minimum: 40, matchesCase: matchProcedure('labor') },
+      { key: 'cesarean', label: 'Cesarean delivery', minimum: 20, matchesCase: matchProcedure('cesarean') },
+      { key: 'cardiac', label: 'Cardiac', minimum: 20, matchesCase: matchProcedure('cardiac') },
+      { key: 'vascular', label: 'Major vascular', minimum: 20, matchesCase: matchProcedure('vascular') },
+      { key: 'thoracic', label: 'Intrathoracic', minimum: 20, matchesCase: matchProcedure('thoracic') },
+      { key: 'intracranial', label: 'Intracranial', minimum: 20, matchesCase: matchProcedure('intracranial') },
+      { key: 'trauma', label: 'Trauma', minimum: 20, matchesCase: matchProcedure('trauma') },
     ],
   },
 ];
@@ -81,6 +90,6 @@ function matchTechnique(technique: Technique): CasePredicate {
   return ({ techniques }) => techniques.includes(technique);
 }
 
-function matchProcedures(...lowercaseNames: string[]): CasePredicate {
-  return ({ procedureType }) => lowercaseNames.includes(procedureType.toLowerCase());
+function matchProcedure(group: keyof typeof PROCEDURE_PATTERNS): CasePredicate {
+  return ({ procedureType }) => PROCEDURE_PATTERNS[group].test(procedureType);
 }

@@ -35,6 +35,8 @@ export const TECHNIQUE_LABELS: Record<Technique, string> = {
   central_line: 'Central line',
 };
 
+export const TARGET_ADVICE = 'Minimums depend on the year you enrolled, so confirm yours with your program.';
+
 export function formatAsaClass({ asaClass, emergency }: CaseLog): string {
   return `${asaClass}${emergency ? 'E' : ''}`;
 }

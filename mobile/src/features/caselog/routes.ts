@@ -4,8 +4,9 @@ import type { FeatureRoutes } from '@/config/routes';
 import type { CaseFilter } from './caseFilter';
 import { CaseFormScreen } from './screens/CaseFormScreen';
 import { CaseLogScreen } from './screens/CaseLogScreen';
-import { CaseTargetsScreen, EditCaseTargetsScreen } from './screens/CaseTargetScreens';
+import { CaseTargetsScreen } from './screens/CaseTargetsScreen';
 import { CaseTotalsScreen } from './screens/CaseTotalsScreen';
+import { EditCaseTargetsScreen } from './screens/EditCaseTargetsScreen';
 
 declare global {
   interface RouteParams {

@@ -28,14 +28,16 @@ export function findCurrentCycle(
     return { startsOn: cycleStartsOn, endsOn: cycleEndsOn, isEstimated: false };
   }
   const knownEnd = cycleEndsOn ?? findCertificationExpiry(board, credentials);
-  const years = board.cycleYears;
   const todayDate = parseCalendarDate(today);
-  let start = add(parseCalendarDate(knownEnd ?? today), { days: 1 });
-  while (start <= todayDate) start = add(start, { years });
-  while (start > todayDate) start = add(start, { years: -years });
+  // Every term is counted from this one date, so that February 29 does not drift to February 28.
+  const knownStart = add(parseCalendarDate(knownEnd ?? today), { days: 1 });
+  const getTermStart = (termIndex: number): Date => add(knownStart, { years: termIndex * board.cycleYears });
+  let termIndex = 0;
+  while (getTermStart(termIndex) <= todayDate) termIndex++;
+  while (getTermStart(termIndex) > todayDate) termIndex--;
   return {
-    startsOn: toCalendarDate(start),
-    endsOn: toCalendarDate(add(start, { years, days: -1 })),
+    startsOn: toCalendarDate(getTermStart(termIndex)),
+    endsOn: toCalendarDate(add(getTermStart(termIndex + 1), { days: -1 })),
     isEstimated: knownEnd === undefined,
   };
 }

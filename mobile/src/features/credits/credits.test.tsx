@@ -34,6 +34,12 @@ it('finds the current five years of a ten-year ABA certificate', () => {
   });
 });
 
+it('ends the cycle on an expiry date of February 28 in a leap year', () => {
+  const certification = buildCredential({ title: 'NCCAA certification', expiresOn: '2028-02-28' });
+
+  expect(findCurrentCycle(NCCAA, undefined, [certification], TODAY).endsOn).toBe('2028-02-28');
+});
+
 it('starts the next cycle once the user’s own dates have passed', () => {
   const targetSet: TargetSet = buildRecord({
     standard: 'nccaa',

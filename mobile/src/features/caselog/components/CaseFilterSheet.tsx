@@ -13,7 +13,7 @@ import { useToday } from '@/hooks/useToday';
 import { toggleItem, toOptions } from '@/utils/collections';
 import { type CalendarDate, formatDate, parseCalendarDate, toCalendarDate } from '@/utils/dates';
 
-import { type CaseFilter, EMPTY_CASE_FILTER } from '../caseFilter';
+import { type CaseFilter, EMPTY_CASE_FILTER, listPeriodOptions } from '../caseFilter';
 import { AGE_BAND_LABELS, ANESTHESIA_TYPE_LABELS, ASA_CLASS_OPTIONS, TECHNIQUE_LABELS } from '../presentation';
 
 interface CaseFilterSheetProps {
@@ -37,6 +37,8 @@ export function CaseFilterSheet(props: CaseFilterSheetProps): ReactNode {
 }
 
 function FilterFields({ draft, onChange }: { draft: CaseFilter; onChange: (draft: CaseFilter) => void }): ReactNode {
+  const today = useToday();
+
   function bindControl<Name extends keyof CaseFilter>(name: Name): Omit<ControlProps<CaseFilter[Name]>, 'label'> {
     return { value: draft[name], onChange: (value) => onChange({ ...draft, [name]: value }) };
   }
@@ -44,6 +46,12 @@ function FilterFields({ draft, onChange }: { draft: CaseFilter; onChange: (draft
   return (
     <>
       <SearchBar label="Search procedures" {...bindControl('procedureText')} />
+      <ChipGroup
+        isScrollable
+        options={listPeriodOptions(today)}
+        selectedValues={draft.endDate === '' ? [draft.startDate] : []}
+        onPress={(startDate) => onChange({ ...draft, startDate, endDate: '' })}
+      />
       <FieldRow>
         <DateBound label="From" {...bindControl('startDate')} />
         <DateBound label="Through" {...bindControl('endDate')} />

@@ -18,18 +18,21 @@ import { useToday } from '@/hooks/useToday';
 import { groupBy, sumDecimalsBy } from '@/utils/aggregates';
 
 import { describeCaseFilter, EMPTY_CASE_FILTER, filterCases } from '../caseFilter';
+import { findLatestRole } from '../caseOptions';
 import { countCasesThisWeek } from '../caseTotals';
 import { CaseExportButton } from '../components/CaseExportButton';
 import { CaseFilterSheet } from '../components/CaseFilterSheet';
 import { CaseRow } from '../components/CaseRow';
 import { CaseTargetsCard } from '../components/CaseTargetsCard';
 import { useCaseLogs } from '../hooks/useCaseLogs';
+import { useProgramMemberships } from '../hooks/useProgramMemberships';
 import { formatDayTitle, formatTotalHours } from '../presentation';
 
 export function CaseLogScreen({ navigation }: ScreenProps<'CaseLog'>): ReactNode {
   const query = useCaseLogs();
   const today = useToday();
   const isTrainee = useCurrentUser().accountType === 'trainee';
+  const programName = useProgramMemberships().at(0)?.organization.name;
   const filterSheet = useDisclosure();
   const [filter, setFilter] = useState(EMPTY_CASE_FILTER);
   const filterDescription = describeCaseFilter(filter);
@@ -50,12 +53,12 @@ export function CaseLogScreen({ navigation }: ScreenProps<'CaseLog'>): ReactNode
     { label: 'Hours', value: formatTotalHours(sumDecimalsBy(cases, ({ hours }) => hours)) },
     { label: 'This week', value: countCasesThisWeek(cases, today) },
   ];
-  const addCase = (): void => navigation.navigate('CaseForm', { prefill: { role: latestCase?.role } });
+  const addCase = (): void => navigation.navigate('CaseForm', { prefill: { role: findLatestRole(query.data ?? []) } });
   const clearFilter = (): void => setFilter(EMPTY_CASE_FILTER);
 
   const header = (
     <Header
-      eyebrow={isTrainee ? 'Your clinical experience' : undefined}
+      eyebrow={isTrainee ? (programName ?? 'Your clinical experience') : undefined}
       title="Case log"
       actions={
         latestCase && (

@@ -8,12 +8,9 @@ import { ScrollBody } from '@/components/layout/ScrollBody';
 import { HeaderButton } from '@/components/ui/IconButton';
 import { MeterCard } from '@/components/ui/MeterCard';
 import type { ScreenProps } from '@/config/routes';
-import { TargetsForm } from '@/features/targets/components/TargetsForm';
 
-import { CASE_STANDARDS } from '../caseTargets';
 import { useCaseTargets } from '../hooks/useCaseTargets';
-
-const ADVICE = 'Minimums depend on the year you enrolled, so confirm yours with your program.';
+import { TARGET_ADVICE } from '../presentation';
 
 export function CaseTargetsScreen({ navigation }: ScreenProps<'CaseTargets'>): ReactNode {
   const query = useCaseTargets();
@@ -25,7 +22,12 @@ export function CaseTargetsScreen({ navigation }: ScreenProps<'CaseTargets'>): R
       <LoadedContent query={query}>
         {({ standard, meters, metCount }) => (
           <ScrollBody onRefresh={query.refetch}>
-            <Banner tone="primary" icon="information-circle" title={`Based on ${standard.label}.`} message={ADVICE} />
+            <Banner
+              tone="primary"
+              icon="information-circle"
+              title={`Based on ${standard.label}.`}
+              message={TARGET_ADVICE}
+            />
             <MeterCard
               title="Still to reach"
               summary={meters.length - metCount}
@@ -36,23 +38,5 @@ export function CaseTargetsScreen({ navigation }: ScreenProps<'CaseTargets'>): R
         )}
       </LoadedContent>
     </Screen>
-  );
-}
-
-export function EditCaseTargetsScreen(): ReactNode {
-  const title = 'Edit case targets';
-  return (
-    <LoadedContent query={useCaseTargets()} fallbackHeader={<Header isModal title={title} />}>
-      {({ standard, targetSet }) => (
-        <TargetsForm
-          title={title}
-          advice={ADVICE}
-          standardLabel="Accreditor"
-          standards={CASE_STANDARDS}
-          standard={standard}
-          targetSet={targetSet}
-        />
-      )}
-    </LoadedContent>
   );
 }

@@ -108,13 +108,16 @@ export function ImportReview({ current }: { current: SpreadsheetImport }): React
         }
       />
       <Footer>
-        <Button
-          isFlexible
-          label={preview.newCount === 0 ? 'Nothing to add' : `Add ${describeAdditions(current)}`}
-          isDisabled={preview.newCount === 0}
-          isLoading={commit.isRunning}
-          onPress={commit.run}
-        />
+        {preview.newCount > 0 ? (
+          <Button
+            isFlexible
+            label={`Add ${describeAdditions(current)}`}
+            isLoading={commit.isRunning}
+            onPress={commit.run}
+          />
+        ) : (
+          <Button isFlexible label="Choose another file" variant="secondary" onPress={() => navigation.goBack()} />
+        )}
       </Footer>
     </Screen>
   );

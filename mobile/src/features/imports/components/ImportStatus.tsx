@@ -5,6 +5,7 @@ import type { SpreadsheetImport } from '@/api/schema.gen';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Skeleton } from '@/components/feedback/Skeleton';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -15,7 +16,8 @@ import { describeAdditions } from '../importRules';
 /** An import that has no preview to show: it is running, has ended, or needs the user's choice. */
 export function ImportStatus({ current, onFinish }: { current: SpreadsheetImport; onFinish: () => void }): ReactNode {
   const navigation = useNavigation();
-  const { message = '', invalidCount } = current.preview;
+  const { message = '', invalidCount, sheetNames = [] } = current.preview;
+  const openSettings = (): void => navigation.navigate('ImportColumns', { importId: current.id });
   switch (current.state) {
     case 'reading':
       return (
@@ -30,10 +32,7 @@ export function ImportStatus({ current, onFinish }: { current: SpreadsheetImport
           icon="git-compare"
           title="Help us read this file"
           message={message}
-          action={{
-            label: 'Match columns',
-            onPress: () => navigation.navigate('ImportColumns', { importId: current.id }),
-          }}
+          action={{ label: 'Match columns', onPress: openSettings }}
         />
       );
     case 'importing':
@@ -49,13 +48,16 @@ export function ImportStatus({ current, onFinish }: { current: SpreadsheetImport
       );
     case 'failed':
       return (
-        <EmptyState
-          icon="alert-circle"
-          tone="danger"
-          title="Nothing was imported"
-          message={message}
-          action={{ label: 'Choose another file', onPress: () => navigation.goBack() }}
-        />
+        <>
+          <EmptyState
+            icon="alert-circle"
+            tone="danger"
+            title="Nothing was imported"
+            message={message}
+            action={{ label: 'Choose another file', onPress: () => navigation.goBack() }}
+          />
+          {sheetNames.length > 1 && <Button label="Choose another sheet" variant="secondary" onPress={openSettings} />}
+        </>
       );
     case 'done':
       return (

@@ -23,9 +23,11 @@ export function CredentialOffersScreen({ navigation, route }: ScreenProps<'Crede
   const answerOffers = useAnswerOffers();
   const [declinedIds, setDeclinedIds] = useState<string[]>([]);
   const offers = query.data?.filter(({ memberId }) => memberId === route.params.memberId) ?? [];
-  const acceptedIds = offers.map(({ id }) => id).filter((id) => !declinedIds.includes(id));
+  const offerIds = offers.map(({ id }) => id);
+  const acceptedIds = offerIds.filter((id) => !declinedIds.includes(id));
   const answer = useAction(async () => {
-    await answerOffers({ acceptedIds, declinedIds });
+    // An unchecked offer can be gone by now, and the server refuses an answer that names one.
+    await answerOffers({ acceptedIds, declinedIds: declinedIds.filter((id) => offerIds.includes(id)) });
     if (acceptedIds.length > 0) showToast(`${formatCount(acceptedIds.length, 'credential')} added`);
     navigation.goBack();
   });

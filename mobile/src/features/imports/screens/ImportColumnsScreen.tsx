@@ -35,7 +35,8 @@ function ColumnsForm({ current: { id, fields, settings, preview } }: { current: 
   const form = useForm<ImportSettings>({ defaultValues: { ...settings, dateOrder: initialDateOrder } });
   const [sheetName, mappings = []] = useWatch({ control: form.control, name: ['sheetName', 'mappings'] });
   const { sheetNames = [], columns = [], message } = preview;
-  const isSameSheet = sheetName === settings.sheetName;
+  // A sheet that could not be read has no mappings, and `columns` are still those of the sheet before it.
+  const isPreviewedSheet = sheetName === settings.sheetName && settings.mappings !== undefined;
   const hasTitleColumn = mappings.some(({ field }) => field === 'title');
   const fieldOptions = [{ value: '', label: 'Leave out' }, ...fields.map(({ key, label }) => ({ value: key, label }))];
   const titleOptions = [
@@ -53,7 +54,7 @@ function ColumnsForm({ current: { id, fields, settings, preview } }: { current: 
     );
     // Until the user chooses an order, the server keeps checking for day-first dates.
     const dateOrder = values.dateOrder === initialDateOrder ? settings.dateOrder : values.dateOrder;
-    await saveSettings({ ...values, dateOrder, mappings: isSameSheet ? chosenMappings : undefined });
+    await saveSettings({ ...values, dateOrder, mappings: isPreviewedSheet ? chosenMappings : undefined });
     navigation.goBack();
   }
 
@@ -65,7 +66,7 @@ function ColumnsForm({ current: { id, fields, settings, preview } }: { current: 
           form={form}
           name="sheetName"
           label="Sheet"
-          hint={isSameSheet ? undefined : 'Update the preview to see this sheet’s columns.'}
+          hint={isPreviewedSheet ? undefined : 'Update the preview to see this sheet’s columns.'}
           options={sheetNames.map((name) => ({ value: name, label: name }))}
         />
       )}
@@ -76,7 +77,7 @@ function ColumnsForm({ current: { id, fields, settings, preview } }: { current: 
         hint="With the month first, 3/4/2028 is March 4."
         options={DATE_ORDER_OPTIONS}
       />
-      {isSameSheet &&
+      {isPreviewedSheet &&
         columns.map(({ header, sample }, index) => {
           const { field, credentialTitle } = mappings[index] ?? {};
           return (

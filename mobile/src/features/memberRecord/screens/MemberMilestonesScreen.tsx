@@ -8,7 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { FloatingButton } from '@/components/ui/FloatingButton';
 import { ListRow } from '@/components/ui/ListRow';
 import type { ScreenProps } from '@/config/routes';
-import { OverduePill } from '@/features/progress/components/MilestoneRow';
+import { OverduePill } from '@/features/progress/components/OverduePill';
 import { describeMilestone, groupMilestones, isOverdue } from '@/features/progress/milestoneRules';
 import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
 import { useToday } from '@/hooks/useToday';

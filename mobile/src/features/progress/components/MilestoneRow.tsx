@@ -5,7 +5,6 @@ import type { Milestone } from '@/api/schema.gen';
 import { Column, Row } from '@/components/layout/Stack';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
-import { StatusPill } from '@/components/ui/StatusPill';
 import { SyncStatus } from '@/components/ui/SyncStatus';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -16,6 +15,7 @@ import { useSaveRecord } from '@/sync/useSaveRecord';
 
 import { milestoneResource } from '../hooks/useMilestones';
 import { describeMilestone, isOverdue } from '../milestoneRules';
+import { OverduePill } from './OverduePill';
 
 /** The checkbox marks the milestone as done today. The rest of the row opens it. */
 export function MilestoneRow({ milestone }: { milestone: Milestone }): ReactNode {
@@ -60,8 +60,4 @@ export function MilestoneRow({ milestone }: { milestone: Milestone }): ReactNode
       </Column>
     </Row>
   );
-}
-
-export function OverduePill(): ReactNode {
-  return <StatusPill label="Overdue" icon="alert-circle" tone="danger" />;
 }

@@ -5,15 +5,12 @@ import type { Credential } from '@/api/schema.gen';
 import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useProgramMemberships } from '@/features/caselog/hooks/useProgramMemberships';
 import { buildPortfolioPacket, selectPortfolio } from '@/features/wallet/portfolio';
-import { useMemberships } from '@/features/workspace/hooks/useMemberships';
 
 export function PortfolioActions({ credentials }: { credentials: Credential[] }): ReactNode {
   const navigation = useNavigation();
-  const { data: memberships = [] } = useMemberships();
-  const programs = memberships.filter(
-    ({ status, organization }) => status === 'active' && organization.type === 'program',
-  );
+  const programs = useProgramMemberships();
   const suggestedIds = selectPortfolio(credentials).map(({ id }) => id);
 
   return (

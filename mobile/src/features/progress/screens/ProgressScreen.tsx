@@ -5,9 +5,11 @@ import { Header } from '@/components/layout/Header';
 import { HeaderStats } from '@/components/layout/HeaderStats';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
+import { RowGroup } from '@/components/ui/Card';
 import { CaseTargetsCard } from '@/features/caselog/components/CaseTargetsCard';
 import { useCaseTargets } from '@/features/caselog/hooks/useCaseTargets';
 import { useOwnRequirements } from '@/features/requirements/hooks/useOwnRequirements';
+import { GraduationRow } from '@/features/settings/components/GraduationRow';
 import { useCredentials } from '@/features/wallet/hooks/useCredentials';
 import { combineLoadables } from '@/utils/loadable';
 
@@ -31,7 +33,7 @@ export function ProgressScreen(): ReactNode {
             <Header {...HEADER_TEXT}>
               <HeaderStats
                 stats={[
-                  { label: 'Milestones done', value: formatCompletion(milestones) },
+                  { label: 'Milestones done', value: milestones.length > 0 ? formatCompletion(milestones) : 0 },
                   { label: 'Case targets met', value: `${targets.metCount} of ${targets.meters.length}` },
                 ]}
               />
@@ -43,6 +45,9 @@ export function ProgressScreen(): ReactNode {
             <RequirementsCard query={requirements} />
             <CaseTargetsCard />
             <PortfolioActions credentials={credentials} />
+            <RowGroup>
+              <GraduationRow />
+            </RowGroup>
           </ScrollBody>
         </Screen>
       )}

@@ -30,7 +30,9 @@ const schema = z
       if (!/^\d{1,4}$/.test(minimum)) addError(['minimums', standard, key], 'Enter a whole number.');
     }
     if (cycleStartsOn === '' && cycleEndsOn !== '') addError(['cycleStartsOn'], 'Enter the start date too.');
-    if (cycleEndsOn < cycleStartsOn) addError(['cycleEndsOn'], 'Enter a date after the start.');
+    if (cycleEndsOn < cycleStartsOn) {
+      addError(['cycleEndsOn'], cycleEndsOn === '' ? 'Enter the end date too.' : 'Enter a date after the start.');
+    }
   });
 
 interface TargetsFormProps {
