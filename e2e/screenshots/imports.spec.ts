@@ -5,7 +5,7 @@ import { expectText, findRow, openApp, openTab, pickFile, pressButton } from '..
 import { buildPdf } from '../support/files';
 import { buildCertificate, buildCsv, openImport, openRosterImport, pickCertificates } from '../support/imports';
 import { createOrganization } from '../support/organizations';
-import { saveScreenshot } from '../support/screenshots';
+import { saveRequestStates, saveScreenshot } from '../support/screenshots';
 
 test('roster import', async ({ page }) => {
   const member = await createAccount();
@@ -42,6 +42,24 @@ test('roster import', async ({ page }) => {
   await openApp(page, member);
   await pressButton(page, 'Review');
   await saveScreenshot(page, 'imports-offers');
+});
+
+test('case import', async ({ page }) => {
+  const pickCases = (...rows: string[]) =>
+    pickFile(page, 'Choose a file', buildCsv('Case export.csv', ['Date,Case,Type,ASA,Age', ...rows]));
+  await openImport(page, await createAccount(), 'Import cases');
+  await saveScreenshot(page, 'imports-cases-file');
+  await saveRequestStates(page, 'imports-preview', '**/imports/*', () => pickCases('1/4/26,"CABG,GA,4,71', '1/5/26'));
+  await expectText(page, 'Nothing was imported');
+  await saveScreenshot(page, 'imports-unreadable');
+  await pressButton(page, 'Choose another file');
+  await pickCases('1/4/26,CABG,GA,7,adult');
+  await expectText(page, 'Will be left out');
+  await saveScreenshot(page, 'imports-nothing-new');
+  await pressButton(page, 'Choose another file');
+  await pickCases('31/1/26,CABG,GA,4,71');
+  await expectText(page, 'Help us read this file');
+  await saveScreenshot(page, 'imports-date-order');
 });
 
 test('reading certificates', async ({ page }) => {

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { type Page, test } from '@playwright/test';
 
-import { createAccount, logIn } from '../support/api';
+import { createAccount, getDateFromToday, logIn } from '../support/api';
 import { expectText, fillField, findRow, openApp, openTab, pressButton, readDownload } from '../support/app';
 import { createCase, openMemberRecord, openTile } from '../support/professionalRecord';
 import { saveScreenshot } from '../support/screenshots';
@@ -59,7 +59,7 @@ test('progress', async ({ page }) => {
   await saveScreenshot(page, 'progress-milestone-form');
   await pressButton(page, 'Close');
   await pressButton(page, 'Back');
-  await findRow(page, 'Start a portfolio packet').scrollIntoViewIfNeeded();
+  await findRow(page, 'Graduate').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'progress-portfolio');
   await findRow(page, 'Start a portfolio packet').click();
   await saveScreenshot(page, 'progress-portfolio-packet');
@@ -99,28 +99,39 @@ test('expenses', async ({ page }) => {
   await findRow(page, 'Hotel').click();
   await saveScreenshot(page, 'expenses-form');
   await pressButton(page, 'Close');
+  await page.getByRole('checkbox', { name: 'Still owed to you' }).click();
+  await saveScreenshot(page, 'expenses-owed');
+  await findRow(page, 'Mark all as repaid').click();
+  await saveScreenshot(page, 'expenses-mark-repaid');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Log a trip or expense');
   await fillField(page, 'Miles', '120');
   await saveScreenshot(page, 'expenses-trip-form');
 });
 
-test('an empty record', async ({ page }) => {
+test('long expenses and credits', async ({ page }) => {
   const account = await createAccount();
-  for (const [tile, name] of [
-    ['Career', 'career'],
-    ['Continuing education', 'credits'],
-    ['Expenses', 'expenses'],
-    ['Case log', 'cases'],
-  ]) {
-    await openTile(page, account, tile);
-    await saveScreenshot(page, `${name}-empty`);
-  }
-  await pressButton(page, 'Log your first case');
-  await pressButton(page, 'Save');
-  await saveScreenshot(page, 'cases-form-errors');
+  const date = getDateFromToday(0);
+  const title = 'Ultrasound-guided regional anesthesia and point-of-care echocardiography workshop, San Antonio';
+  await account.createCredential({ category: 'ceu', title, ceuHours: 127.25, creditType: 'class_a', issuedOn: date });
+  await account.createCredential({ category: 'ceu', title, ceuHours: 2 });
+  await account.putRecord('/expenses', {
+    date,
+    kind: 'expense',
+    purpose: title,
+    amountCents: 12_345_678,
+    taxCategory: 'Professional services',
+    reimbursable: true,
+  });
+  await openTile(page, account, 'Expenses');
+  await saveScreenshot(page, 'expenses-long-text');
+  await findRow(page, title).click();
+  await saveScreenshot(page, 'expenses-form-long-text');
+  await openTile(page, account, 'Continuing education');
+  await saveScreenshot(page, 'credits-long-text');
 });
 
-test('long text', async ({ page }) => {
+test('a long career and procedure', async ({ page }) => {
   const account = await createAccount({ name: 'María Fernanda Nguyễn-Okonkwo' });
   await createCase(account, {
     procedureType: 'Robot-assisted laparoscopic pancreaticoduodenectomy with portal vein reconstruction',

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { type Account, getDateFromToday } from './api';
+import { type Account, createAccount, getDateFromToday } from './api';
 import { findRow, findText, openApp, openTab } from './app';
 
 /** Opens the app at one of the tiles under More. */
@@ -8,6 +8,10 @@ export async function openTile(page: Page, account: Account, title: string) {
   await openApp(page, account);
   await openTab(page, 'More');
   await findRow(page, title).click();
+}
+
+export function createTrainee() {
+  return createAccount({ accountType: 'trainee', profession: 'srna' });
 }
 
 export function createCase(account: Account, fields: object = {}) {

@@ -15,11 +15,7 @@ import {
 } from '../support/app';
 import { buildPdf } from '../support/files';
 import { createOrganization } from '../support/organizations';
-import { createCase, openMemberRecord, openTile } from '../support/professionalRecord';
-
-function createTrainee() {
-  return createAccount({ accountType: 'trainee', profession: 'srna' });
-}
+import { createCase, createTrainee, openMemberRecord, openTile } from '../support/professionalRecord';
 
 test('a trainee logs a case', async ({ page }) => {
   const account = await createTrainee();
@@ -102,7 +98,8 @@ test('graduation leaves every record unchanged', async ({ page }) => {
   const listRecords = () =>
     Promise.all(['/case-logs', '/files', ...Object.keys(fieldsByPath)].map((path) => account.listItems(path)));
   const expected = await listRecords();
-  await openTile(page, account, 'Settings');
+  await openApp(page, account);
+  await openTab(page, 'Progress');
 
   await findRow(page, 'Graduate').click();
   await confirmDialog(page, 'Graduate');
