@@ -102,7 +102,8 @@ func readCredential(reader *cellReader) credential.CredentialInput {
 	hours := reader.readQuantity("ceuHours", maxCreditHours, "h", "hr", "hrs", "hour", "hours", "credit", "credits")
 	// The catalog's category is the one that requirements match, but a course can have a catalog title.
 	if statedCategory := categories.findValue(reader.getCell("category").Text); input.Category == "" || statedCategory == apitypes.CredentialCategoryCeu {
-		input.Category = cmp.Or(categories.readValue(reader, "category", "a category, such as License or Certification"), inferCategory(title, hours))
+		hasCredit := lo.FromPtr(hours) > 0 || reader.getCell("creditType").Text != ""
+		input.Category = cmp.Or(categories.readValue(reader, "category", "a category, such as License or Certification"), inferCategory(title, hasCredit))
 	}
 	if input.Category == apitypes.CredentialCategoryCeu {
 		reader.requireFields("ceuHours")
@@ -150,9 +151,9 @@ func readExpiry(reader *cellReader, known catalog.CatalogEntry) *calendar.Date {
 	return reader.readDate("expiresOn")
 }
 
-func inferCategory(title string, hours *float64) apitypes.CredentialCategory {
+func inferCategory(title string, hasCredit bool) apitypes.CredentialCategory {
 	switch words := text.FoldWords(title); {
-	case hours != nil:
+	case hasCredit:
 		return apitypes.CredentialCategoryCeu
 	case strings.Contains(words, "license") && !strings.Contains(words, "driver"):
 		return apitypes.CredentialCategoryLicense

@@ -131,6 +131,12 @@ func TestParseTable_ReadsTheDateOfACourseAsItsIssueDate(t *testing.T) {
 	assert.Equal(t, "Issued May 6, 2027 · 8.5 h", entries[0].detail)
 }
 
+func TestParseTable_RefusesACreditWithoutHours(t *testing.T) {
+	entries := parseEntries(t, ImportKindCredentials, "Course,Credits,Credit type\nAirway update,n/a,Class A\n")
+
+	assert.Equal(t, "Credits is missing.", entries[0].detail)
+}
+
 func FuzzParseTable_ReturnsOnlyStorableEntries(f *testing.F) {
 	for _, file := range cleanFiles {
 		for _, varyFile := range lo.OmitByKeys(fileVariations, []string{"workbook"}) {
