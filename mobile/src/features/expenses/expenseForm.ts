@@ -51,7 +51,7 @@ export function toExpenseFormValues(entry: Partial<ExpenseEntry>, today: Calenda
     date: entry.date ?? today,
     miles: entry.miles?.toString() ?? '',
     ratePerMileCents: entry.ratePerMileCents?.toString() ?? '',
-    amount: entry.amountCents === undefined ? '' : (entry.amountCents / 100).toFixed(2),
+    amount: entry.amountCents === undefined ? '' : `$${(entry.amountCents / 100).toFixed(2)}`,
     destination: entry.destination ?? '',
     purpose: entry.purpose ?? '',
     taxCategory: entry.taxCategory ?? '',

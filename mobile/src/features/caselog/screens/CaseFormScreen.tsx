@@ -74,6 +74,7 @@ function CaseForm({ navigation, route, record, cases }: CaseFormProps): ReactNod
         <DateField form={form} name="date" label="Date" />
         <TextField form={form} name="hours" kind="decimal" label="Hours" maxLength={5} />
       </FieldRow>
+      <SelectField form={form} name="ageBand" label="Patient age" options={toOptions(AGE_BAND_LABELS).reverse()} />
       <ChipField
         form={form}
         name="anesthesiaType"
@@ -82,10 +83,6 @@ function CaseForm({ navigation, route, record, cases }: CaseFormProps): ReactNod
       />
       <ChipField form={form} name="asaClass" label="ASA class" options={ASA_CLASS_OPTIONS} />
       <SwitchField form={form} name="emergency" label="Emergency (E)" />
-      <FieldRow>
-        <SelectField form={form} name="ageBand" label="Patient age" options={toOptions(AGE_BAND_LABELS).reverse()} />
-        <SelectField form={form} name="role" label="Your role" options={roleOptions} allowsCustomValue />
-      </FieldRow>
       <Field label="Techniques (optional)">
         <ChipGroup
           role="checkbox"
@@ -94,6 +91,7 @@ function CaseForm({ navigation, route, record, cases }: CaseFormProps): ReactNod
           onPress={(technique) => techniques.onChange(toggleItem(techniques.value, technique))}
         />
       </Field>
+      <SelectField form={form} name="role" label="Your role" options={roleOptions} allowsCustomValue />
     </RecordFormScreen>
   );
 }

@@ -62,6 +62,9 @@ function CreditList({
       ? { label: 'Activities', value: countedCredits.length }
       : { label: 'Days left', value: countDaysBetween(today, cycle.endsOn) },
   ];
+  const period = cycle.isEstimated
+    ? `The last ${board.cycleYears} years`
+    : `${formatDate(cycle.startsOn)} to ${formatDate(cycle.endsOn)}`;
   const editTargets = (): void => navigation.navigate('EditCreditTargets');
   const addCredit = (): void => navigation.navigate('AddCredential', { prefill: { category: 'ceu', issuedOn: today } });
 
@@ -76,7 +79,7 @@ function CreditList({
               <Banner
                 tone="primary"
                 icon="calendar"
-                message={`Counting the last ${board.cycleYears} years until you set your cycle.`}
+                message="Set your cycle to count the right credits."
                 action={{ label: 'Set dates', onPress: editTargets }}
               />
             )}
@@ -84,7 +87,7 @@ function CreditList({
               title={`${board.label} cycle`}
               action={{ label: 'Edit', accessibilityLabel: 'Edit targets', onPress: editTargets }}
               meters={measureCreditTargets(board, countedCredits)}
-              footnote={`${formatDate(cycle.startsOn)} to ${formatDate(cycle.endsOn)}. ${board.note ?? ''}`}
+              footnote={`${period}. ${board.note ?? ''}`}
             />
           </>
         }

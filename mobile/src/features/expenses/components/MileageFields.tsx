@@ -43,12 +43,7 @@ export function MileageFields({ form, lastRate }: MileageFieldsProps): ReactNode
         />
       </FieldRow>
       {rateText === '' && lastRate !== undefined && (
-        <Banner
-          tone="primary"
-          icon="time"
-          message={`Your last rate was ${lastRate}¢ a mile.`}
-          action={buildRateAction(lastRate)}
-        />
+        <Banner tone="primary" icon="time" message="Same rate as last time?" action={buildRateAction(lastRate)} />
       )}
       {suggestedRate !== undefined && (
         <Banner tone="warning" message="That rate looks like dollars." action={buildRateAction(suggestedRate)} />
@@ -58,7 +53,15 @@ export function MileageFields({ form, lastRate }: MileageFieldsProps): ReactNode
           <DetailRow label="Amount" value={formatCents(amountCents)} />
         </RowGroup>
       )}
-      <TextField form={form} name="destination" kind="name" label="Destination" maxLength={200} nextField="purpose" />
+      <TextField
+        form={form}
+        name="destination"
+        kind="name"
+        label="Destination"
+        placeholder="A facility or an address"
+        maxLength={200}
+        nextField="purpose"
+      />
     </>
   );
 }

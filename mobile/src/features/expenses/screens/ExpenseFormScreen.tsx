@@ -74,6 +74,7 @@ function ExpenseForm({ record, lastRate }: { record?: ExpenseEntry; lastRate?: n
         form={form}
         name="purpose"
         label="Purpose"
+        placeholder={isMileage ? 'Such as a call shift' : 'Such as a license renewal'}
         maxLength={200}
         hint={isMileage ? 'A mileage log for taxes needs a destination and a purpose.' : undefined}
       />

@@ -11,9 +11,30 @@ import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
 
 /** A part that an organization of this kind usually wants is listed even when it is not granted. */
 const PARTS = [
-  { grant: 'sharesMilestones', screen: 'MemberMilestones', title: 'Milestones', icon: 'flag', isForProgram: true },
-  { grant: 'sharesCaseTotals', screen: 'MemberCaseTotals', title: 'Case totals', icon: 'pulse', isForProgram: true },
-  { grant: 'sharesResume', screen: 'MemberResume', title: 'Resume', icon: 'briefcase', isForProgram: false },
+  {
+    grant: 'sharesMilestones',
+    screen: 'MemberMilestones',
+    title: 'Milestones',
+    subtitle: 'What is due and what is done',
+    icon: 'flag',
+    isForProgram: true,
+  },
+  {
+    grant: 'sharesCaseTotals',
+    screen: 'MemberCaseTotals',
+    title: 'Case totals',
+    subtitle: 'By type, procedure, ASA and age',
+    icon: 'pulse',
+    isForProgram: true,
+  },
+  {
+    grant: 'sharesResume',
+    screen: 'MemberResume',
+    title: 'Resume',
+    subtitle: 'Work history, education and gaps',
+    icon: 'briefcase',
+    isForProgram: false,
+  },
 ] as const;
 
 export function MemberRecordSection({
@@ -48,6 +69,7 @@ export function MemberRecordSection({
           <ListRow
             icon="add"
             title="Assign a milestone"
+            subtitle="To this trainee or the whole class"
             onPress={() => navigation.navigate('AssignMilestone', { memberId: member.id })}
           />
         )}

@@ -31,7 +31,13 @@ export function AssignMilestoneScreen({ navigation, route }: ScreenProps<'Assign
   return (
     <FormScreen hasOwnScrolling title="Assign a milestone" form={form} submitLabel="Assign" onSubmit={submitAssignment}>
       <MemberSelectionList form={form} name="memberIds">
-        <TextField form={form} name="title" label="Milestone" maxLength={200} />
+        <TextField
+          form={form}
+          name="title"
+          label="Milestone"
+          placeholder="An exam, rotation or deadline"
+          maxLength={200}
+        />
         <DateField form={form} name="dueOn" label="Due" isOptional />
       </MemberSelectionList>
     </FormScreen>

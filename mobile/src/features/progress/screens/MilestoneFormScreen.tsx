@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Milestone } from '@/api/schema.gen';
+import { Banner } from '@/components/feedback/Banner';
 import { DateField } from '@/components/form/DateField';
 import { FieldRow } from '@/components/form/Field';
 import { RecordFormScreen } from '@/components/form/RecordFormScreen';
@@ -42,7 +43,16 @@ function MilestoneForm({ record }: { record?: Milestone }): ReactNode {
       })}
       deletionMessage={`“${title}” and its dates will be removed.`}
     >
-      <TextField form={form} name="title" label="Milestone" placeholder="Such as Pass the SEE" maxLength={200} />
+      {record?.assignedBy ? (
+        <Banner tone="primary" icon="school" message={`Assigned by ${record.assignedBy}.`} />
+      ) : null}
+      <TextField
+        form={form}
+        name="title"
+        label="Milestone"
+        placeholder="An exam, rotation or deadline"
+        maxLength={200}
+      />
       <FieldRow>
         <DateField form={form} name="dueOn" label="Due" isOptional />
         <DateField form={form} name="doneOn" label="Completed" isOptional />
