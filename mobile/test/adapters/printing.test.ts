@@ -34,7 +34,7 @@ it('rejects when the print job fails', async () => {
 });
 
 it('embeds the font files in the printed page', async () => {
-  await nativePrinting.renderPdf('<head></head><p>Resume</p>', 'My resume.pdf');
+  await nativePrinting.renderPdf('<head></head><p>Cases</p>', 'My cases.pdf');
 
   expect(printToFileAsync).toHaveBeenLastCalledWith(
     expect.objectContaining({ html: expect.stringContaining(`url(data:font/ttf;base64,${btoa('font')})`) }),
