@@ -18,6 +18,10 @@ import (
 	"capnora.app/server/internal/servertest/localapp"
 )
 
+// fullyDocumentedCount is how many members, from the top of each roster, have a file for every credential.
+// The others have one only for a license or a deviation, because converting files dominates the seeding time.
+const fullyDocumentedCount = 2
+
 var groupNames = []string{
 	"Maya Okafor", "Jonas Lindqvist", "Priya Raman", "Caleb Foster", "Elena Vasquez", "Thomas Nguyen", "Grace Abernathy", "Omar Haddad",
 	"Naomi Feldman", "Luis Carrillo", "Hannah Brandt", "Derek Osei", "Mei Lin Zhao", "Patrick Doyle", "Sofia Marchetti", "Andre Baptiste",
@@ -38,18 +42,17 @@ type sampleMember struct {
 	path string
 }
 
-// deviation is how one generated member differs from a compliant one without files.
+// deviation is how one generated member differs from a compliant one.
 type deviation struct {
 	title         string
 	expiresInDays int
 	isUnreviewed  bool
 	isNotSharing  bool
-	hasAllFiles   bool
 }
 
 // deviations is keyed by a member's index in the list of names.
 var deviations = map[int]deviation{
-	0: {hasAllFiles: true}, 2: {title: "BLS", expiresInDays: 19}, 4: {title: "ACLS", expiresInDays: 700, isUnreviewed: true}, 6: {title: "ACLS", expiresInDays: -6},
+	2: {title: "BLS", expiresInDays: 19}, 4: {title: "ACLS", expiresInDays: 700, isUnreviewed: true}, 6: {title: "ACLS", expiresInDays: -6},
 	11: {title: "Medical license", expiresInDays: 12}, 14: {title: "APRN license", expiresInDays: 690, isUnreviewed: true},
 	17: {title: "PALS", expiresInDays: 33}, 22: {title: "TB screening", expiresInDays: 41}, 29: {isNotSharing: true},
 	33: {title: "TB screening", expiresInDays: 355, isUnreviewed: true}, 38: {title: "ACLS", expiresInDays: 54},
@@ -65,6 +68,7 @@ func (s *seeder) addExistingMember(owner *sampleOrganization, account localapp.A
 func (s *seeder) addGeneratedMembers(owner *sampleOrganization, names, professions []string, titles map[string][]string) {
 	toAddress := strings.NewReplacer(" ", ".", "é", "e", "ñ", "n")
 	emails := lo.Map(names, func(name string, _ int) string { return toAddress.Replace(strings.ToLower(name)) + "@example.com" })
+	firstListedNames := slices.Sorted(slices.Values(names))[:fullyDocumentedCount]
 	owner.members = append(owner.members, parallel.Map(s.inviteAddresses(owner, emails...), func(memberID uuid.UUID, index int) sampleMember {
 		profession, exception := professions[index%len(professions)], deviations[index]
 		account := lo.Must(s.instance.CreateAccount(s.ctx, localapp.Profile{
@@ -72,7 +76,12 @@ func (s *seeder) addGeneratedMembers(owner *sampleOrganization, names, professio
 		}))
 		for entryIndex, entry := range catalog.Entries {
 			if needed, isRequired := titles[entry.Title]; isRequired && (len(needed) == 0 || slices.Contains(needed, profession)) {
-				s.generateCredential(account, entry, (index+3)*(entryIndex+7)*7919, exception)
+				sample := generateCredential(entry, (index+3)*(entryIndex+7)*7919, exception)
+				if entry.Category == "license" || entry.Title == exception.title || slices.Contains(firstListedNames, account.Name) {
+					s.putCredential(account, uuid.New(), sample)
+				} else {
+					s.putCredentialWithoutFile(account, entry, sample)
+				}
 			}
 		}
 		member := s.joinOrganization(owner, account, memberID, !exception.isNotSharing)
@@ -81,24 +90,26 @@ func (s *seeder) addGeneratedMembers(owner *sampleOrganization, names, professio
 	})...)
 }
 
-// generateCredential attaches few files, because converting files dominates the seeding time.
-func (s *seeder) generateCredential(account localapp.Account, entry catalog.CatalogEntry, variation int, exception deviation) {
+func getTermDays(entry catalog.CatalogEntry) int {
+	return lo.FromPtrOr(entry.TermMonths, 24) * 365 / 12
+}
+
+func generateCredential(entry catalog.CatalogEntry, variation int, exception deviation) sampleCredential {
 	const minDaysLeft = 65
-	termDays := lo.FromPtrOr(entry.TermMonths, 24) * 365 / 12
-	sample := sampleCredential{title: entry.Title, state: lo.Ternary(entry.IssuedByState, "TX", ""), expiresInDays: minDaysLeft + variation%(termDays-minDaysLeft)}
+	sample := sampleCredential{title: entry.Title, state: lo.Ternary(entry.IssuedByState, "TX", ""), expiresInDays: minDaysLeft + variation%(getTermDays(entry)-minDaysLeft)}
 	if entry.Issuer != nil {
 		sample.number = fmt.Sprint(1_000_000 + variation)
 	}
 	if entry.Title == exception.title {
 		sample.expiresInDays = exception.expiresInDays
 	}
-	if entry.Title == exception.title || exception.hasAllFiles {
-		s.putCredential(account, uuid.New(), sample)
-		return
-	}
+	return sample
+}
+
+func (s *seeder) putCredentialWithoutFile(account localapp.Account, entry catalog.CatalogEntry, sample sampleCredential) {
 	fields := apiclient.Object{
 		"category": entry.Category, "title": entry.Title, "number": sample.number, "issuer": strings.ReplaceAll(lo.FromPtr(entry.Issuer), "{state}", "Texas"),
-		"issuedOn": s.today.AddDays(sample.expiresInDays - termDays), "expiresOn": s.today.AddDays(sample.expiresInDays),
+		"issuedOn": s.today.AddDays(sample.expiresInDays - getTermDays(entry)), "expiresOn": s.today.AddDays(sample.expiresInDays),
 	}
 	if sample.state != "" {
 		fields["state"] = sample.state

@@ -64,6 +64,9 @@ func (s *seeder) createAgency() {
 	s.createFacility(agency, "Front Range Medical", "CO", agency.requirementSetID)
 	s.addExistingMember(agency, s.accounts[providerEmail], "Malpractice insurance")
 	s.addGeneratedMembers(agency, agencyNames, []string{"crna", "crna", "anesthesiologist"}, requiredTitles)
+	for _, member := range agency.members[2:4] {
+		s.sendRequest(agency.admin, http.MethodPost, member.path+"/packets", apiclient.Object{"facilityId": agency.facilityIDs[1]})
+	}
 	packetID := s.sendRequest(agency.admin, http.MethodPost, agency.members[1].path+"/packets", apiclient.Object{"facilityId": agency.facilityIDs[0]})
 	s.sendRequest(agency.admin, http.MethodPost, "/packets/"+packetID.String()+"/share-links", apiclient.Object{"expiresInDays": 30, "label": "Credentialing office"})
 }
