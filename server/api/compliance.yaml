@@ -11,6 +11,23 @@ paths:
           description: The state of the organization today.
           content: { application/json: { schema: { $ref: '#/components/schemas/Dashboard' } } }
         default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
+  /organizations/{id}/eligibility-counts:
+    parameters:
+      - $ref: 'common.yaml#/components/parameters/RecordId'
+    get:
+      operationId: listEligibilityCounts
+      summary: Counts the members who meet each facility's requirements today.
+      responses:
+        '200':
+          description: One entry for each facility, or none when the organization has no clinical member.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [items]
+                properties:
+                  items: { type: array, items: { $ref: '#/components/schemas/EligibilityCount' } }
+        default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
   /organizations/{id}/roster:
     parameters:
       - $ref: 'common.yaml#/components/parameters/RecordId'
@@ -221,6 +238,13 @@ components:
         requirementSetCount: { type: integer }
         expirationsByMonth: { type: array, items: { $ref: '#/components/schemas/MonthlyExpirations' } }
         needsAttention: { type: array, items: { $ref: '#/components/schemas/RosterEntry' } }
+    EligibilityCount:
+      type: object
+      required: [facilityId, eligibleCount, memberCount]
+      properties:
+        facilityId: { type: string, format: uuid }
+        eligibleCount: { type: integer }
+        memberCount: { type: integer, description: Active clinical members. }
     SharedCredential:
       type: object
       required: [id, memberId, memberName, versionNumber, category, title, status, documents, reviewState, reviewToken, selectedForTitles]
@@ -236,6 +260,8 @@ components:
         state: { $ref: 'common.yaml#/components/schemas/StateCode' }
         issuedOn: { type: string, format: date }
         expiresOn: { type: string, format: date }
+        ceuHours: { type: number, format: double }
+        creditType: { $ref: 'credential.yaml#/components/schemas/CreditType' }
         status: { $ref: 'common.yaml#/components/schemas/CredentialStatus' }
         documents: { type: array, items: { $ref: 'document.yaml#/components/schemas/Document' } }
         reviewState: { $ref: 'requirement.yaml#/components/schemas/RequirementState' }

@@ -44,6 +44,7 @@ paths:
   /catalog: { $ref: 'catalog.yaml#/paths/~1catalog' }
   /files/{id}/suggestion: { $ref: 'certificate.yaml#/paths/~1files~1{id}~1suggestion' }
   /organizations/{id}/dashboard: { $ref: 'compliance.yaml#/paths/~1organizations~1{id}~1dashboard' }
+  /organizations/{id}/eligibility-counts: { $ref: 'compliance.yaml#/paths/~1organizations~1{id}~1eligibility-counts' }
   /organizations/{id}/roster: { $ref: 'compliance.yaml#/paths/~1organizations~1{id}~1roster' }
   /organizations/{id}/members/{memberId}/compliance: { $ref: 'compliance.yaml#/paths/~1organizations~1{id}~1members~1{memberId}~1compliance' }
   /organizations/{id}/reviews: { $ref: 'compliance.yaml#/paths/~1organizations~1{id}~1reviews' }
@@ -116,6 +117,7 @@ paths:
   /memberships/{id}: { $ref: 'organization.yaml#/paths/~1memberships~1{id}' }
   /memberships/{id}/accept: { $ref: 'organization.yaml#/paths/~1memberships~1{id}~1accept' }
   /organizations/{id}: { $ref: 'organization.yaml#/paths/~1organizations~1{id}' }
+  /organizations/{id}/closure-summary: { $ref: 'organization.yaml#/paths/~1organizations~1{id}~1closure-summary' }
   /organizations/{id}/owner: { $ref: 'organization.yaml#/paths/~1organizations~1{id}~1owner' }
   /organizations/{id}/invitations: { $ref: 'organization.yaml#/paths/~1organizations~1{id}~1invitations' }
   /organizations/{id}/members: { $ref: 'organization.yaml#/paths/~1organizations~1{id}~1members' }

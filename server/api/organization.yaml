@@ -62,8 +62,24 @@ paths:
     delete:
       operationId: closeOrganization
       summary: Deletes the organization with its records, files and packets. Only the owner may.
+      parameters:
+        - name: discardsUnapprovedHours
+          in: query
+          description: Without it, an unapproved punch or a pending correction request answers 409 unapproved_hours.
+          schema: { type: boolean }
       responses:
         '204': { description: The organization no longer exists. }
+        default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
+  /organizations/{id}/closure-summary:
+    parameters:
+      - $ref: 'common.yaml#/components/parameters/RecordId'
+    get:
+      operationId: getClosureSummary
+      summary: Counts what closing the organization would delete. Only the owner may.
+      responses:
+        '200':
+          description: The counts.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ClosureSummary' } } }
         default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
   /organizations/{id}/owner:
     parameters:
@@ -175,7 +191,7 @@ paths:
         default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
     delete:
       operationId: deleteFacility
-      summary: Deletes the facility and its checklists.
+      summary: Deletes the facility and its checklists. An assignment or an uncancelled shift answers 409 facility_in_use.
       responses:
         '204': { description: The facility no longer exists. }
         default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
@@ -209,6 +225,31 @@ components:
         type: { $ref: '#/components/schemas/OrganizationType' }
         timeZone: { type: string, maxLength: 64, description: An IANA time zone name. }
         leadTimeDays: { type: integer, minimum: 1, maximum: 365, description: 60 when omitted. }
+    ClosureSummary:
+      type: object
+      required: [memberCount, upcomingShiftCount, signedFormCount, fileCount, payrollYears]
+      properties:
+        memberCount: { type: integer, description: Active members other than the owner. }
+        upcomingShiftCount: { type: integer }
+        signedFormCount: { type: integer }
+        fileCount: { type: integer, description: The organization's own files about members. }
+        payrollYears: { type: array, description: Latest first., items: { $ref: '#/components/schemas/PayrollYear' } }
+        unapprovedHours: { $ref: '#/components/schemas/UnapprovedHours' }
+    PayrollYear:
+      type: object
+      required: [year, punchCount]
+      properties:
+        year: { type: integer }
+        punchCount: { type: integer, description: Approved punches of the shifts that start in the year. }
+    UnapprovedHours:
+      type: object
+      description: What a payroll export would omit.
+      required: [openPunchCount, closedPunchCount, correctionRequestCount, earliestDate]
+      properties:
+        openPunchCount: { type: integer }
+        closedPunchCount: { type: integer }
+        correctionRequestCount: { type: integer }
+        earliestDate: { type: string, format: date }
     OwnerInput:
       type: object
       required: [memberId]

@@ -154,7 +154,7 @@ func listDeletionCases() []requestCase {
 		}),
 		[]requestCase{
 			ownershipTransfer,
-			{admin, "DELETE /organizations/$org", nil},
+			{admin, "DELETE /organizations/$org?discardsUnapprovedHours=true", nil},
 			{anyUser, "POST /auth/logout", nil},
 			{anyUser, "DELETE /me", `{"password": "$password"}`},
 		},

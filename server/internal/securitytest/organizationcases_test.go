@@ -40,7 +40,7 @@ func listComplianceCases() []requestCase {
 		buildReads(member, "/memberships/$member/activity"),
 		buildReads(admin, "/imports/$rosterImport", "/imports/$rosterImport/entries?outcome=new"),
 		buildReadsUnder(admin, "/organizations/$org", "/dashboard", "/roster", "/reviews", "/packets", "/expirations", "/activity", "/files",
-			"/members/$member/compliance", "/reports/compliance.csv", "/reports/expirations.csv", "/reports/activity.csv"),
+			"/eligibility-counts", "/members/$member/compliance", "/reports/compliance.csv", "/reports/expirations.csv", "/reports/activity.csv"),
 		buildReadsUnder(admin, "/organizations/$org/files/$orgFile", "", "/download", "/thumbnail", "/pages/1"),
 		buildReadsUnder(consentedAdmin, "/organizations/$org/files/$file", "", "/download", "/thumbnail", "/pages/1"),
 		buildReadsUnder(consentedAdmin, "/organizations/$org/members/$member", "/career", "/case-totals", "/milestones"),
@@ -115,7 +115,7 @@ func listScheduleCases() []requestCase {
 
 func listAdministrationCases() []requestCase {
 	return slices.Concat(
-		buildReadsUnder(admin, "/organizations/$org", "/members", "/facilities", "/requirement-sets", "/two-step-policy"),
+		buildReadsUnder(admin, "/organizations/$org", "/members", "/facilities", "/requirement-sets", "/two-step-policy", "/closure-summary"),
 		[]requestCase{
 			{admin, "PUT /organizations/$org", `{"name": "Lakeside", "type": "program", "timeZone": "America/Chicago"}`},
 			{admin, "POST /organizations/$org/milestone-assignments", `{"id": "$new", "title": "Orientation", "memberIds": ["$member"]}`},

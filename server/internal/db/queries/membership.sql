@@ -4,6 +4,9 @@ SELECT * FROM member_records WHERE id = $1;
 -- name: LockMembership :exec
 SELECT FROM memberships WHERE id = $1 FOR NO KEY UPDATE;
 
+-- name: LockActiveMembership :one
+SELECT * FROM memberships WHERE id = $1 AND status = 'active' FOR NO KEY UPDATE;
+
 -- name: GetActiveMember :one
 SELECT * FROM member_records WHERE organization_id = @organization_id AND user_id = @user_id::uuid AND status = 'active';
 
@@ -76,7 +79,7 @@ WITH deleted_grants AS (DELETE FROM credential_grants g WHERE g.member_id = @id)
 deleted_waivers AS (DELETE FROM requirement_waivers w WHERE w.member_id = @id),
 deleted_packet_items AS (
     DELETE FROM packet_credentials p USING organization_packets o WHERE o.packet_id = p.packet_id AND o.member_id = @id),
--- A later invitation reuses the membership and must not revive unfinished work.
+-- A later invitation reuses the membership and must not reopen unfinished work.
 deleted_requests AS (DELETE FROM member_requests WHERE member_requests.member_id = @id AND member_requests.state = 'open'),
 deleted_onboardings AS (DELETE FROM onboardings WHERE onboardings.member_id = @id AND onboardings.completed_at IS NULL)
 UPDATE memberships
@@ -110,7 +113,7 @@ SELECT c.id, v.title, v.state
 FROM deleted JOIN credentials c ON c.id = deleted.credential_id JOIN credential_versions v ON v.id = c.current_version_id;
 
 -- name: RevokeUnpermittedLinks :exec
--- Revocation keeps a link dead when consent is later turned on again.
+-- Revocation keeps a link unavailable when consent is later turned on again.
 UPDATE share_links SET revoked_at = @now::timestamptz
 WHERE revoked_at IS NULL
   AND packet_id IN (SELECT o.packet_id FROM organization_packets o WHERE o.member_id = @member_id AND NOT o.is_permitted);
@@ -122,6 +125,3 @@ SELECT * FROM member_records WHERE user_id = @user_id::uuid AND status = 'active
 SELECT m.id, u.id AS user_id, o.name AS organization_name
 FROM memberships m JOIN users u ON u.email = m.invite_email JOIN organizations o ON o.id = m.organization_id
 WHERE m.id = ANY (@ids::uuid[]);
-
--- name: ListActiveNonOwnerMembers :many
-SELECT * FROM member_records WHERE organization_id = $1 AND status = 'active' AND NOT is_owner;

@@ -12,12 +12,6 @@ ON CONFLICT (id) DO UPDATE
 SET name = excluded.name, type = excluded.type, time_zone = excluded.time_zone, lead_time_days = excluded.lead_time_days
 RETURNING *;
 
--- name: DeleteOrganizationPackets :exec
-DELETE FROM packets WHERE id IN (SELECT packet_id FROM organization_packets WHERE organization_id = $1);
-
--- name: DeleteOrganization :exec
-DELETE FROM organizations WHERE id = $1;
-
 -- name: ListFacilities :many
 SELECT * FROM facilities WHERE organization_id = ANY (@organization_ids::uuid[]) ORDER BY lower(name), id;
 
@@ -30,6 +24,10 @@ ON CONFLICT (id) DO UPDATE
 SET name = excluded.name, state = excluded.state, time_zone = excluded.time_zone, requirement_set_id = excluded.requirement_set_id
 WHERE facilities.organization_id = excluded.organization_id
 RETURNING *;
+
+-- name: DetachCancelledShifts :exec
+-- The shifts stay, so that calendar feeds still report the cancellations. The foreign key protects all other shifts.
+UPDATE shifts SET facility_id = NULL WHERE facility_id = @facility_id::uuid AND organization_id = @organization_id AND is_cancelled;
 
 -- name: DeleteFacility :one
 DELETE FROM facilities WHERE id = @id AND organization_id = @organization_id RETURNING *;
@@ -46,8 +44,3 @@ FROM (SELECT unnest(@actions::text[]) AS action, unnest(@organization_ids::uuid[
 -- The planner assumes 1,000 events. Without the second condition it reads every membership.
 LEFT JOIN memberships m ON m.id = e.member_id AND m.id = ANY (@member_ids::uuid[])
 ORDER BY e.position;
-
--- name: TransferSignedFormsToSigners :exec
-UPDATE documents d SET owner_id = m.user_id, organization_id = NULL, updated_at = @now
-FROM member_files f JOIN memberships m ON m.id = f.member_id
-WHERE f.document_id = d.id AND f.kind = 'signed_form' AND m.organization_id = @organization_id AND m.user_id IS NOT NULL;

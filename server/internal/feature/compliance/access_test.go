@@ -90,7 +90,7 @@ func TestWithdrawal_HidesTheCredentialOnEveryRoute(t *testing.T) {
 	}
 }
 
-func TestWithdrawal_EndsALinkForGood(t *testing.T) {
+func TestWithdrawal_RevokesALinkPermanently(t *testing.T) {
 	for _, grant := range []string{"shareConsent", "allowsPackets"} {
 		t.Run(grant, func(t *testing.T) {
 			s := startSharing(t)

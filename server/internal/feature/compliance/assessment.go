@@ -21,7 +21,7 @@ type Assessment struct {
 	Cause *requirement.Result
 }
 
-// AssessMember judges a member on their checklists, or on all shared credentials when they have none.
+// AssessMember evaluates a member on their checklists, or on all shared credentials when they have none.
 func AssessMember(evidence *requirement.Evidence) Assessment {
 	if !evidence.Member.ShareConsent {
 		return Assessment{State: ComplianceStateNotSharing}

@@ -56,7 +56,7 @@ func (h *handler) CreateMemberPacket(ctx context.Context, request CreateMemberPa
 		if err != nil {
 			return err
 		}
-		if !member.ShareConsent || !member.AllowsPackets {
+		if !member.AllowsPackets {
 			return errPacketsNotAllowed
 		}
 		name, err := h.createFilledPacket(ctx, tx, origin)

@@ -154,6 +154,7 @@ func (h *handler) convertCredentials(ctx context.Context, queries *db.Queries, o
 			ID: row.ID, MemberID: member.ID, MemberName: member.Name, VersionNumber: row.VersionNumber,
 			Category: apitypes.CredentialCategory(row.Category), Title: row.Title, Number: row.Number, Issuer: row.Issuer,
 			State: row.State, IssuedOn: row.IssuedOn, ExpiresOn: row.ExpiresOn, Status: credential.ComputeStatus(row.ExpiresOn, basis),
+			CeuHours: row.CeuHours, CreditType: (*credential.CreditType)(row.CreditType),
 			ReviewState: requirement.RequirementState(row.ReviewState), ReviewerNote: lo.EmptyableToPtr(row.ReviewerNote),
 			ReviewToken: row.ReviewToken, SelectedForTitles: row.SelectedForTitles,
 			Documents: lo.Map(row.FileIds, func(id uuid.UUID, _ int) document.Document { return document.ConvertSharedDocument(documentsByID[id]) }),

@@ -76,6 +76,14 @@ func TestReview_EndsOnlyWhenTheContentChanges(t *testing.T) {
 	}
 }
 
+func TestListPendingReviews_IncludesTheHoursOfACredit(t *testing.T) {
+	group := servertest.Start(t).CreateOrganization(nil)
+
+	group.AddMember().ShareCredential(servertest.Object{"category": "ceu", "title": "Airway course", "ceuHours": 7.5})
+
+	assert.Equal(t, new(7.5), listPendingReviews(group)[0].CeuHours)
+}
+
 func TestPutReview_RefusesContentThatTheReviewerHasNotSeen(t *testing.T) {
 	group := servertest.Start(t).CreateOrganization(nil)
 	member := group.AddMember()

@@ -4,10 +4,8 @@ import (
 	"context"
 	"slices"
 	"strings"
-	"unicode"
 
 	"github.com/samber/lo"
-	"golang.org/x/text/unicode/norm"
 
 	"capnora.app/server/internal/authorization"
 	"capnora.app/server/internal/db"
@@ -15,6 +13,7 @@ import (
 	"capnora.app/server/internal/feature/requirement"
 	"capnora.app/server/internal/platform/apitypes"
 	"capnora.app/server/internal/platform/paging"
+	"capnora.app/server/internal/platform/text"
 )
 
 func (h *handler) ListRoster(ctx context.Context, request ListRosterRequestObject) (ListRosterResponseObject, error) {
@@ -88,16 +87,14 @@ func isLicensedIn(evidence *requirement.Evidence, state string) bool {
 	})
 }
 
-// searchMembers keeps the members whose name or address holds every word of query, ignoring case and accents.
+// searchMembers keeps the members whose name or address holds every word of query, ignoring case, accents and punctuation.
 func searchMembers(members []db.MemberRecord, query string) []db.MemberRecord {
-	words := strings.Fields(normalizeForSearch(query))
+	words := strings.Fields(text.FoldWords(query))
+	if len(words) == 0 {
+		return members
+	}
 	return lo.Filter(members, func(member db.MemberRecord, _ int) bool {
-		return lo.EveryBy(words, func(word string) bool {
-			return strings.Contains(normalizeForSearch(member.Name+" "+member.Email), word)
-		})
+		searchableText := text.FoldWords(member.Name + " " + member.Email)
+		return lo.EveryBy(words, func(word string) bool { return strings.Contains(searchableText, word) })
 	})
-}
-
-func normalizeForSearch(text string) string {
-	return string(slices.DeleteFunc([]rune(norm.NFD.String(strings.ToLower(text))), unicode.IsMark))
 }

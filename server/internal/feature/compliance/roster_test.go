@@ -1,6 +1,7 @@
 package compliance_test
 
 import (
+	"net/url"
 	"testing"
 
 	"github.com/samber/lo"
@@ -41,6 +42,19 @@ func TestGetDashboard_CountsOnlyWhatIsShared(t *testing.T) {
 	assert.Equal(t, []int{1, 0, 2, 0, 0, 0}, lo.Map(actual.ExpirationsByMonth, func(month compliance.MonthlyExpirations, _ int) int { return month.Count }))
 }
 
+func TestListEligibilityCounts_CountsApprovedLicensesOfEachFacilitysState(t *testing.T) {
+	group := createMixedGroup(t)
+	set := group.CreateRequirementSet(servertest.Object{"category": "license", "titleMatch": "RN license"})
+	austin := group.CreateFacility(servertest.Object{"name": "Austin", "requirementSetId": set.ID})
+	dayton := group.CreateFacility(servertest.Object{"name": "Dayton", "state": "OH", "requirementSetId": set.ID})
+
+	actual := servertest.DecodeItems[compliance.EligibilityCount](group.Admin.Get(group.Path + "/eligibility-counts"))
+
+	assert.Equal(t, []compliance.EligibilityCount{
+		{FacilityID: austin.ID, EligibleCount: 2, MemberCount: 5}, {FacilityID: dayton.ID, EligibleCount: 0, MemberCount: 5},
+	}, actual)
+}
+
 func TestListRoster_AppliesEachFilter(t *testing.T) {
 	group := createMixedGroup(t)
 	set := group.CreateRequirementSet(servertest.Object{"category": "license", "titleMatch": "RN license"})
@@ -56,6 +70,16 @@ func TestListRoster_AppliesEachFilter(t *testing.T) {
 	} {
 		assert.Equal(t, expected, listNames(servertest.DecodeItems[compliance.RosterEntry](group.Admin.Get(group.Path+"/roster?"+query))), query)
 	}
+}
+
+func TestListRoster_MatchesEitherKindOfApostrophe(t *testing.T) {
+	server := servertest.Start(t)
+	group := server.CreateOrganization(nil)
+	group.AddUser(server.CreateUserWith(servertest.Profile{Name: "Erin O'Brien"}))
+
+	actual := servertest.DecodeItems[compliance.RosterEntry](group.Admin.Get(group.Path + "/roster?search=" + url.QueryEscape("o’brien")))
+
+	assert.Equal(t, []string{"Erin O'Brien"}, listNames(actual))
 }
 
 func TestListRoster_ContinuesFromTheCursor(t *testing.T) {

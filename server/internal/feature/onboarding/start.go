@@ -69,7 +69,8 @@ func assignPlanContents(ctx context.Context, tx *db.Tx, plan db.OnboardingPlanRe
 	if err != nil {
 		return err
 	}
-	return requirement.AssignChecklist(ctx, tx, source, batch.Members, batch.DueOn)
+	_, err = requirement.CreateChecklists(ctx, tx, source, batch.Members, batch.DueOn)
+	return err
 }
 
 // createOnboardings links each member's checklist and open forms, including those assigned before the plan.

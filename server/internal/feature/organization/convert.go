@@ -7,15 +7,14 @@ import (
 	"capnora.app/server/internal/platform/apitypes"
 )
 
-// ConvertMember returns a member as admins see them. Each grant is true only while consent is on.
+// ConvertMember returns a member as admins see them.
 func ConvertMember(row db.MemberRecord) Member {
 	return Member{
 		ID: row.ID, OrgID: row.OrganizationID, UserID: row.UserID, Name: row.Name, Email: row.Email,
 		Profession: lo.EmptyableToPtr(apitypes.Profession(row.Profession)), Role: MemberRole(row.Role),
 		Status: MembershipStatus(row.Status), IsOwner: row.IsOwner, IsClinical: row.IsClinical, ShareConsent: row.ShareConsent,
-		SharesResume: row.ShareConsent && row.SharesResume, SharesCaseTotals: row.ShareConsent && row.SharesCaseTotals,
-		SharesMilestones: row.ShareConsent && row.SharesMilestones, AllowsPackets: row.ShareConsent && row.AllowsPackets,
-		InvitedAt: row.InvitedAt, JoinedAt: row.JoinedAt,
+		SharesResume: row.SharesResume, SharesCaseTotals: row.SharesCaseTotals, SharesMilestones: row.SharesMilestones,
+		AllowsPackets: row.AllowsPackets, InvitedAt: row.InvitedAt, JoinedAt: row.JoinedAt,
 	}
 }
 

@@ -21,7 +21,7 @@ const maxFacilityCount = 500
 
 var (
 	errTooManyFacilities = problem.New(http.StatusUnprocessableEntity, "too_many_facilities", "An organization can have up to 500 facilities.")
-	errFacilityInUse     = problem.New(http.StatusConflict, "facility_in_use", "This facility has shifts or assignments, so it can’t be deleted.")
+	errFacilityInUse     = problem.New(http.StatusConflict, "facility_in_use", "This facility has shifts or assignments. Cancel those first, or keep it for your records.")
 )
 
 func (h *handler) ListFacilities(ctx context.Context, request ListFacilitiesRequestObject) (ListFacilitiesResponseObject, error) {
@@ -59,6 +59,9 @@ func (h *handler) PutFacility(ctx context.Context, request PutFacilityRequestObj
 func (h *handler) DeleteFacility(ctx context.Context, request DeleteFacilityRequestObject) (DeleteFacilityResponseObject, error) {
 	err := h.Database.Transact(ctx, func(tx *db.Tx) error {
 		if _, err := authorization.RequireAdmin(ctx, tx.Queries, request.ID); err != nil {
+			return err
+		}
+		if err := tx.DetachCancelledShifts(ctx, db.DetachCancelledShiftsParams{FacilityID: request.FacilityID, OrganizationID: request.ID}); err != nil {
 			return err
 		}
 		deleted, err := tx.DeleteFacility(ctx, db.DeleteFacilityParams{ID: request.FacilityID, OrganizationID: request.ID})

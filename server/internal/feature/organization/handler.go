@@ -14,7 +14,6 @@ import (
 	"capnora.app/server/internal/authorization"
 	"capnora.app/server/internal/db"
 	"capnora.app/server/internal/feature"
-	"capnora.app/server/internal/feature/notification"
 	"capnora.app/server/internal/personaldata"
 	"capnora.app/server/internal/platform/calendar"
 	"capnora.app/server/internal/platform/problem"
@@ -76,27 +75,6 @@ func (h *handler) PutOrganization(ctx context.Context, request PutOrganizationRe
 	return PutOrganization200JSONResponse(convertOrganization(stored)), err
 }
 
-func (h *handler) CloseOrganization(ctx context.Context, request CloseOrganizationRequestObject) (CloseOrganizationResponseObject, error) {
-	return CloseOrganization204Response{}, h.transactExclusively(ctx, request.ID, func(tx *db.Tx) error {
-		owner, err := requireOwner(ctx, tx.Queries, request.ID)
-		if err != nil {
-			return err
-		}
-		if err := announceClosure(ctx, tx, owner); err != nil {
-			return err
-		}
-		// Members own these packets, so no foreign key would remove them and their links.
-		if err := tx.DeleteOrganizationPackets(ctx, request.ID); err != nil {
-			return err
-		}
-		// A signer's copy is the same document, so it moves to the signer's Documents.
-		if err := tx.TransferSignedFormsToSigners(ctx, db.TransferSignedFormsToSignersParams{OrganizationID: request.ID, Now: tx.Now}); err != nil {
-			return err
-		}
-		return tx.DeleteOrganization(ctx, request.ID)
-	})
-}
-
 // GetToday returns the date in the organization's time zone.
 func GetToday(organization db.Organization, now time.Time) (calendar.Date, error) {
 	location, err := calendar.LoadLocation(organization.TimeZone)
@@ -129,17 +107,6 @@ func requireOwner(ctx context.Context, queries *db.Queries, organizationID uuid.
 		return db.MemberRecord{}, errOwnerOnly
 	}
 	return caller, err
-}
-
-func announceClosure(ctx context.Context, tx *db.Tx, owner db.MemberRecord) error {
-	members, err := tx.ListActiveNonOwnerMembers(ctx, owner.OrganizationID)
-	if err != nil {
-		return err
-	}
-	return NotifyMembers(ctx, tx, notification.Entry{
-		Kind: "member_removed", Title: owner.OrganizationName + " closed on Capnora",
-		Body: "Its schedule, requests and messages are gone. Your wallet stays yours.", Path: "/memberships",
-	}, members...)
 }
 
 func checkTimeZone(name string) error {

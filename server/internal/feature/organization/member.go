@@ -21,20 +21,16 @@ var (
 	errNotJoined     = problem.New(http.StatusConflict, "not_joined", "This person isn’t an active member.")
 )
 
-var roleSummaries = map[MemberRole]string{MemberRoleAdmin: "Gave admin access", MemberRoleMember: "Removed admin access"}
+// roleChanges holds the text of the audit event and of the member's notification, by new role.
+var roleChanges = map[MemberRole]struct{ summary, titlePrefix, body string }{
+	MemberRoleAdmin:  {"Gave admin access", "You’re now an admin of ", "Switch to its workspace at the top of More."},
+	MemberRoleMember: {"Removed admin access", "You’re no longer an admin of ", "You’re still a member, and what you share hasn’t changed."},
+}
 
 // NameKey is the paging key of a list in member name order.
 type NameKey struct {
 	Name string
 	ID   uuid.UUID
-}
-
-// NotifyMembers sends entry to the personal Inbox of each member who is active.
-func NotifyMembers(ctx context.Context, tx *db.Tx, entry notification.Entry, members ...db.MemberRecord) error {
-	return notification.Create(ctx, tx, lo.FilterMap(members, func(member db.MemberRecord, _ int) (notification.Entry, bool) {
-		entry.UserID = lo.FromPtr(member.UserID)
-		return entry, MembershipStatus(member.Status) == MembershipStatusActive
-	})...)
 }
 
 func (h *handler) ListMembers(ctx context.Context, request ListMembersRequestObject) (ListMembersResponseObject, error) {
@@ -62,10 +58,18 @@ func (h *handler) UpdateMember(ctx context.Context, request UpdateMemberRequestO
 		if MembershipStatus(member.Status) != MembershipStatusActive {
 			return errNotJoined
 		}
+		if MemberRole(member.Role) == request.Body.Role {
+			return nil
+		}
 		if err := tx.SetMemberRole(ctx, db.SetMemberRoleParams{ID: member.ID, Role: string(request.Body.Role)}); err != nil {
 			return err
 		}
-		return recordMemberEvent(ctx, tx, member, "member.role_changed", roleSummaries[request.Body.Role])
+		change := roleChanges[request.Body.Role]
+		entry := notification.Entry{Kind: "member_role", Title: change.titlePrefix + member.OrganizationName, Body: change.body, Path: "/memberships"}
+		if err := NotifyMembers(ctx, tx, entry, member); err != nil {
+			return err
+		}
+		return recordMemberEvent(ctx, tx, member, "member.role_changed", change.summary)
 	})
 }
 

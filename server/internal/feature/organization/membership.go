@@ -9,6 +9,7 @@ import (
 
 	"capnora.app/server/internal/authorization"
 	"capnora.app/server/internal/db"
+	"capnora.app/server/internal/feature/notification"
 	"capnora.app/server/internal/platform/problem"
 )
 
@@ -63,8 +64,28 @@ func (h *handler) EndMembership(ctx context.Context, request EndMembershipReques
 		if member.IsOwner {
 			return errOwnerRequired
 		}
+		entry := buildDepartureNotification(member)
+		entry.SubjectID = new(authorization.GetUserID(ctx))
+		if err := NotifyOtherAdmins(ctx, tx, member.OrganizationID, entry); err != nil {
+			return err
+		}
 		return leaveOrganization(ctx, tx, member)
 	})
+}
+
+// buildDepartureNotification names a declined invitation by its address, which is all that the admins know of it.
+func buildDepartureNotification(member db.MemberRecord) notification.Entry {
+	organizationPath := "/organizations/" + member.OrganizationID.String()
+	if MembershipStatus(member.Status) == MembershipStatusInvited {
+		return notification.Entry{
+			Kind: "invitation_declined", Title: member.Email + " declined your invitation", Body: "You can invite them again from the roster.",
+			Path: organizationPath + "/roster",
+		}
+	}
+	return notification.Entry{
+		Kind: "member_left", Title: member.Name + " left " + member.OrganizationName, Body: "Their credentials are no longer shared. Check anything you scheduled for them.",
+		Path: organizationPath + "/members/" + member.ID.String(),
+	}
 }
 
 // changeOwnMembership runs change on one of the caller's memberships or invitations.

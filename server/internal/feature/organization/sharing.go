@@ -33,15 +33,12 @@ func GrantCredentials(ctx context.Context, tx *db.Tx, member db.MemberRecord, cr
 
 // ApplySharingPatch changes the caller's consent and grants, and audits each change. member is as for GrantCredentials.
 func ApplySharingPatch(ctx context.Context, tx *db.Tx, member db.MemberRecord, patch SharingPatch) error {
-	// Reading again under the lock keeps a concurrent withdrawal from being overwritten.
-	if err := tx.LockMembership(ctx, member.ID); err != nil {
-		return err
-	}
-	member, err := authorization.RequireOwnMembership(ctx, tx.Queries, member.ID)
+	// The stored row has the grants that member hides while consent is off. Its lock serializes concurrent patches.
+	membership, err := tx.LockActiveMembership(ctx, member.ID)
 	if err != nil {
 		return err
 	}
-	if err := updateSharingFlags(ctx, tx, member, patch); err != nil {
+	if err := updateSharingFlags(ctx, tx, membership, patch); err != nil {
 		return err
 	}
 	if err := GrantCredentials(ctx, tx, member, patch.GrantCredentialIds); err != nil {
@@ -69,13 +66,13 @@ func (h *handler) UpdateSharing(ctx context.Context, request UpdateSharingReques
 	return UpdateSharing200JSONResponse(convertMembership(updated)), err
 }
 
-func updateSharingFlags(ctx context.Context, tx *db.Tx, member db.MemberRecord, patch SharingPatch) error {
+func updateSharingFlags(ctx context.Context, tx *db.Tx, stored db.Membership, patch SharingPatch) error {
 	var events []audit.Event
 	resolveFlag := func(name, label string, current bool, requested *bool) bool {
 		if requested == nil || *requested == current {
 			return current
 		}
-		event := audit.Event{OrganizationID: member.OrganizationID, MemberID: member.ID, Action: name + ".granted", Summary: "Turned on " + label}
+		event := audit.Event{OrganizationID: stored.OrganizationID, MemberID: stored.ID, Action: name + ".granted", Summary: "Turned on " + label}
 		if current {
 			event.Action, event.Summary = name+".withdrawn", "Turned off "+label
 		}
@@ -83,12 +80,12 @@ func updateSharingFlags(ctx context.Context, tx *db.Tx, member db.MemberRecord, 
 		return *requested
 	}
 	err := tx.UpdateSharing(ctx, db.UpdateSharingParams{
-		ID:               member.ID,
-		ShareConsent:     resolveFlag("consent", "sharing", member.ShareConsent, patch.ShareConsent),
-		SharesResume:     resolveFlag("resume", "resume sharing", member.SharesResume, patch.SharesResume),
-		SharesCaseTotals: resolveFlag("case_totals", "sharing of case totals", member.SharesCaseTotals, patch.SharesCaseTotals),
-		SharesMilestones: resolveFlag("milestones", "milestone sharing", member.SharesMilestones, patch.SharesMilestones),
-		AllowsPackets:    resolveFlag("packet_sending", "permission to send packets", member.AllowsPackets, patch.AllowsPackets),
+		ID:               stored.ID,
+		ShareConsent:     resolveFlag("consent", "sharing", stored.ShareConsent, patch.ShareConsent),
+		SharesResume:     resolveFlag("resume", "resume sharing", stored.SharesResume, patch.SharesResume),
+		SharesCaseTotals: resolveFlag("case_totals", "sharing of case totals", stored.SharesCaseTotals, patch.SharesCaseTotals),
+		SharesMilestones: resolveFlag("milestones", "milestone sharing", stored.SharesMilestones, patch.SharesMilestones),
+		AllowsPackets:    resolveFlag("packet_sending", "permission to send packets", stored.AllowsPackets, patch.AllowsPackets),
 	})
 	if err != nil {
 		return err

@@ -2,6 +2,7 @@ package report
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -35,22 +36,31 @@ type sendDigestArgs struct {
 
 func (sendDigestArgs) Kind() string { return "send_digest" }
 
+// createDueDigests continues after an error, so that one organization cannot block the digests of the others.
 func (h *handler) createDueDigests(ctx context.Context, _ createDigestsArgs) error {
 	states, err := h.Database.ListDigestStates(ctx)
+	if err != nil {
+		return err
+	}
+	var failures []error
 	for _, state := range states {
-		location, err := calendar.LoadLocation(state.Organization.TimeZone)
-		if err != nil {
-			return err
-		}
-		weekStart := findWeekStart(calendar.GetDate(h.Clock.Now().Add(-digestTimeOfDay), location))
-		if state.WeekStart != nil && !state.WeekStart.Before(weekStart) {
-			continue
-		}
-		if err := h.Database.Transact(ctx, func(tx *db.Tx) error { return createDigest(ctx, tx, state.Organization, weekStart) }); err != nil {
-			return fmt.Errorf("create digest of organization %s: %w", state.Organization.ID, err)
+		if err := h.createDigestIfDue(ctx, state); err != nil {
+			failures = append(failures, fmt.Errorf("create digest of organization %s: %w", state.Organization.ID, err))
 		}
 	}
-	return err
+	return errors.Join(failures...)
+}
+
+func (h *handler) createDigestIfDue(ctx context.Context, state db.ListDigestStatesRow) error {
+	location, err := calendar.LoadLocation(state.Organization.TimeZone)
+	if err != nil {
+		return err
+	}
+	weekStart := findWeekStart(calendar.GetDate(h.Clock.Now().Add(-digestTimeOfDay), location))
+	if state.WeekStart != nil && !state.WeekStart.Before(weekStart) {
+		return nil
+	}
+	return h.Database.Transact(ctx, func(tx *db.Tx) error { return createDigest(ctx, tx, state.Organization, weekStart) })
 }
 
 // createDigest puts only a count in the Inbox, where an entry would outlive a withdrawal of consent.

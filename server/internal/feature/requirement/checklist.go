@@ -14,9 +14,10 @@ import (
 	"capnora.app/server/internal/platform/calendar"
 )
 
-// AssignChecklist assigns source to invited or active members of its organization, with a constant number of queries.
-// For a member who already has it, only a given dueOn changes. The caller authorizes.
-func AssignChecklist(ctx context.Context, tx *db.Tx, source Source, members []db.MemberRecord, dueOn *calendar.Date) error {
+// CreateChecklists assigns source to invited or active members of its organization, with a constant number of queries.
+// For a member who already has it, only a given dueOn changes. It returns the members whose checklist changed.
+// The caller authorizes.
+func CreateChecklists(ctx context.Context, tx *db.Tx, source Source, members []db.MemberRecord, dueOn *calendar.Date) ([]db.MemberRecord, error) {
 	membersByID := lo.KeyBy(members, func(member db.MemberRecord) uuid.UUID { return member.ID })
 	params := db.UpsertChecklistsParams{MemberIds: lo.Keys(membersByID), FacilityID: source.FacilityID, DueOn: dueOn, Now: tx.Now}
 	if source.FacilityID == nil {
@@ -24,25 +25,30 @@ func AssignChecklist(ctx context.Context, tx *db.Tx, source Source, members []db
 	}
 	changed, err := tx.UpsertChecklists(ctx, params)
 	if err != nil {
-		return err
+		return nil, err
 	}
-	recipients := lo.Map(changed, func(checklist db.Checklist, _ int) db.MemberRecord { return membersByID[checklist.MemberID] })
-	entry := notification.Entry{Kind: "request_checklist", Title: "Checklist: " + source.Name, Path: "/requirements"}
-	if len(recipients) > 0 {
-		entry.Body = "See what " + recipients[0].OrganizationName + " needs from you."
-	}
-	if dueOn != nil {
-		entry.Body += " It’s due " + dueOn.FormatForDisplay() + "."
-	}
-	if err := organization.NotifyMembers(ctx, tx, entry, recipients...); err != nil {
-		return err
-	}
-	return audit.RecordOrganizationEvents(ctx, tx, lo.Map(changed, func(checklist db.Checklist, _ int) audit.Event {
+	changedMembers := lo.Map(changed, func(checklist db.Checklist, _ int) db.MemberRecord { return membersByID[checklist.MemberID] })
+	return changedMembers, audit.RecordOrganizationEvents(ctx, tx, lo.Map(changed, func(checklist db.Checklist, _ int) audit.Event {
 		return audit.Event{
 			OrganizationID: source.OrganizationID, MemberID: checklist.MemberID, TargetID: checklist.ID,
 			Action: "checklist.assigned", Summary: "Assigned a checklist", Detail: source.Name,
 		}
 	})...)
+}
+
+// AssignChecklist is CreateChecklists followed by a notification to each active member whose checklist changed.
+func AssignChecklist(ctx context.Context, tx *db.Tx, source Source, members []db.MemberRecord, dueOn *calendar.Date) error {
+	recipients, err := CreateChecklists(ctx, tx, source, members, dueOn)
+	if err != nil || len(recipients) == 0 {
+		return err
+	}
+	entry := notification.Entry{
+		Kind: "request_checklist", Title: "Checklist: " + source.Name, Body: "See what " + recipients[0].OrganizationName + " needs from you.", Path: "/requirements",
+	}
+	if dueOn != nil {
+		entry.Body += " It’s due " + dueOn.FormatForDisplay() + "."
+	}
+	return organization.NotifyMembers(ctx, tx, entry, recipients...)
 }
 
 func (h *handler) AssignChecklists(ctx context.Context, request AssignChecklistsRequestObject) (AssignChecklistsResponseObject, error) {

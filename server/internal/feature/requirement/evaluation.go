@@ -79,13 +79,13 @@ func (e *Evidence) EvaluateChecklists() []Result {
 	return lo.UniqBy(results, func(result Result) itemKey { return result.Item.getKey() })
 }
 
-// EvaluateCredentials judges each shared credential as if it were required, for a member without a checklist.
+// EvaluateCredentials evaluates each shared credential as if it were required, for a member without a checklist.
 func (e *Evidence) EvaluateCredentials() []Result {
 	results := make([]Result, len(e.Candidates))
 	for index := range e.Candidates {
 		match := &e.Candidates[index]
 		row := db.RequirementItem{ID: match.CredentialID, Position: index + 1, Category: match.Category, TitleMatch: match.Title, State: match.State}
-		results[index] = e.judgeMatch(&Item{RequirementItem: row, kind: match.kind}, match, e.Today)
+		results[index] = e.evaluateMatch(&Item{RequirementItem: row, kind: match.kind}, match, e.Today)
 	}
 	return results
 }
@@ -115,12 +115,12 @@ func (e *Evidence) evaluateItem(item *Item, date calendar.Date) Result {
 	if reason, isWaived := e.waiverReasons[item.getKey()]; isWaived {
 		return Result{Item: item, State: RequirementStateApproved, ReviewerNote: reason, IsWaived: true, IsMet: true}
 	}
-	automatic := e.judgeMatch(item, findBestCandidate(e.Candidates, item.matchesCandidate), date)
+	automatic := e.evaluateMatch(item, findBestCandidate(e.Candidates, item.matchesCandidate), date)
 	selected := e.findSelectedCandidate(item)
 	if selected == nil {
 		return automatic
 	}
-	result := e.judgeMatch(item, selected, date)
+	result := e.evaluateMatch(item, selected, date)
 	if result.Gap != "" && automatic.Gap == "" {
 		return automatic
 	}
@@ -151,7 +151,7 @@ func (e *Evidence) isAcceptedFor(item *Item, candidate *Candidate) bool {
 	return isApprovedChoice || item.matchesCandidate(candidate)
 }
 
-func (e *Evidence) judgeMatch(item *Item, match *Candidate, date calendar.Date) Result {
+func (e *Evidence) evaluateMatch(item *Item, match *Candidate, date calendar.Date) Result {
 	switch {
 	case match == nil:
 		return Result{Item: item, State: RequirementStateMissing, Gap: RequirementGapAbsent}

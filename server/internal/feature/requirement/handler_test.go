@@ -84,6 +84,25 @@ func TestPutWaiver_AppliesToOneStateOnly(t *testing.T) {
 	assert.Equal(t, []bool{true, false}, []bool{facilities[0].IsEligible, facilities[1].IsEligible})
 }
 
+func TestPutWaiver_RefusesAFormerMember(t *testing.T) {
+	assigned := assignItems(t, nil)
+	assigned.Admin.Delete(assigned.member.Path).RequireSuccess()
+
+	assigned.Admin.Put(assigned.member.Path+"/waivers/"+assigned.set.Items[0].ID.String(), servertest.Object{"reason": "Adults only"}).AssertNotFound()
+}
+
+func TestListOwnRequirements_HasTheNoteOnARejectedExpiredCredential(t *testing.T) {
+	assigned := assignItems(t, nil)
+	assigned.member.ShareCredential(servertest.Object{"expiresOn": servertest.StartDate.AddDays(-1)})
+	shared := assigned.GetCompliance(assigned.member).Credentials[0]
+	review := servertest.Object{"decision": "rejected", "note": "Wrong year", "reviewToken": shared.ReviewToken}
+	assigned.Admin.Put(assigned.member.Path+"/reviews/"+shared.ID.String(), review).RequireSuccess()
+
+	rejections := servertest.DecodeItems[requirement.OwnRequirements](assigned.member.Get("/requirements"))[0].Rejections
+
+	assert.Equal(t, []string{"Wrong year"}, lo.Map(rejections, func(item requirement.RequirementStatus, _ int) string { return *item.ReviewerNote }))
+}
+
 func TestPutSelection_CountsOnlyAfterAnotherReview(t *testing.T) {
 	assigned := assignItems(t, nil)
 	equivalent := assigned.member.ShareCredential(servertest.Object{"title": "Red Cross ALS"})

@@ -98,6 +98,10 @@ func requireWaivableItem(ctx context.Context, queries *db.Queries, organizationI
 	if err != nil {
 		return member, Item{}, err
 	}
+	// Ending a membership deletes its waivers, so one added afterward would outlive the member's account.
+	if organization.MembershipStatus(member.Status) == organization.MembershipStatusRemoved {
+		return member, Item{}, problem.ErrNotFound
+	}
 	if err := authorization.RequireReviewer(ctx, queries, member); err != nil {
 		return member, Item{}, err
 	}

@@ -36,15 +36,21 @@ func buildOwnRequirements(policy Policy, shared *Evidence, wallet []Candidate) O
 	assignedSources := lo.Map(shared.Checklists, func(checklist AssignedChecklist, _ int) Source { return checklist.Source })
 	return OwnRequirements{
 		MemberID: member.ID, OrganizationName: member.OrganizationName, ShareConsent: member.ShareConsent,
-		Sources: lo.Map(sources, func(source Source, _ int) RequirementSource { return ConvertSource(source) }),
-		Rejections: ConvertResults(lo.Filter(shared.EvaluateCredentials(), func(result Result, _ int) bool {
-			return result.State == RequirementStateRejected
-		}), shared.Today),
+		Sources:               lo.Map(sources, func(source Source, _ int) RequirementSource { return ConvertSource(source) }),
+		Rejections:            ConvertResults(shared.listRejections(), shared.Today),
 		RequiredCredentialIds: listMatchedIDs(owned, lo.CoalesceSliceOrEmpty(assignedSources, sources)),
 		Checklists: lo.Map(shared.Checklists, func(checklist AssignedChecklist, _ int) Checklist {
 			return ConvertChecklist(checklist, shared.ExplainGaps(checklist.Source, owned, RequirementGapNotShared), shared.Today)
 		}),
 	}
+}
+
+// listRejections includes expired credentials, whose evaluated result would hide the reviewer's note.
+func (e *Evidence) listRejections() []Result {
+	return lo.FilterMap(e.EvaluateCredentials(), func(result Result, _ int) (Result, bool) {
+		rejection := Result{Item: result.Item, Match: result.Match, State: RequirementStateRejected, ReviewerNote: result.Match.ReviewerNote}
+		return rejection, result.Match.ReviewState == RequirementStateRejected
+	})
 }
 
 // ExplainGaps returns today's results, with each gap restated in terms of a superset of the credentials.
