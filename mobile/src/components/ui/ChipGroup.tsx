@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { radii, spacing } from '@/theme/metrics';
@@ -6,6 +6,9 @@ import { createThemedStyles } from '@/theme/useTheme';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+/** How much of the preceding chips stays visible when the line scrolls to the selected one. */
+const LEADING_MARGIN = 120;
 
 export interface ChipGroupProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -24,7 +27,21 @@ export function ChipGroup<Value>({
   isScrollable,
 }: ChipGroupProps<Value>): ReactNode {
   const styles = useStyles();
-  const chips = options.map(({ value, label }) => {
+  const scrollerRef = useRef<ScrollView>(null);
+  const [offsetsByIndex, setOffsetsByIndex] = useState<Record<number, number>>({});
+  const followsSelection = isScrollable === true && role === 'radio';
+  const selectedOffset = offsetsByIndex[options.findIndex(({ value }) => selectedValues.includes(value))];
+
+  useEffect(() => {
+    if (selectedOffset !== undefined)
+      scrollerRef.current?.scrollTo({ x: Math.max(selectedOffset - LEADING_MARGIN, 0) });
+  }, [selectedOffset]);
+
+  function storeOffset(index: number, offset: number): void {
+    setOffsetsByIndex((offsets) => ({ ...offsets, [index]: offset }));
+  }
+
+  const chips = options.map(({ value, label }, index) => {
     const isSelected = selectedValues.includes(value);
     return (
       <Touchable
@@ -32,6 +49,7 @@ export function ChipGroup<Value>({
         role={role}
         aria-checked={isSelected}
         onPress={() => onPress(value)}
+        onLayout={followsSelection ? ({ nativeEvent }) => storeOffset(index, nativeEvent.layout.x) : undefined}
         style={styles.target}
       >
         <View style={[styles.chip, isSelected && styles.selected]}>
@@ -46,6 +64,7 @@ export function ChipGroup<Value>({
   if (!isScrollable) return <View style={styles.wrapped}>{chips}</View>;
   return (
     <ScrollView
+      ref={scrollerRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
