@@ -89,12 +89,9 @@ test('an admin signs up and completes the setup steps', async ({ page }) => {
   await pressButton(page, 'Save set');
   await pressButton(page, 'Back');
   await findRow(page, 'Add your facilities').click();
-  await pressButton(page, 'Add a facility');
   await fillField(page, 'Name', 'Mercy Regional');
   await selectOption(page, 'State', 'Alabama');
-  await selectOption(page, 'Requirement set', 'CRNA requirements');
   await pressButton(page, 'Save');
-  await pressButton(page, 'Back');
   await findRow(page, 'Invite your people').click();
   await fillField(page, 'Email addresses', `${generateEmail()}\nDana <${generateEmail()}>`);
   await pressButton(page, 'Send 2 invitations');

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Facility, Member, Membership, Organization } from '@/api/schema.gen';
+import type { Facility, Member, MemberCompliance, Membership, Organization, RosterEntry } from '@/api/schema.gen';
 
 import { buildUser, NOW } from './factories';
-import { renderApp } from './renderApp';
+import { openTab, pressControl, renderApp } from './renderApp';
 import { InMemoryServer } from './server/InMemoryServer';
 
 export const ORGANIZATION: Organization = {
@@ -51,6 +51,11 @@ export function buildMember(overrides: Partial<Member> = {}): Member {
   };
 }
 
+export function buildRosterEntry(): RosterEntry {
+  const member = buildMember();
+  return { id: member.id, member, summary: { state: 'compliant', metCount: 1, requiredCount: 1 } };
+}
+
 export function buildFacility(overrides: Partial<Facility> = {}): Facility {
   return {
     id: randomUUID(),
@@ -69,4 +74,13 @@ export function renderAdminApp(records: Record<string, { id: string }[]> = {}, s
     server,
     records: { '/memberships': [buildMembership({ role: 'admin', isOwner: true })], ...records },
   });
+}
+
+/** Renders the app as renderAdminApp does, and opens the detail of its one member. */
+export async function renderMemberDetail(compliance: Partial<MemberCompliance> = {}, records = {}) {
+  const entry = { ...buildRosterEntry(), ...compliance };
+  const app = await renderAdminApp({ '/roster': [entry], ...records });
+  await openTab('Roster');
+  await pressControl(new RegExp(entry.member.name));
+  return app;
 }

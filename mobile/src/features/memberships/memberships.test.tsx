@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { screen } from '@testing-library/react-native';
 
-import type { RequirementStatus } from '@/api/schema.gen';
+import type { OwnRequirements, RequirementStatus } from '@/api/schema.gen';
 import { buildCredential } from '@test/factories';
 import { buildMembership } from '@test/organizations';
 import { openTab, pressControl, renderApp } from '@test/renderApp';
@@ -20,7 +20,10 @@ const ITEM: RequirementStatus = {
   isHandPicked: false,
 };
 
-function renderMemberApp(item: RequirementStatus, shareConsent = true) {
+function renderMemberApp(
+  item: RequirementStatus,
+  { shareConsent = true, rejections = [] }: Partial<OwnRequirements> = {},
+) {
   const membership = buildMembership({ shareConsent });
   const { id } = membership;
   const checklist = {
@@ -35,7 +38,7 @@ function renderMemberApp(item: RequirementStatus, shareConsent = true) {
     organizationName: 'Lakeside',
     shareConsent,
     checklists: [checklist],
-    rejections: [],
+    rejections,
     sources: [],
     requiredCredentialIds: [required.id],
   };
@@ -48,6 +51,13 @@ function renderMemberApp(item: RequirementStatus, shareConsent = true) {
   });
 }
 
+async function openRequirements(item: RequirementStatus, overrides: Partial<OwnRequirements> = {}) {
+  const app = await renderMemberApp(item, overrides);
+  await openTab('More');
+  await pressControl(/Requirements/);
+  return app;
+}
+
 it('opens Add credential prefilled from a missing item in the wallet', async () => {
   await renderMemberApp(ITEM);
 
@@ -57,25 +67,20 @@ it('opens Add credential prefilled from a missing item in the wallet', async () 
 });
 
 it('shows the reviewer’s note with the action that fixes the item', async () => {
-  await renderMemberApp({
+  await openRequirements({
     ...ITEM,
     state: 'rejected',
     gap: undefined,
     credentialId: required.id,
     reviewerNote: 'Hard to read',
   });
-  await openTab('More');
-
-  await pressControl(/Requirements/);
 
   expect(await screen.findByText('Rejected: Hard to read')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Fix' })).toBeVisible();
 });
 
 it('preselects only the required credentials when consent is turned on', async () => {
-  const { server } = await renderMemberApp(ITEM, false);
-  await openTab('More');
-  await pressControl(/Requirements/);
+  const { server } = await openRequirements(ITEM, { shareConsent: false });
   await pressControl('Turn on');
 
   await pressControl('Share 1 credential');
@@ -84,4 +89,53 @@ it('preselects only the required credentials when consent is turned on', async (
   expect(server.listRequestBodies('PATCH /memberships/{id}')).toEqual([
     { shareConsent: true, grantCredentialIds: [required.id], withdrawCredentialIds: [] },
   ]);
+});
+
+it('shows the note on a rejected credential whose item is expired', async () => {
+  const item = { ...ITEM, credentialId: required.id, expiresOn: '2027-01-01' };
+  const rejection = { ...item, state: 'rejected', gap: undefined, reviewerNote: 'Wrong year' } as const;
+
+  await openRequirements({ ...item, state: 'expired', gap: 'expired' }, { rejections: [rejection] });
+
+  expect(await screen.findByText('Rejected: Wrong year')).toBeVisible();
+});
+
+describe('picking a credential by hand', () => {
+  const SELECTION_ROUTE = 'PUT /memberships/{id}/selections/{itemId}';
+
+  it('sends the chosen credential', async () => {
+    const { server } = await openRequirements(ITEM);
+    await pressControl(/PALS/);
+
+    await pressControl(/ACLS/, 'radio');
+
+    await screen.findByText('Credential chosen');
+    expect(server.listRequestBodies(SELECTION_ROUTE)).toEqual([{ credentialId: required.id }]);
+  });
+
+  it('restores automatic matching', async () => {
+    const { server } = await openRequirements({
+      ...ITEM,
+      state: 'submitted',
+      gap: undefined,
+      isHandPicked: true,
+      credentialId: required.id,
+      credentialTitle: 'ACLS',
+    });
+    await pressControl(/Using ACLS/);
+
+    await pressControl(/Match automatically/, 'radio');
+
+    await screen.findByText('Matching automatically');
+    expect(server.listRequestBodies(SELECTION_ROUTE)).toEqual([{}]);
+  });
+
+  it('omits credentials that lack the item’s state', async () => {
+    await openRequirements({ ...ITEM, category: 'license', title: 'APRN license', requiredState: 'OH' });
+
+    await pressControl(/APRN license/);
+
+    await screen.findByRole('radio', { name: /Match automatically/ });
+    expect(screen.queryByRole('radio', { name: /ACLS/ })).toBeNull();
+  });
 });

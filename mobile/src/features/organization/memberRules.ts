@@ -13,6 +13,14 @@ export function describeMember({ profession, role, status, isOwner, isClinical, 
   );
 }
 
+/** Returns everyone but the owner, admins first. */
+export function listOwnerCandidates(members: Member[]): Member[] {
+  return [
+    ...members.filter(({ role, isOwner }) => role === 'admin' && !isOwner),
+    ...members.filter(({ role }) => role === 'member'),
+  ];
+}
+
 export function searchMembers(members: Member[], query: string): Member[] {
   return members.filter(({ name, email, profession }) => matchesSearch(query, [name, email, profession]));
 }

@@ -3,9 +3,11 @@ import type { FeatureRoutes } from '@/config/routes';
 import { scopeToOrganization } from '@/features/workspace/scopeToOrganization';
 
 import type { RequirementSetDraft } from './requirementSetRules';
+import { AddOrganizationScreen } from './screens/AddOrganizationScreen';
+import { CloseOrganizationScreen } from './screens/CloseOrganizationScreen';
+import { EditOrganizationScreen } from './screens/EditOrganizationScreen';
 import { FacilitiesScreen } from './screens/FacilitiesScreen';
 import { FacilityFormScreen } from './screens/FacilityFormScreen';
-import { AddOrganizationScreen, EditOrganizationScreen } from './screens/OrganizationFormScreens';
 import { OrganizationSettingsScreen } from './screens/OrganizationSettingsScreen';
 import { RequirementSetFormScreen } from './screens/RequirementSetFormScreen';
 import { RequirementSetsScreen } from './screens/RequirementSetsScreen';
@@ -15,6 +17,7 @@ declare global {
     AddOrganization: undefined;
     EditOrganization: undefined;
     OrganizationSettings: undefined;
+    CloseOrganization: undefined;
     Facilities: undefined;
     FacilityForm: { facility: Facility } | undefined;
     RequirementSets: undefined;
@@ -25,7 +28,10 @@ declare global {
 
 export const organizationRoutes: FeatureRoutes = {
   lists: scopeToOrganization({ Facilities: FacilitiesScreen, RequirementSets: RequirementSetsScreen }),
-  details: scopeToOrganization({ OrganizationSettings: OrganizationSettingsScreen }),
+  details: scopeToOrganization({
+    OrganizationSettings: OrganizationSettingsScreen,
+    CloseOrganization: CloseOrganizationScreen,
+  }),
   forms: {
     AddOrganization: AddOrganizationScreen,
     ...scopeToOrganization({

@@ -1,4 +1,4 @@
-import type { Credential, OwnRequirements, RequirementState, RequirementStatus } from '@/api/schema.gen';
+import type { Checklist, Credential, OwnRequirements, RequirementState, RequirementStatus } from '@/api/schema.gen';
 import type { StatusPillProps } from '@/components/ui/StatusPill';
 import { formatDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
@@ -49,13 +49,33 @@ export function describeRequirement(item: RequirementStatus): string {
   }
 }
 
+/** Counts an item once, however many checklists have it. */
+export function countDistinctItems(items: RequirementStatus[]): number {
+  return new Set(items.map(getItemKey)).size;
+}
+
+export function describeChecklistProgress(checklists: Checklist[]): string {
+  const items = checklists.flatMap((checklist) => checklist.items);
+  if (items.length === 0) return 'What it asks of you';
+  return `${items.filter(({ isMet }) => isMet).length} of ${items.length} complete`;
+}
+
+/** Returns the rejections whose note no checklist item shows. */
+export function listUnlistedRejections({ checklists, rejections }: OwnRequirements): RequirementStatus[] {
+  const listedIds = checklists
+    .flatMap(({ items }) => items)
+    .filter(({ state }) => state === 'rejected')
+    .map(({ credentialId }) => credentialId);
+  return rejections.filter(({ credentialId }) => !listedIds.includes(credentialId));
+}
+
 /** Lists each lacking credential once, however many checklists ask for it. */
 export function listMissingItems(requirements: OwnRequirements[]): MissingItem[] {
   const itemsById = new Map<string, MissingItem>();
   for (const { organizationName, checklists } of requirements) {
-    for (const { gap, category, title, requiredState } of checklists.flatMap(({ items }) => items)) {
-      if (gap !== 'absent') continue;
-      const id = joinDetails(category, title.toLowerCase(), requiredState);
+    for (const item of checklists.flatMap(({ items }) => items).filter(({ gap }) => gap === 'absent')) {
+      const { category, title, requiredState } = item;
+      const id = getItemKey(item);
       const organizationNames = [...new Set([...(itemsById.get(id)?.organizationNames ?? []), organizationName])];
       itemsById.set(id, { id, prefill: { category, title, state: requiredState }, organizationNames });
     }
@@ -68,4 +88,8 @@ export function countCredentialsToFix({ shareConsent, checklists, rejections }: 
   if (!shareConsent) return 0;
   const unshared = checklists.flatMap(({ items }) => items).filter(({ gap }) => gap === 'not_shared');
   return new Set([...unshared, ...rejections].map(({ credentialId }) => credentialId)).size;
+}
+
+function getItemKey({ category, title, requiredState }: RequirementStatus): string {
+  return joinDetails(category, title.toLowerCase(), requiredState);
 }

@@ -1,5 +1,3 @@
-import { z } from 'zod';
-
 import type { ComplianceState, ComplianceSummary, Profession, RequirementState } from '@/api/schema.gen';
 import type { StatusPillProps } from '@/components/ui/StatusPill';
 import { STATUS_PILLS } from '@/features/wallet/presentation';
@@ -22,6 +20,8 @@ export const COMPLIANCE_PILLS: Record<ComplianceState, StatusPillProps> = {
   not_sharing: { label: 'Not sharing', icon: 'lock-closed', tone: 'neutral' },
 };
 
+const MAX_LISTED_GAP_COUNT = 2;
+
 const INCOMPLETE_REASONS: Partial<Record<RequirementState, string>> = {
   missing: 'missing',
   submitted: 'to review',
@@ -39,18 +39,13 @@ export function describeCompliance(
     const dayCount = countDaysBetween(today, cause.endsOn);
     return joinDetails(cause.title, dayCount > 0 ? formatCount(dayCount, 'day') : 'today');
   }
+  // A missing item has an end date only when its credential falls short of the item's horizon.
+  if (cause.state === 'missing' && cause.endsOn) return `${cause.title} expires too soon`;
   return [cause.title, INCOMPLETE_REASONS[cause.state]].filter(Boolean).join(' ');
 }
 
-/** Finds the addresses in pasted text, such as a spreadsheet column or "Dana Whitfield <dana@example.com>". */
-export function parseEmailList(text: string): { emails: string[]; invalidEntries: string[] } {
-  const entries = text.split(/[\r\n]+/).flatMap((line) => {
-    const addressLikeWords = line.split(/[\s,;<>()"]+/).filter((word) => /@|\w\.[a-z]{2,}$/.test(word));
-    return addressLikeWords.length > 0 ? addressLikeWords : line.trim() || [];
-  });
-  const isValid = (entry: string): boolean => z.email().safeParse(entry).success;
-  return {
-    emails: [...new Set(entries.filter(isValid).map((email) => email.toLowerCase()))],
-    invalidEntries: entries.filter((entry) => !isValid(entry)),
-  };
+/** Returns the first few titles, such as "ACLS, BLS and 4 more". */
+export function describeGaps(gapTitles: string[]): string {
+  if (gapTitles.length <= MAX_LISTED_GAP_COUNT + 1) return gapTitles.join(', ');
+  return `${gapTitles.slice(0, MAX_LISTED_GAP_COUNT).join(', ')} and ${gapTitles.length - MAX_LISTED_GAP_COUNT} more`;
 }

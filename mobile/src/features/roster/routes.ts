@@ -14,14 +14,15 @@ import { SharedCredentialScreen } from './screens/SharedCredentialScreen';
 
 declare global {
   interface RouteParams {
-    Roster: RosterFilter | undefined;
+    Roster: (Pick<RosterFilter, 'complianceState' | 'facilityId'> & { organizationId?: string }) | undefined;
     People: { group: PeopleGroup };
     MemberPackets: undefined;
     MemberDetail: { memberId: string; organizationId?: string };
     SharedCredential: { memberId: string; credentialId: string };
     ReviewQueue: undefined;
     InviteMembers: { role: MemberRole } | undefined;
-    AssignChecklist: { memberId: string } | undefined;
+    /** `sourceId` preselects a facility or a requirement set. */
+    AssignChecklist: { memberId: string; sourceId?: string } | undefined;
   }
 }
 
@@ -33,5 +34,8 @@ export const rosterRoutes: FeatureRoutes = {
     ReviewQueue: ReviewQueueScreen,
   }),
   forms: scopeToOrganization({ InviteMembers: InviteMembersScreen, AssignChecklist: AssignChecklistScreen }),
-  links: { MemberDetail: 'organizations/:organizationId/members/:memberId' },
+  links: {
+    Roster: 'organizations/:organizationId/roster',
+    MemberDetail: 'organizations/:organizationId/members/:memberId',
+  },
 };

@@ -14,6 +14,7 @@ export function addRoutes(server: InMemoryServer) {
       needsAttention: [],
     };
   });
+  server.setRoute('get', '/organizations/{id}/eligibility-counts', () => ({ items: [] }));
   server.setRoute('get', '/organizations/{id}/roster', () => ({ items: server.listRecords('/roster') }));
   server.setRoute('get', '/organizations/{id}/reviews', () => ({ items: server.listRecords('/reviews') }));
   server.setRoute('put', '/organizations/{id}/members/{memberId}/reviews/{credentialId}', ({ params }) => void server.getCollection('/reviews').delete(params.credentialId));

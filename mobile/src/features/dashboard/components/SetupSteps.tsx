@@ -26,7 +26,7 @@ export function SetupSteps({ dashboard }: { dashboard: Dashboard }): ReactNode {
       icon: 'business',
       title: 'Add your facilities',
       subtitle: 'See who is ready to work at each',
-      onPress: () => navigation.navigate('Facilities'),
+      onPress: () => navigation.navigate(facilityCount > 0 ? 'Facilities' : 'FacilityForm'),
     },
     {
       isDone: memberCount + invitedCount > 0,

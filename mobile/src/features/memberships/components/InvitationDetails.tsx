@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { Membership } from '@/api/schema.gen';
@@ -9,19 +9,18 @@ import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useMembershipChanges } from '@/features/organization/hooks/useOrganizationOperations';
-import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
+import { useOpenDashboard } from '@/features/workspace/hooks/useOpenDashboard';
 import { useAction } from '@/hooks/useAction';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 export function InvitationDetails({ membership: { id, role, organization } }: { membership: Membership }): ReactNode {
   const navigation = useNavigation();
-  const { selectWorkspace } = useWorkspace();
+  const openDashboard = useOpenDashboard();
   const { acceptInvitation, endMembership } = useMembershipChanges();
   const acceptance = useAction(async () => {
     await acceptInvitation(id);
-    if (role === 'member') return navigation.navigate('ChooseSharedCredentials', { memberId: id });
-    selectWorkspace(organization.id);
-    navigation.dispatch(StackActions.popToTop());
+    if (role === 'admin') openDashboard(organization.id);
+    else navigation.navigate('ChooseSharedCredentials', { memberId: id });
   });
   const refusal = useConfirmedAction(
     {

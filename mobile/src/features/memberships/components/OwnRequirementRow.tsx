@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { OwnRequirements, RequirementStatus } from '@/api/schema.gen';
+import { useToast } from '@/components/feedback/ToastProvider';
 import { type Option, OptionSheet } from '@/components/form/OptionSheet';
 import { RequirementRow } from '@/features/requirements/components/RequirementRow';
 import { useWalletFix } from '@/features/requirements/hooks/useWalletFix';
@@ -37,7 +38,12 @@ export function OwnRequirementRow({
   const picker = useDisclosure();
   const getWalletFix = useWalletFix();
   const sharing = useAction(useUpdateSharing(memberId));
-  const selection = useAction(useSelectCredential(memberId, item));
+  const showToast = useToast();
+  const selectCredential = useSelectCredential(memberId, item);
+  const selection = useAction(async (credentialId: string) => {
+    await selectCredential(credentialId || undefined);
+    showToast(credentialId ? 'Credential chosen' : 'Matching automatically');
+  });
 
   function shareCredential(): void {
     if (shareConsent && item.credentialId) void sharing.run({ grantCredentialIds: [item.credentialId] });
@@ -55,9 +61,7 @@ export function OwnRequirementRow({
         }
         onPress={item.isWaived ? undefined : picker.open}
       />
-      {picker.isOpen && (
-        <CredentialChoiceSheet item={item} onSelect={(id) => selection.run(id || undefined)} onClose={picker.close} />
-      )}
+      {picker.isOpen && <CredentialChoiceSheet item={item} onSelect={selection.run} onClose={picker.close} />}
     </>
   );
 }

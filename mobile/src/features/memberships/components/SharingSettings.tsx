@@ -7,7 +7,11 @@ import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Switch } from '@/components/ui/Switch';
+import { OnboardingRow } from '@/features/onboarding/components/OnboardingRow';
+import { useOwnOnboardings } from '@/features/onboarding/hooks/useOnboardings';
 import { useMembershipChanges } from '@/features/organization/hooks/useOrganizationOperations';
+import { useOwnRequirements } from '@/features/requirements/hooks/useOwnRequirements';
+import { describeChecklistProgress } from '@/features/requirements/requirementRules';
 import { OfferBanner } from '@/features/wallet/components/OfferBanner';
 import { useCredentialOffers } from '@/features/wallet/hooks/useCredentialOffers';
 import { useUpdateSharing } from '@/features/workspace/hooks/useMemberships';
@@ -29,7 +33,11 @@ const SEPARATE_GRANTS = [
 export function SharingSettings({ membership }: { membership: Membership }): ReactNode {
   const { id: memberId, organization, shareConsent, credentialIds, isOwner } = membership;
   const navigation = useNavigation();
-  const offer = useCredentialOffers().data?.find(({ memberId }) => memberId === membership.id);
+  const offer = useCredentialOffers().data?.find((candidate) => candidate.memberId === memberId);
+  const openOnboardings = (useOwnOnboardings().data ?? []).filter(
+    (onboarding) => onboarding.memberId === memberId && onboarding.stage !== 'complete',
+  );
+  const requirements = useOwnRequirements().data?.find((entry) => entry.memberId === memberId);
   const updateSharing = useUpdateSharing(memberId);
   const { endMembership } = useMembershipChanges();
   const update = useAction(updateSharing);
@@ -57,6 +65,11 @@ export function SharingSettings({ membership }: { membership: Membership }): Rea
   return (
     <ScrollBody>
       {offer && <OfferBanner offer={offer} />}
+      <RowGroup>
+        {openOnboardings.map((onboarding) => (
+          <OnboardingRow key={onboarding.id} onboarding={onboarding} />
+        ))}
+      </RowGroup>
       <RowGroup>
         <ListRow
           icon={shareConsent ? 'shield-checkmark' : 'lock-closed'}
@@ -103,7 +116,7 @@ export function SharingSettings({ membership }: { membership: Membership }): Rea
         <ListRow
           icon="checkbox"
           title="Requirements"
-          subtitle="What it asks of you"
+          subtitle={describeChecklistProgress(requirements?.checklists ?? [])}
           onPress={() => navigation.navigate('Requirements')}
         />
         <ListRow

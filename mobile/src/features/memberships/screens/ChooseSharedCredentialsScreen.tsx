@@ -82,7 +82,7 @@ function SharingForm({ membership, credentials, requiredIds, suggestedIds }: Sha
       hasOwnScrolling
       title={TITLE}
       form={form}
-      submitLabel={`Share ${formatCount(selectedIds.length, 'credential')}`}
+      submitLabel={getSubmitLabel(selectedIds.length, membership.shareConsent)}
       onSubmit={saveSharing}
     >
       <GroupedList
@@ -110,7 +110,7 @@ function SharingForm({ membership, credentials, requiredIds, suggestedIds }: Sha
           <EmptyState
             icon="wallet"
             title="Nothing to share yet"
-            message="Add a credential and it will appear here."
+            message="You can turn sharing on now, and choose credentials as you add them."
             action={{
               label: 'Add a credential',
               variant: 'secondary',
@@ -121,4 +121,9 @@ function SharingForm({ membership, credentials, requiredIds, suggestedIds }: Sha
       />
     </FormScreen>
   );
+}
+
+function getSubmitLabel(selectedCount: number, shareConsent: boolean): string {
+  if (selectedCount > 0) return `Share ${formatCount(selectedCount, 'credential')}`;
+  return shareConsent ? 'Share no credentials' : 'Turn on sharing';
 }

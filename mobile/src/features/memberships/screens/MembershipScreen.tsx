@@ -4,6 +4,7 @@ import { LoadedContent } from '@/components/feedback/LoadedContent';
 import { Header, HeaderSummary } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import type { ScreenProps } from '@/config/routes';
+import { MessageButton } from '@/features/messages/components/MessageButton';
 import { useMembership } from '@/features/workspace/hooks/useMemberships';
 import { ORGANIZATION_TYPES } from '@/features/workspace/organizationTypes';
 
@@ -16,7 +17,12 @@ export function MembershipScreen({ route }: ScreenProps<'Membership'>): ReactNod
       {(membership) => (
         <Screen
           header={
-            <Header>
+            <Header
+              actions={
+                membership.status === 'active' &&
+                membership.role === 'member' && <MessageButton memberId={membership.id} />
+              }
+            >
               <HeaderSummary
                 eyebrow={ORGANIZATION_TYPES[membership.organization.type].label}
                 title={membership.organization.name}

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import type { OwnRequirements, RequirementState, RequirementStatus } from '@/api/schema.gen';
 import { Banner } from '@/components/feedback/Banner';
@@ -20,6 +21,7 @@ import { ChecklistCard } from '@/features/requirements/components/ChecklistCard'
 import { RequirementRow } from '@/features/requirements/components/RequirementRow';
 import { useOwnRequirements } from '@/features/requirements/hooks/useOwnRequirements';
 import { useWalletFix } from '@/features/requirements/hooks/useWalletFix';
+import { countDistinctItems, listUnlistedRejections } from '@/features/requirements/requirementRules';
 import { spacing } from '@/theme/metrics';
 
 import { OwnRequirementRow } from '../components/OwnRequirementRow';
@@ -29,7 +31,7 @@ export function RequirementsScreen({ navigation }: ScreenProps<'Requirements'>):
   const entries = query.data?.filter(({ checklists, rejections }) => checklists.length + rejections.length > 0) ?? [];
   const items = entries.flatMap(({ checklists }) => checklists).flatMap((checklist) => checklist.items);
   const countInStates = (...states: RequirementState[]): number =>
-    items.filter(({ state }) => states.includes(state)).length;
+    countDistinctItems(items.filter(({ state }) => states.includes(state)));
   const stats = [
     { label: 'To do', value: countInStates('missing', 'expired', 'rejected') },
     { label: 'In review', value: countInStates('submitted') },
@@ -64,10 +66,9 @@ export function RequirementsScreen({ navigation }: ScreenProps<'Requirements'>):
 }
 
 function OrganizationRequirements({ requirements }: { requirements: OwnRequirements }): ReactNode {
-  const { memberId, organizationName, shareConsent, checklists, rejections } = requirements;
+  const { memberId, organizationName, shareConsent, checklists } = requirements;
   const navigation = useNavigation();
   const build = useBuildOwnPacket();
-  const listedIds = checklists.flatMap(({ items }) => items.map(({ credentialId }) => credentialId));
   return (
     <>
       <Row gap="sm" style={{ paddingHorizontal: spacing.xs, paddingTop: spacing.xs, marginBottom: -spacing.sm }}>
@@ -76,6 +77,17 @@ function OrganizationRequirements({ requirements }: { requirements: OwnRequireme
           {organizationName}
         </Text>
       </Row>
+      {!shareConsent && (
+        <View style={{ paddingTop: spacing.sm }}>
+          <Banner
+            tone="neutral"
+            icon="lock-closed"
+            message={`Sharing is off, so ${organizationName} can’t review these.`}
+            action={{ label: 'Turn on', onPress: () => navigation.navigate('ChooseSharedCredentials', { memberId }) }}
+          />
+        </View>
+      )}
+      <UnlistedRejections items={listUnlistedRejections(requirements)} />
       {checklists.map((checklist) => (
         <ChecklistCard
           key={checklist.id}
@@ -84,15 +96,6 @@ function OrganizationRequirements({ requirements }: { requirements: OwnRequireme
           renderItem={(item) => <OwnRequirementRow requirements={requirements} item={item} />}
         />
       ))}
-      <UnlistedRejections items={rejections.filter(({ credentialId }) => !listedIds.includes(credentialId))} />
-      {!shareConsent && (
-        <Banner
-          tone="neutral"
-          icon="lock-closed"
-          message={`Sharing is off, so ${organizationName} can’t review these.`}
-          action={{ label: 'Turn on', onPress: () => navigation.navigate('ChooseSharedCredentials', { memberId }) }}
-        />
-      )}
     </>
   );
 }

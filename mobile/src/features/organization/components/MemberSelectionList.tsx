@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
@@ -27,10 +28,13 @@ export function MemberSelectionList<Values extends FieldValues>({
   includesInvited,
   children,
 }: MemberSelectionListProps<Values>): ReactNode {
+  const navigation = useNavigation();
   const query = combineLoadables(useMembers('active'), useMembers('invited'));
   const [searchText, setSearchText] = useState('');
   const { field, fieldState } = useController({ control: form.control, name });
   const selectedIds: string[] = field.value;
+  // Fixed at mount, so that rows do not move while the user selects.
+  const [preselectedIds] = useState(selectedIds);
   const [active, invited] = query.data ?? [[], []];
   const members = [...active, ...(includesInvited ? invited : [])].filter(({ isClinical }) => isClinical);
   const matches = searchMembers(members, searchText);
@@ -47,12 +51,15 @@ export function MemberSelectionList<Values extends FieldValues>({
           header={
             <>
               {children}
-              <SectionHeader title={`${selectedIds.length} selected`} action={bulkAction} />
+              {members.length > 0 && <SectionHeader title={`${selectedIds.length} selected`} action={bulkAction} />}
               <FieldMessage error={fieldState.error?.message} />
-              <SearchBar label="Search people" value={searchText} onChange={setSearchText} />
+              {members.length > 0 && <SearchBar label="Search people" value={searchText} onChange={setSearchText} />}
             </>
           }
-          groups={[{ items: matches }]}
+          groups={[
+            { items: matches.filter(({ id }) => preselectedIds.includes(id)) },
+            { items: matches.filter(({ id }) => !preselectedIds.includes(id)) },
+          ]}
           renderRow={(member) => (
             <MemberRow
               member={member}
@@ -64,7 +71,16 @@ export function MemberSelectionList<Values extends FieldValues>({
             members.length > 0 ? (
               <NoResults onClear={() => setSearchText('')} />
             ) : (
-              <EmptyState icon="people" title="No members yet" message="Invite people from the roster first." />
+              <EmptyState
+                icon="people"
+                title="No members yet"
+                message="The people you invite will appear here."
+                action={{
+                  label: 'Invite people',
+                  variant: 'secondary',
+                  onPress: () => navigation.navigate('InviteMembers'),
+                }}
+              />
             )
           }
         />

@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { readBody } from '@/api/client';
-import type { Facility, FacilityInput } from '@/api/schema.gen';
+import type { EligibilityCount, Facility, FacilityInput } from '@/api/schema.gen';
 import { useApi } from '@/contexts/RuntimeContext';
 import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
 import type { Loadable } from '@/utils/loadable';
@@ -18,6 +18,16 @@ export function useFacilities(): Loadable<Facility[]> {
     queryKey: ['organizations', id, 'facilities'],
     queryFn: async () =>
       (await readBody(api.GET('/organizations/{id}/facilities', { params: { path: { id } } }))).items,
+  });
+}
+
+export function useEligibilityCounts(): Loadable<EligibilityCount[]> {
+  const api = useApi();
+  const { id } = useOrganization();
+  return useQuery({
+    queryKey: ['organizations', id, 'eligibilityCounts'],
+    queryFn: async () =>
+      (await readBody(api.GET('/organizations/{id}/eligibility-counts', { params: { path: { id } } }))).items,
   });
 }
 

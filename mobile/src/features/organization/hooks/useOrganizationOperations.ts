@@ -1,13 +1,17 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import type { OrganizationInput } from '@/api/schema.gen';
 import { useApi } from '@/contexts/RuntimeContext';
 import { useRefreshMemberships } from '@/features/workspace/hooks/useMemberships';
 
+interface ClosureOptions {
+  discardsUnapprovedHours: boolean;
+}
+
 interface OrganizationOperations {
   saveOrganization: (input: OrganizationInput) => Promise<unknown>;
   transferOwnership: (memberId: string) => Promise<unknown>;
-  closeOrganization: () => Promise<unknown>;
+  closeOrganization: (options: ClosureOptions) => Promise<unknown>;
 }
 
 interface MembershipChanges {
@@ -18,6 +22,7 @@ interface MembershipChanges {
 
 export function useOrganizationOperations(id: string): OrganizationOperations {
   const api = useApi();
+  const queryClient = useQueryClient();
   const params = { path: { id } };
   return {
     saveOrganization: useMutation({
@@ -27,7 +32,11 @@ export function useOrganizationOperations(id: string): OrganizationOperations {
     transferOwnership: useMutation({
       mutationFn: (memberId: string) => api.PUT('/organizations/{id}/owner', { params, body: { memberId } }),
     }).mutateAsync,
-    closeOrganization: useMutation({ mutationFn: () => api.DELETE('/organizations/{id}', { params }) }).mutateAsync,
+    closeOrganization: useMutation({
+      mutationFn: (query: ClosureOptions) => api.DELETE('/organizations/{id}', { params: { ...params, query } }),
+      // A refusal can mean that someone clocked in after the closure summary was loaded.
+      onError: () => void queryClient.invalidateQueries({ queryKey: ['organizations', id] }),
+    }).mutateAsync,
   };
 }
 

@@ -6,18 +6,16 @@ import { GroupedList } from '@/components/layout/GroupedList';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { FloatingButton } from '@/components/ui/FloatingButton';
-import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
 import type { ScreenProps } from '@/config/routes';
-import { STATE_NAMES } from '@/config/states';
 import { combineLoadables } from '@/utils/loadable';
-import { joinDetails } from '@/utils/text';
 
-import { useFacilities } from '../hooks/useFacilities';
+import { FacilityRow } from '../components/FacilityRow';
+import { useEligibilityCounts, useFacilities } from '../hooks/useFacilities';
 import { useRequirementSets } from '../hooks/useRequirementSets';
 
 export function FacilitiesScreen({ navigation }: ScreenProps<'Facilities'>): ReactNode {
   const query = combineLoadables(useFacilities(), useRequirementSets());
+  const eligibilityQuery = useEligibilityCounts();
   const addFacility = (): void => navigation.navigate('FacilityForm');
   return (
     <Screen header={<Header title="Facilities" />}>
@@ -26,24 +24,13 @@ export function FacilitiesScreen({ navigation }: ScreenProps<'Facilities'>): Rea
           <>
             <GroupedList
               hasFloatingButton
-              onRefresh={query.refetch}
-              groups={[{ items: facilities }]}
+              onRefresh={combineLoadables(query, eligibilityQuery).refetch}
+              groups={facilities.map((facility) => ({ items: [facility] }))}
               renderRow={(facility) => (
-                <ListRow
-                  icon="business"
-                  title={facility.name}
-                  subtitle={joinDetails(
-                    STATE_NAMES[facility.state],
-                    sets.find(({ id }) => id === facility.requirementSetId)?.name ?? 'No requirements',
-                  )}
-                  onPress={() => navigation.navigate('FacilityForm', { facility })}
-                  action={
-                    <IconButton
-                      icon="people-outline"
-                      label={`Who is ready at ${facility.name}`}
-                      onPress={() => navigation.navigate('Roster', { facilityId: facility.id })}
-                    />
-                  }
+                <FacilityRow
+                  facility={facility}
+                  setName={sets.find(({ id }) => id === facility.requirementSetId)?.name}
+                  eligibility={eligibilityQuery.data?.find(({ facilityId }) => facilityId === facility.id)}
                 />
               )}
               emptyState={

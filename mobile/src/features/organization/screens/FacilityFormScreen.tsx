@@ -1,11 +1,15 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useRef } from 'react';
 import { z } from 'zod';
 
+import type { Facility, RequirementSet } from '@/api/schema.gen';
+import { LoadedContent } from '@/components/feedback/LoadedContent';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
+import { Header } from '@/components/layout/Header';
 import { HeaderButton } from '@/components/ui/IconButton';
 import type { ScreenProps } from '@/config/routes';
 import { STATE_OPTIONS } from '@/config/states';
@@ -16,6 +20,7 @@ import { useRecordId } from '@/hooks/useRecordId';
 
 import { useFacilityOperations } from '../hooks/useFacilities';
 import { useRequirementSets } from '../hooks/useRequirementSets';
+import { findMainTimeZone } from '../stateTimeZones';
 
 const schema = z.object({
   name: z.string().trim().min(1, 'Enter the facility’s name.'),
@@ -24,13 +29,31 @@ const schema = z.object({
   requirementSetId: z.string(),
 });
 
-export function FacilityFormScreen({ navigation, route }: ScreenProps<'FacilityForm'>): ReactNode {
+interface FacilityFormProps {
+  title: string;
+  /** Undefined adds a facility. */
+  facility: Facility | undefined;
+  sets: RequirementSet[];
+}
+
+export function FacilityFormScreen({ route }: ScreenProps<'FacilityForm'>): ReactNode {
   const facility = route.params?.facility;
+  const title = facility ? 'Edit facility' : 'Add facility';
+  return (
+    <LoadedContent query={useRequirementSets()} fallbackHeader={<Header isModal title={title} />}>
+      {(sets) => <FacilityForm title={title} facility={facility} sets={sets} />}
+    </LoadedContent>
+  );
+}
+
+function FacilityForm({ title, facility, sets }: FacilityFormProps): ReactNode {
+  const navigation = useNavigation();
   const organization = useOrganization();
   const showToast = useToast();
-  const sets = useRequirementSets().data ?? [];
+  const isDeletedRef = useRef(false);
   const { saveFacility, deleteFacility } = useFacilityOperations(useRecordId(facility?.id));
-  const { name = '', state = '', timeZone = organization.timeZone, requirementSetId = '' } = facility ?? {};
+  const initialValues: Partial<Facility> = facility ?? { requirementSetId: sets.length === 1 ? sets[0]?.id : '' };
+  const { name = '', state = '', timeZone = organization.timeZone, requirementSetId = '' } = initialValues;
   const form = useZodForm(schema, { name, state, timeZone, requirementSetId });
   const deletion = useConfirmedAction(
     {
@@ -40,8 +63,8 @@ export function FacilityFormScreen({ navigation, route }: ScreenProps<'FacilityF
       successMessage: 'Facility deleted',
     },
     async () => {
-      form.reset(undefined, { keepValues: true });
       await deleteFacility();
+      isDeletedRef.current = true;
       navigation.goBack();
     },
   );
@@ -54,9 +77,10 @@ export function FacilityFormScreen({ navigation, route }: ScreenProps<'FacilityF
 
   return (
     <FormScreen
-      title={facility ? 'Edit facility' : 'Add facility'}
+      title={title}
       form={form}
       submitLabel="Save"
+      canDiscardRef={isDeletedRef}
       headerActions={facility && <HeaderButton icon="trash-outline" label="Delete facility" onPress={deletion.run} />}
       onSubmit={submitFacility}
     >
@@ -67,8 +91,15 @@ export function FacilityFormScreen({ navigation, route }: ScreenProps<'FacilityF
         label="State"
         hint="Licenses and DEA registrations must be from this state."
         options={STATE_OPTIONS}
+        onSelect={(stateCode) => form.setValue('timeZone', findMainTimeZone(stateCode) ?? timeZone)}
       />
-      <SelectField form={form} name="timeZone" label="Time zone" options={listTimeZoneOptions(timeZone)} />
+      <SelectField
+        form={form}
+        name="timeZone"
+        label="Time zone"
+        hint={facility ? 'Shifts already scheduled keep their time zone.' : 'Shifts here are entered in this zone.'}
+        options={listTimeZoneOptions(timeZone)}
+      />
       <SelectField
         form={form}
         name="requirementSetId"

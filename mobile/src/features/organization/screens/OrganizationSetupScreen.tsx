@@ -13,7 +13,8 @@ import { useSignOut } from '@/features/auth/hooks/useSignOut';
 import { useMemberships } from '@/features/workspace/hooks/useMemberships';
 import { useRecordId } from '@/hooks/useRecordId';
 
-import { OrganizationFields, type OrganizationValues, useOrganizationForm } from '../components/OrganizationFields';
+import { OrganizationFields } from '../components/OrganizationFields';
+import { type OrganizationValues, useOrganizationForm } from '../hooks/useOrganizationForm';
 import { useMembershipChanges, useOrganizationOperations } from '../hooks/useOrganizationOperations';
 
 const joinSchema = z.object({ name: z.string().trim().min(1, 'Enter your name.') });
@@ -96,7 +97,15 @@ function JoinForm({
         title={invitation.organization.name}
         message="Join as an admin to manage its team and review credentials."
       />
-      <TextField form={form} name="name" kind="name" label="Your name" autoComplete="name" submitsForm />
+      <TextField
+        form={form}
+        name="name"
+        kind="name"
+        label="Your name"
+        autoComplete="name"
+        maxLength={200}
+        submitsForm
+      />
       <TextButton label="Set up a different organization" onPress={onSkip} />
     </FormScreen>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { z } from 'zod';
 
@@ -29,6 +29,7 @@ export function RequirementSetFormScreen({ navigation, route }: ScreenProps<'Req
   const { setId, draft } = route.params ?? {};
   const { random } = useServices();
   const showToast = useToast();
+  const isDeletedRef = useRef(false);
   const { saveSet, deleteSet } = useRequirementSetOperations(useRecordId(setId));
   // A duplicate's items get ids of their own.
   const [initialItems] = useState(() =>
@@ -44,8 +45,8 @@ export function RequirementSetFormScreen({ navigation, route }: ScreenProps<'Req
       successMessage: 'Requirement set deleted',
     },
     async () => {
-      form.reset(undefined, { keepValues: true });
       await deleteSet();
+      isDeletedRef.current = true;
       navigation.goBack();
     },
   );
@@ -61,6 +62,7 @@ export function RequirementSetFormScreen({ navigation, route }: ScreenProps<'Req
       title={setId ? 'Edit requirements' : 'New requirement set'}
       form={form}
       submitLabel="Save set"
+      canDiscardRef={isDeletedRef}
       headerActions={
         setId !== undefined && <HeaderButton icon="trash-outline" label="Delete set" onPress={deletion.run} />
       }

@@ -17,6 +17,7 @@ const ICONS_BY_VERB: Record<string, IconName> = {
   approved: 'checkmark-circle',
   assigned: 'checkbox',
   built: 'folder-open',
+  deleted: 'trash',
   downloaded: 'download',
   exported: 'download',
   granted: 'lock-open',
@@ -29,12 +30,30 @@ const ICONS_BY_VERB: Record<string, IconName> = {
   withdrawn: 'lock-closed',
 };
 
+/** For an action whose verb has no icon, keyed by its noun. */
+const ICONS_BY_NOUN: Record<string, IconName> = {
+  eligibility: 'warning',
+  invitation: 'mail',
+  member: 'person',
+  onboarding: 'rocket',
+  organization: 'options',
+  request: 'paper-plane',
+  requirement: 'checkbox',
+  share_link: 'link',
+  shift: 'calendar',
+};
+
+function getActionIcon(action: string): IconName {
+  const [noun = '', verb = ''] = action.split('.');
+  return ICONS_BY_VERB[verb] ?? ICONS_BY_NOUN[noun] ?? 'time';
+}
+
 export function ActivityList({
   query,
-  namesMembers,
+  showsMemberNames,
 }: {
   query: PagedQuery<ActivityEvent>;
-  namesMembers?: boolean;
+  showsMemberNames?: boolean;
 }): ReactNode {
   return (
     <PagedList
@@ -42,9 +61,9 @@ export function ActivityList({
       getGroupTitle={({ occurredAt }) => formatDate(occurredAt)}
       renderRow={({ action, summary, detail, actorName, memberName, occurredAt }) => (
         <ListRow
-          icon={ICONS_BY_VERB[action.replace(/.*\./, '')] ?? 'time'}
+          icon={getActionIcon(action)}
           title={summary}
-          subtitle={joinDetails(detail, namesMembers && memberName !== actorName && memberName)}
+          subtitle={joinDetails(detail, showsMemberNames && memberName !== actorName && memberName)}
         >
           <Text variant="caption" color="secondaryText">
             {joinDetails(`By ${actorName}`, format(occurredAt, 'h:mm a'))}

@@ -1,41 +1,28 @@
 import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 
+import type { Expiration } from '@/api/schema.gen';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Header } from '@/components/layout/Header';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { Avatar } from '@/components/ui/Avatar';
-import { HeaderButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { StatusPill } from '@/components/ui/StatusPill';
 import type { ScreenProps } from '@/config/routes';
 import { formatCredentialTitle, STATUS_PILLS } from '@/features/wallet/presentation';
-import { formatDate, parseCalendarDate } from '@/utils/dates';
+import { formatDate, formatMonthAndDay, parseCalendarDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
 
-import { useExpirations, useReportExport } from '../hooks/useReports';
+import { ExportButton } from '../components/ExportButton';
+import { useExpirations } from '../hooks/useReports';
 
 const IMPORTED_PILL = { label: 'Imported', icon: 'cloud-upload', tone: 'neutral' } as const;
 
 export function ExpirationsScreen({ navigation }: ScreenProps<'Expirations'>): ReactNode {
-  const download = useReportExport('expirations');
   return (
     <Screen
-      header={
-        <Header
-          eyebrow="Next 12 months"
-          title="Expirations"
-          actions={
-            <HeaderButton
-              icon="download-outline"
-              label="Export CSV"
-              isDisabled={download.isRunning}
-              onPress={download.run}
-            />
-          }
-        />
-      }
+      header={<Header eyebrow="Next 12 months" title="Expirations" actions={<ExportButton report="expirations" />} />}
     >
       <PagedList
         query={useExpirations()}
@@ -46,7 +33,7 @@ export function ExpirationsScreen({ navigation }: ScreenProps<'Expirations'>): R
           <ListRow
             leading={<Avatar name={expiration.memberName} />}
             title={expiration.memberName}
-            subtitle={joinDetails(formatCredentialTitle(expiration), formatDate(expiration.expiresOn))}
+            subtitle={joinDetails(formatCredentialTitle(expiration), formatExpiryDate(expiration))}
             trailing={<StatusPill {...(expiration.isImported ? IMPORTED_PILL : STATUS_PILLS[expiration.status])} />}
             onPress={() =>
               expiration.isImported
@@ -65,4 +52,9 @@ export function ExpirationsScreen({ navigation }: ScreenProps<'Expirations'>): R
       />
     </Screen>
   );
+}
+
+/** Omits the year where the group's title has it. */
+function formatExpiryDate({ status, expiresOn }: Expiration): string {
+  return status === 'expired' ? formatDate(expiresOn) : formatMonthAndDay(expiresOn);
 }

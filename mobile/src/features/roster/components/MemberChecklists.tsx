@@ -5,6 +5,7 @@ import type { Checklist, RequirementStatus } from '@/api/schema.gen';
 import { ActionSheet } from '@/components/feedback/ActionSheet';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
+import { useToast } from '@/components/feedback/ToastProvider';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { ChecklistCard } from '@/features/requirements/components/ChecklistCard';
 import { RequirementRow } from '@/features/requirements/components/RequirementRow';
@@ -65,10 +66,11 @@ function AssignedChecklist({ checklist, canReview }: { checklist: Checklist; can
 
 function WaivableRow({ memberId, item }: { memberId: string; item: RequirementStatus }): ReactNode {
   const navigation = useNavigation();
+  const showToast = useToast();
   const menu = useDisclosure();
   const reasonSheet = useDisclosure();
   const { waiveItem, deleteWaiver } = useWaiverOperations(memberId, item);
-  const reinstatement = useAction(() => deleteWaiver());
+  const reinstatement = useAction(() => deleteWaiver().then(() => showToast('Waiver removed')));
   const { credentialId, isWaived } = item;
   const title = formatRequirementTitle(item);
 
@@ -101,7 +103,7 @@ function WaivableRow({ memberId, item }: { memberId: string; item: RequirementSt
           title={`Waive ${title}`}
           submitLabel="Waive"
           suggestions={['Not needed for this role', 'Exemption on file']}
-          onSubmit={waiveItem}
+          onSubmit={(reason) => waiveItem(reason).then(() => showToast(`${item.title} waived`))}
           onClose={reasonSheet.close}
         />
       )}

@@ -1,19 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import type {
-  FacilityEligibility,
-  Member,
-  MemberCompliance,
-  RequirementState,
-  SharedCredential,
-} from '@/api/schema.gen';
-import { EmptyState } from '@/components/feedback/EmptyState';
+import type { FacilityEligibility, MemberCompliance, RequirementState, SharedCredential } from '@/api/schema.gen';
 import { GroupedList } from '@/components/layout/GroupedList';
 import { Row } from '@/components/layout/Stack';
 import { Card } from '@/components/ui/Card';
-import type { IconName } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
@@ -23,8 +15,9 @@ import { useVaultPath } from '@/features/vault/hooks/useVault';
 import { formatCredentialTitle, getCredentialIcon, STATUS_PILLS } from '@/features/wallet/presentation';
 import { sizes } from '@/theme/metrics';
 import { formatDate } from '@/utils/dates';
-import { formatCount } from '@/utils/text';
 
+import { EligibilityRow } from './EligibilityRow';
+import { NoSharedCredentials } from './NoSharedCredentials';
 import { ReviewButtons } from './ReviewButtons';
 
 export interface MemberTabProps {
@@ -37,8 +30,13 @@ const MAX_REVIEW_CARD_COUNT = 3;
 
 type FacilityEntry = FacilityEligibility & { id: string };
 
-export function MemberCredentials({ compliance, onRefresh }: MemberTabProps): ReactNode {
-  const { member, credentials, facilities, canReview } = compliance;
+export function MemberCredentials({
+  compliance,
+  onRefresh,
+  onShowChecklists,
+}: MemberTabProps & { onShowChecklists: () => void }): ReactNode {
+  const { member, credentials, checklists, facilities, canReview } = compliance;
+  const navigation = useNavigation();
   const selectByState = (state: RequirementState): SharedCredential[] =>
     credentials.filter(({ reviewState }) => reviewState === state);
   const submitted = selectByState('submitted');
@@ -46,12 +44,17 @@ export function MemberCredentials({ compliance, onRefresh }: MemberTabProps): Re
     ? facilities.map((facility) => ({ ...facility, id: facility.facilityId }))
     : [];
 
+  function openFacilityChecklist(facilityId: string): void {
+    if (checklists.some(({ source }) => source.id === facilityId)) onShowChecklists();
+    else navigation.navigate('AssignChecklist', { memberId: member.id, sourceId: facilityId });
+  }
+
   return (
     <GroupedList<SharedCredential | FacilityEntry>
       onRefresh={onRefresh}
       header={
         credentials.length === 0 ? (
-          <EmptyState tone="neutral" {...describeAbsence(member)} />
+          <NoSharedCredentials compliance={compliance} />
         ) : (
           submitted.length > 0 && (
             <>
@@ -70,7 +73,11 @@ export function MemberCredentials({ compliance, onRefresh }: MemberTabProps): Re
         { header: { title: 'Approved' }, items: selectByState('approved') },
       ]}
       renderRow={(item) =>
-        'facilityId' in item ? <EligibilityRow eligibility={item} /> : <SharedCredentialRow credential={item} />
+        'facilityId' in item ? (
+          <EligibilityRow eligibility={item} onPressGaps={() => openFacilityChecklist(item.facilityId)} />
+        ) : (
+          <SharedCredentialRow credential={item} />
+        )
       }
       emptyState={null}
     />
@@ -85,7 +92,8 @@ function ReviewCard({ credential, canReview }: { credential: SharedCredential; c
       <SharedCredentialRow
         credential={credential}
         leading={<Thumbnail path={preview && `${vaultPath}/${preview.id}/thumbnail`} />}
-        showsNumber
+        subtitle={[credential.number, describeValidity(credential)].filter(Boolean).join('\n')}
+        trailing={undefined}
       />
       {canReview ? (
         <Row>
@@ -102,68 +110,25 @@ function ReviewCard({ credential, canReview }: { credential: SharedCredential; c
 
 function SharedCredentialRow({
   credential,
-  leading,
-  showsNumber,
-}: {
-  credential: SharedCredential;
-  leading?: ReactNode;
-  showsNumber?: boolean;
-}): ReactNode {
+  ...rowProps
+}: Partial<ListRowProps> & { credential: SharedCredential }): ReactNode {
   const navigation = useNavigation();
-  const { id, memberId, number, expiresOn, status, reviewState } = credential;
-  const expiry = expiresOn
-    ? `${status === 'expired' ? 'Expired' : 'Expires'} ${formatDate(expiresOn)}`
-    : 'Does not expire';
+  const { id, memberId, status, reviewState, reviewerNote } = credential;
   return (
     <ListRow
       icon={getCredentialIcon(credential)}
-      leading={leading}
       title={formatCredentialTitle(credential)}
-      subtitle={showsNumber && number ? `${number}\n${expiry}` : (credential.reviewerNote ?? expiry)}
+      subtitle={reviewerNote ?? describeValidity(credential)}
       trailing={
         <StatusPill {...(reviewState === 'approved' ? STATUS_PILLS[status] : REQUIREMENT_PILLS[reviewState])} />
       }
       onPress={() => navigation.navigate('SharedCredential', { memberId, credentialId: id })}
+      {...rowProps}
     />
   );
 }
 
-function EligibilityRow({
-  eligibility: { facilityName, isEligible, eligibleUntil, gapTitles },
-}: {
-  eligibility: FacilityEligibility;
-}): ReactNode {
-  const readiness = eligibleUntil ? `Through ${formatDate(eligibleUntil)}` : 'No end date';
-  return (
-    <ListRow
-      icon="business"
-      title={facilityName}
-      subtitle={isEligible ? readiness : gapTitles.join(', ')}
-      trailing={
-        isEligible ? (
-          <StatusPill label="Ready" icon="checkmark-circle" tone="success" />
-        ) : (
-          <StatusPill label={formatCount(gapTitles.length, 'gap')} icon="alert-circle" tone="danger" />
-        )
-      }
-    />
-  );
-}
-
-function describeAbsence({ status, shareConsent }: Member): { icon: IconName; title: string; message: string } {
-  if (status === 'invited')
-    return {
-      icon: 'mail',
-      title: 'Waiting for their answer',
-      message: 'You can assign a checklist now, so it’s ready when they join.',
-    };
-  if (status === 'removed')
-    return { icon: 'exit', title: 'Sharing has ended', message: 'Your own files and the activity log are still here.' };
-  if (!shareConsent)
-    return {
-      icon: 'lock-closed',
-      title: 'Not sharing',
-      message: 'Their credentials appear here when they turn sharing on.',
-    };
-  return { icon: 'wallet', title: 'Nothing shared yet', message: 'Assign a checklist to tell them what you need.' };
+function describeValidity({ expiresOn, status }: SharedCredential): string {
+  if (!expiresOn) return 'Does not expire';
+  return `${status === 'expired' ? 'Expired' : 'Expires'} ${formatDate(expiresOn)}`;
 }

@@ -77,13 +77,20 @@ function PacketSourceSheet({
   onSelect: (source: PacketSourceInput) => void;
   onClose: () => void;
 }): ReactNode {
+  const navigation = useNavigation();
   const query = useRequirementSources();
   const sources = query.data ?? [];
+
+  function openConversation(): void {
+    onClose();
+    navigation.navigate('Conversation', { memberId: member.id });
+  }
+
   if (!member.allowsPackets) {
     return (
       <Sheet title="Their permission comes first" onClose={onClose}>
         <Text color="secondaryText">{`Ask ${member.name} to open More, then Organizations, and turn on “May send packets on my behalf”.`}</Text>
-        <Button label="Got it" variant="secondary" onPress={onClose} />
+        <Button label="Send a message" icon="chatbubble" onPress={openConversation} />
       </Sheet>
     );
   }

@@ -10,7 +10,8 @@ import { useDisclosure } from '@/hooks/useDisclosure';
 import { ReasonSheet } from './ReasonSheet';
 import { useSubmitReview } from '../hooks/useReviews';
 
-const REJECTION_SUGGESTIONS = ['Hard to read', 'Dates don’t match', 'Wrong document', 'No file attached'];
+const DOCUMENT_REASONS = ['Hard to read', 'Dates don’t match', 'Wrong document', 'A page is missing'];
+const NO_DOCUMENT_REASONS = ['No file attached'];
 
 interface ReviewButtonsProps {
   credential: SharedCredential;
@@ -56,7 +57,7 @@ export function ReviewButtons({
           title={`Reject ${formatCredentialTitle(credential)}`}
           submitLabel="Reject"
           submitVariant="danger"
-          suggestions={REJECTION_SUGGESTIONS}
+          suggestions={credential.documents.length > 0 ? DOCUMENT_REASONS : NO_DOCUMENT_REASONS}
           onSubmit={(reason) => decideReview('rejected', reason)}
           onClose={reasonSheet.close}
         />

@@ -6,7 +6,6 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { MemberRow } from '@/features/organization/components/MemberRow';
 import { describeMember } from '@/features/organization/memberRules';
 import { type CalendarDate, formatDate } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 
 import { COMPLIANCE_PILLS, describeCompliance } from '../rosterRules';
 
@@ -19,10 +18,12 @@ export function RosterRow({
 }): ReactNode {
   const navigation = useNavigation();
   const detail = eligibleUntil ? `Ready through ${formatDate(eligibleUntil)}` : describeCompliance(summary, today);
+  // A reason or a date is too long to share a line with the profession.
+  const separator = summary.cause || eligibleUntil ? '\n' : ' · ';
   return (
     <MemberRow
       member={member}
-      subtitle={joinDetails(describeMember(member), detail)}
+      subtitle={[describeMember(member), detail].filter(Boolean).join(separator)}
       trailing={<StatusPill {...COMPLIANCE_PILLS[summary.state]} />}
       onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })}
     />

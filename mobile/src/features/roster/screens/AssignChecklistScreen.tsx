@@ -26,13 +26,19 @@ const schema = z.object({
   memberIds: z.array(z.string()).min(1, 'Choose at least one person.'),
 });
 
+interface ChecklistFormProps {
+  sources: SourceOption[];
+  memberId?: string;
+  sourceId?: string;
+}
+
 export function AssignChecklistScreen({ route }: ScreenProps<'AssignChecklist'>): ReactNode {
   const header = <Header isModal title={TITLE} />;
   return (
     <LoadedContent query={useRequirementSources()} fallbackHeader={header}>
       {(sources) =>
         sources.length > 0 ? (
-          <ChecklistForm sources={sources} memberId={route.params?.memberId} />
+          <ChecklistForm sources={sources} {...route.params} />
         ) : (
           <Screen header={header}>
             <ScrollBody>
@@ -45,11 +51,11 @@ export function AssignChecklistScreen({ route }: ScreenProps<'AssignChecklist'>)
   );
 }
 
-function ChecklistForm({ sources, memberId }: { sources: SourceOption[]; memberId: string | undefined }): ReactNode {
+function ChecklistForm({ sources, memberId, sourceId: preselectedId }: ChecklistFormProps): ReactNode {
   const navigation = useNavigation();
   const showToast = useToast();
   const { assignChecklist } = useChecklistOperations();
-  const form = useZodForm(schema, { sourceId: '', dueOn: '', memberIds: memberId ? [memberId] : [] });
+  const form = useZodForm(schema, { sourceId: preselectedId ?? '', dueOn: '', memberIds: memberId ? [memberId] : [] });
 
   async function submitChecklist({ sourceId, dueOn, memberIds }: z.infer<typeof schema>): Promise<void> {
     await assignChecklist({

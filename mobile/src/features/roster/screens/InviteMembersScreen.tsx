@@ -16,14 +16,14 @@ import { useStartOnboardings } from '@/features/onboarding/hooks/useOnboardings'
 import { toPlanOption } from '@/features/onboarding/onboardingRules';
 import { useInviteMembers } from '@/features/organization/hooks/useMembers';
 import { useRequirementSources } from '@/features/organization/hooks/useRequirementSources';
+import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
 import { toOptions } from '@/utils/collections';
 import { formatCount, joinDetails } from '@/utils/text';
 
+import { parseEmailList } from '../emailList';
 import { useChecklistOperations } from '../hooks/useMemberOperations';
-import { parseEmailList } from '../rosterRules';
 
 const MAX_EMAIL_COUNT = 500;
-const ROLE_LABELS: Record<MemberRole, string> = { member: 'Clinicians', admin: 'Admins' };
 
 const schema = z.object({
   emails: z.string().superRefine((text, context) => {
@@ -40,6 +40,7 @@ const schema = z.object({
 
 export function InviteMembersScreen({ navigation, route }: ScreenProps<'InviteMembers'>): ReactNode {
   const showToast = useToast();
+  const memberLabel = useOrganization().type === 'program' ? 'Trainees' : 'Clinicians';
   const inviteMembers = useInviteMembers();
   const { assignChecklist } = useChecklistOperations();
   const sources = useRequirementSources().data ?? [];
@@ -54,12 +55,14 @@ export function InviteMembersScreen({ navigation, route }: ScreenProps<'InviteMe
   });
   const [emailText, role, planId] = useWatch({ control: form.control, name: ['emails', 'role', 'planId'] });
   const hasPlan = role === 'member' && planId !== '';
+  // A plan brings its own checklist.
+  const offersChecklist = role === 'member' && !hasPlan && sources.length > 0;
   const { emails } = parseEmailList(emailText);
 
   async function sendInvitations({ sourceId, dueOn }: z.infer<typeof schema>): Promise<void> {
     const { memberIds, invitedCount } = await inviteMembers({ emails, role });
     const checklist = sources.find(({ value }) => value === sourceId);
-    if (checklist && role === 'member') await assignChecklist({ ...checklist.source, memberIds });
+    if (checklist && offersChecklist) await assignChecklist({ ...checklist.source, memberIds });
     if (hasPlan) await startOnboardings({ planId, memberIds, dueOn: dueOn || undefined });
     const skippedCount = memberIds.length - invitedCount;
     showToast(
@@ -90,7 +93,7 @@ export function InviteMembersScreen({ navigation, route }: ScreenProps<'InviteMe
         form={form}
         name="role"
         label="Invite as"
-        options={toOptions(ROLE_LABELS)}
+        options={toOptions<MemberRole>({ member: memberLabel, admin: 'Admins' })}
         hint={
           role === 'admin'
             ? 'Admins see everything that members share.'
@@ -106,11 +109,12 @@ export function InviteMembersScreen({ navigation, route }: ScreenProps<'InviteMe
         />
       )}
       {hasPlan && <DateField form={form} name="dueOn" label="Due date" isOptional />}
-      {role === 'member' && sources.length > 0 && (
+      {offersChecklist && (
         <SelectField
           form={form}
           name="sourceId"
           label="Checklist (optional)"
+          hint="Shows them what to share as soon as they join."
           options={[{ value: '', label: 'None' }, ...sources]}
         />
       )}

@@ -47,7 +47,16 @@ function MemberDetail({
   );
   // Each body scrolls by itself, and is mounted only while its tab is selected.
   const tabs = [
-    { label: 'Credentials', body: <MemberCredentials compliance={compliance} onRefresh={onRefresh} /> },
+    {
+      label: 'Credentials',
+      body: (
+        <MemberCredentials
+          compliance={compliance}
+          onRefresh={onRefresh}
+          onShowChecklists={() => setSelectedLabel('Checklists')}
+        />
+      ),
+    },
     { label: 'Checklists', body: <MemberChecklists compliance={compliance} onRefresh={onRefresh} /> },
     { label: 'Forms', body: <MemberForms member={member} /> },
     { label: 'Record', body: <MemberRecordSection member={member} onRefresh={onRefresh} /> },

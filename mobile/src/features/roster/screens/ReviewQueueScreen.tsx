@@ -21,7 +21,7 @@ export function ReviewQueueScreen({ navigation }: ScreenProps<'ReviewQueue'>): R
   const [skippedIds, setSkippedIds] = useState<string[]>([]);
   const pending = query.data?.filter(({ reviewToken }) => !reviewedTokens.includes(reviewToken)) ?? [];
   const remaining = pending.filter(({ id }) => !skippedIds.includes(id));
-  // A refetch must not replace the credential under the reviewer's finger with a newer submission.
+  // A refetch must not replace the displayed credential with a newer submission.
   const [currentId, setCurrentId] = useState<string>();
   const current = remaining.find(({ id }) => id === currentId) ?? remaining[0];
   if (current?.id !== currentId) setCurrentId(current?.id);

@@ -15,7 +15,7 @@ import { STATE_NAMES } from '@/config/states';
 import { PROFESSION_LABELS } from '@/features/account/professions';
 import { useFacilities } from '@/features/organization/hooks/useFacilities';
 import { WorkspaceSwitcher } from '@/features/workspace/components/WorkspaceSwitcher';
-import { useWorkspace, useOrganization } from '@/features/workspace/hooks/useWorkspace';
+import { useOrganization, useWorkspace } from '@/features/workspace/hooks/useWorkspace';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useToday } from '@/hooks/useToday';
@@ -38,7 +38,10 @@ export function RosterScreen({ navigation, route }: ScreenProps<'Roster'>): Reac
   const isProgram = useWorkspace().kind === 'program';
   const filterSheet = useDisclosure();
   const facilities = useFacilities().data ?? [];
-  const [filter, setFilter] = useState<RosterFilter>(route.params ?? {});
+  const [filter, setFilter] = useState<RosterFilter>({
+    complianceState: route.params?.complianceState,
+    facilityId: route.params?.facilityId,
+  });
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim()) || undefined;
   const filterSummary = describeFilter(filter, facilities);

@@ -3,30 +3,11 @@ import type { ReactNode } from 'react';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { FormScreen } from '@/components/form/FormScreen';
 import type { ScreenProps } from '@/config/routes';
-import { useOrganization, useWorkspace } from '@/features/workspace/hooks/useWorkspace';
-import { useRecordId } from '@/hooks/useRecordId';
+import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
 
-import { OrganizationFields, type OrganizationValues, useOrganizationForm } from '../components/OrganizationFields';
+import { OrganizationFields } from '../components/OrganizationFields';
+import { type OrganizationValues, useOrganizationForm } from '../hooks/useOrganizationForm';
 import { useOrganizationOperations } from '../hooks/useOrganizationOperations';
-
-export function AddOrganizationScreen({ navigation }: ScreenProps<'AddOrganization'>): ReactNode {
-  const id = useRecordId();
-  const form = useOrganizationForm();
-  const { saveOrganization } = useOrganizationOperations(id);
-  const { selectWorkspace } = useWorkspace();
-
-  async function createOrganization(values: OrganizationValues): Promise<void> {
-    await saveOrganization(values);
-    selectWorkspace(id);
-    navigation.popToTop();
-  }
-
-  return (
-    <FormScreen title="New organization" form={form} submitLabel="Create organization" onSubmit={createOrganization}>
-      <OrganizationFields form={form} />
-    </FormScreen>
-  );
-}
 
 export function EditOrganizationScreen({ navigation }: ScreenProps<'EditOrganization'>): ReactNode {
   const organization = useOrganization();
