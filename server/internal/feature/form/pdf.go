@@ -1,6 +1,9 @@
 package form
 
 import (
+	"strings"
+	"unicode/utf8"
+
 	"github.com/samber/lo"
 
 	"capnora.app/server/internal/platform/brand"
@@ -10,51 +13,82 @@ import (
 
 // Lengths in points.
 const (
-	answerGap            = 12
-	recordLabelWidth     = 96
+	sectionGap           = 18
+	signatureLineGap     = 6
+	labelWidth           = 340
 	signatureImageWidth  = 260
-	signatureImageHeight = 64
+	signatureImageHeight = 56
+	signatureBlockHeight = 110
+	signingRecordHeight  = 226
 )
 
-var answerStyle = pdf.TextStyle{Weight: "SemiBold", Size: 11, Color: brand.Text}
+const (
+	// maxRowAnswerLength is the number of characters above which an answer takes the width of the page.
+	maxRowAnswerLength = 80
+	timestampLayout    = "Jan 2, 2006 at 15:04:05 MST"
+)
+
+var typedSignatureStyle = pdf.TextStyle{Weight: "SemiBold", Size: 18, Color: brand.PrimaryDark}
 
 func renderPDF(record SigningRecord, signed SignedForm) ([]byte, error) {
-	canvas := pdf.NewCanvas(record.Form.Title, lo.Ternary(signed.HasSignature, "Signed form", "Completed form"))
-	canvas.AddParagraphs(pdf.TitleStyle.Apply(record.Form.Title), pdf.SubtitleStyle.Apply(record.OrganizationName))
-	canvas.AddSpace(answerGap)
-	canvas.AddParagraphs(pdf.BodyStyle.Apply(record.Form.Introduction))
-	// Answers are paragraphs, because a row cannot continue on the next page.
+	signedOn := calendar.GetDate(record.SignedAt, record.SignedAt.Location()).FormatForDisplay()
+	canvas := pdf.NewCanvas(record.Form.Title, lo.Ternary(signed.HasSignature, "Signed ", "Submitted ")+signedOn)
+	canvas.AddParagraphs(pdf.SubtitleStyle.Apply(record.OrganizationName), pdf.TitleStyle.Apply(record.Form.Title), pdf.SubtitleStyle.Apply(record.Name))
+	canvas.AddSpace(sectionGap)
+	if record.Form.Introduction != "" {
+		canvas.AddParagraphs(pdf.BodyStyle.Apply(record.Form.Introduction))
+		canvas.AddSpace(sectionGap)
+	}
+	canvas.AddDivider(pdf.ContentWidth)
 	for _, field := range record.Form.Fields {
-		canvas.AddSpace(answerGap)
-		label := pdf.CaptionStyle.Apply(field.Label)
-		switch {
-		case isSignatureField(field) && signed.SignaturePNG != nil:
-			canvas.AddFigure(label, signed.SignaturePNG, signatureImageWidth, signatureImageHeight)
-		case isSignatureField(field) && signed.HasSignature:
-			canvas.AddParagraphs(label, pdf.HeadingStyle.WithColor(brand.PrimaryDark).Apply("/s/ "+record.TypedSignature))
-		default:
-			canvas.AddParagraphs(label, answerStyle.Apply(formatAnswer(field, record.Values[field.Key])))
+		if isSignatureField(field) && signed.HasSignature {
+			drawSignature(canvas, pdf.CaptionStyle.Apply(field.Label), record, signed.SignaturePNG)
+			canvas.AddParagraphs(pdf.StrongStyle.Apply(record.Name + " · " + signedOn))
+		} else {
+			drawAnswer(canvas, field, record.Values[field.Key])
 		}
 	}
 	drawSigningRecord(canvas, record, signed)
-	canvas.AddFooters(record.Form.Title+" · "+record.Name, 1, canvas.CountPages())
+	canvas.AddFooters(record.Name+" · "+record.Form.Title, 1, canvas.CountPages())
 	return canvas.Encode()
 }
 
-func formatAnswer(field FormField, value any) string {
+func drawAnswer(canvas *pdf.Canvas, field FormField, value any) {
+	label, answer := pdf.CaptionStyle.Apply(field.Label), formatAnswer(field, value)
+	if utf8.RuneCountInString(answer.Value) > maxRowAnswerLength || strings.Contains(answer.Value+label.Value, "\n") {
+		canvas.AddCaptionedBlock(label, pdf.BodyStyle.Apply(answer.Value))
+		return
+	}
+	canvas.AddRow(pdf.NewCell(labelWidth, label), pdf.NewCell(pdf.ContentWidth-labelWidth, answer))
+}
+
+func formatAnswer(field FormField, value any) pdf.Text {
 	answer, _ := value.(string)
 	switch {
 	case isSignatureField(field):
-		return "Not signed"
+		return pdf.CaptionStyle.Apply("Not signed")
 	case field.Type == FormFieldTypeCheck:
-		return lo.Ternary(value == true, "Checked", "Not checked")
+		return lo.Ternary(value == true, pdf.StrongStyle.Apply("Checked"), pdf.CaptionStyle.Apply("Not checked"))
 	case answer == "":
-		return "No answer"
+		return pdf.CaptionStyle.Apply("No answer")
 	case field.Type == FormFieldTypeDate:
-		return lo.Must(calendar.ParseDate(answer)).FormatForDisplay()
+		return pdf.StrongStyle.Apply(lo.Must(calendar.ParseDate(answer)).FormatForDisplay())
 	default:
-		return answer
+		return pdf.StrongStyle.Apply(answer)
 	}
+}
+
+func drawSignature(canvas *pdf.Canvas, label pdf.Text, record SigningRecord, signaturePNG []byte) {
+	canvas.AddSpace(sectionGap)
+	canvas.KeepTogether(signatureBlockHeight)
+	if signaturePNG != nil {
+		canvas.AddFigure(label, signaturePNG, signatureImageWidth, signatureImageHeight)
+	} else {
+		canvas.AddParagraphs(label, typedSignatureStyle.Apply("/s/ "+record.TypedSignature))
+	}
+	canvas.AddSpace(signatureLineGap)
+	canvas.AddDivider(signatureImageWidth)
+	canvas.AddSpace(signatureLineGap)
 }
 
 func drawSigningRecord(canvas *pdf.Canvas, record SigningRecord, signed SignedForm) {
@@ -62,18 +96,15 @@ func drawSigningRecord(canvas *pdf.Canvas, record SigningRecord, signed SignedFo
 	if signed.HasSignature {
 		method = lo.Ternary(signed.SignaturePNG != nil, "Drawn signature", "Typed signature")
 	}
+	timestamps := lo.Uniq([]string{record.SignedAt.Format(timestampLayout), record.SignedAt.UTC().Format(timestampLayout)})
+	canvas.KeepTogether(signingRecordHeight)
 	canvas.AddHeading("Signing record")
-	for _, row := range []struct{ label, value string }{
-		{"Signer", record.Name + " · " + record.Email},
-		{"Time", record.SignedAt.UTC().Format("Jan 2, 2006 at 15:04:05 MST")},
-		{"Method", method + " from IP address " + record.IPAddress},
-		{"Consent", record.ConsentSentence},
-		{"Submission", record.SubmissionID.String()},
-		{"SHA-256", signed.SHA256},
-	} {
-		canvas.AddRow(
-			pdf.NewCell(recordLabelWidth, pdf.CaptionStyle.Apply(row.label)),
-			pdf.NewCell(pdf.ContentWidth-recordLabelWidth, pdf.BodyStyle.Apply(row.value)),
-		)
-	}
+	const halfWidth = pdf.ContentWidth / 2
+	canvas.AddRow(newCaptionedCell(halfWidth, "Signer", record.Name+"\n"+record.Email), newCaptionedCell(halfWidth, "Time", strings.Join(timestamps, "\n")))
+	canvas.AddRow(newCaptionedCell(halfWidth, "Method", method+"\nIP address "+record.IPAddress), newCaptionedCell(halfWidth, "Consent", record.ConsentSentence))
+	canvas.AddRow(newCaptionedCell(pdf.ContentWidth, "SHA-256 of submission "+record.SubmissionID.String(), signed.SHA256))
+}
+
+func newCaptionedCell(width float64, caption, value string) pdf.Cell {
+	return pdf.NewCell(width, pdf.CaptionStyle.Apply(caption), pdf.BodyStyle.Apply(value))
 }

@@ -16,7 +16,7 @@ const (
 	submissionConsentSentence = "By submitting, you confirm that these answers are yours."
 )
 
-// Signer says who submits a form, for whom, when and from where.
+// Signer says who submits a form, for whom, when and from where. SignedAt is in the signer's time zone.
 type Signer struct {
 	SubmissionID     uuid.UUID `json:"submissionId"`
 	OrganizationName string    `json:"organizationName"`

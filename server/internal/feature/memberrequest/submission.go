@@ -14,6 +14,7 @@ import (
 	"capnora.app/server/internal/feature/document"
 	"capnora.app/server/internal/feature/form"
 	"capnora.app/server/internal/feature/vault"
+	"capnora.app/server/internal/platform/calendar"
 	"capnora.app/server/internal/platform/filestore"
 	"capnora.app/server/internal/platform/pdf"
 	"capnora.app/server/internal/storedfile"
@@ -49,9 +50,13 @@ func (h *handler) signForm(ctx context.Context, row db.MemberRequestRecord, inpu
 	if err != nil {
 		return form.SignedForm{}, err
 	}
+	location, err := calendar.LoadLocation(member.TimeZone)
+	if err != nil {
+		return form.SignedForm{}, err
+	}
 	return form.SignForm(submission.Form, input, form.Signer{
 		SubmissionID: row.ID, OrganizationName: member.OrganizationName, Name: member.Name, Email: member.Email,
-		IPAddress: cmp.Or(middleware.GetClientIP(ctx), "unknown"), SignedAt: h.Clock.Now(),
+		IPAddress: cmp.Or(middleware.GetClientIP(ctx), "unknown"), SignedAt: h.Clock.Now().In(location),
 	})
 }
 

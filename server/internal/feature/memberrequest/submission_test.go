@@ -112,6 +112,15 @@ func TestSubmit_PrintsTheAnswersAndTheSigningRecord(t *testing.T) {
 	}
 }
 
+func TestSubmit_DatesThePDFInTheSignersTimeZone(t *testing.T) {
+	f := startWithForm(t)
+	f.server.Clock.Set(time.Date(2027, time.January, 10, 3, 0, 0, 0, time.UTC))
+
+	actual := servertest.ExtractPageTexts(t, f.member.Get(f.signForm()).RequireSuccess())[0]
+
+	assert.Contains(t, actual, "Signed Jan 9, 2027")
+}
+
 func TestSubmit_SignsOnceWhenSentConcurrently(t *testing.T) {
 	f := startWithForm(t)
 

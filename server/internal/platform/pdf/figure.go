@@ -19,8 +19,7 @@ func (c *Canvas) AddFigure(caption Text, png []byte, maxWidth, maxHeight float64
 	}
 	scale := min(maxWidth/info.Width(), maxHeight/info.Height())
 	width, height := scale*info.Width(), scale*info.Height()
-	captionHeight := float64(len(c.wrapLines([]Text{caption}, ContentWidth))) * caption.Style.getLineHeight()
-	c.reserveHeight(captionHeight + captionGap + height)
+	c.reserveHeight(c.measureHeight(caption) + captionGap + height)
 	c.AddParagraphs(caption)
 	c.document.ImageOptions(name, sideMargin, c.cursor+captionGap, width, height, false, options, 0, "")
 	c.cursor += captionGap + height
