@@ -15,6 +15,7 @@ import {
   type SyncedResource,
   updateCachedRecord,
 } from './resource';
+import { DraftStore } from './storage/DraftStore';
 import { ImageCache } from './storage/ImageCache';
 import { RecordCache } from './storage/RecordCache';
 import { UserStorage } from './storage/UserStorage';
@@ -28,6 +29,7 @@ export class SyncEngine {
   readonly replayer: Replayer;
   readonly recordCache: RecordCache;
   readonly imageCache: ImageCache;
+  readonly draftStore: DraftStore;
   private readonly api: Api;
   private readonly storage: UserStorage;
   private readonly sessionController = new AbortController();
@@ -45,6 +47,7 @@ export class SyncEngine {
     this.queue = new WriteQueue(this.storage);
     this.recordCache = new RecordCache(this.storage, queryClient, cachedNames, sessionSignal);
     this.imageCache = new ImageCache(this.storage, this.api);
+    this.draftStore = new DraftStore(this.storage);
     this.replayer = new Replayer({
       queue: this.queue,
       sessionSignal,
@@ -70,7 +73,7 @@ export class SyncEngine {
     const unsubscribeFromSession = sessionStore.subscribe(({ session }) => {
       if (session?.user.id === this.userId) return;
       this.stop();
-      // The session may have been revoked, so only the queue stays: the server has everything else.
+      // The session may have been revoked, so only the queue and the drafts stay: the server has everything else.
       void Promise.allSettled([this.recordCache.deleteCollections(), this.imageCache.retainImages([])]);
     });
     this.sessionController.signal.addEventListener('abort', () => {

@@ -16,10 +16,8 @@ export function FormFill({ request, submission }: { request: MemberRequest; subm
   const { viewCapture } = useServices();
   const showToast = useToast();
   const { submitForm } = useRequestOperations(request.id);
-  const { form, discardDraft } = useFormDraft(submission);
+  const { form, isDraftSaved } = useFormDraft(submission);
   const padRef = useRef<View>(null);
-  // The draft outlives the screen, so closing it loses nothing.
-  const canDiscardRef = useRef(true);
 
   async function exportSignature(signature: SignatureDraft): Promise<Partial<FormSubmissionInput>> {
     if (!isSigned(signature)) return {};
@@ -30,7 +28,6 @@ export function FormFill({ request, submission }: { request: MemberRequest; subm
 
   async function submitAnswers({ values, signature }: FormAnswers): Promise<void> {
     await submitForm({ values, ...(await exportSignature(signature)) });
-    discardDraft();
     showToast(isSigned(signature) ? 'Form signed' : 'Form submitted');
   }
 
@@ -40,7 +37,7 @@ export function FormFill({ request, submission }: { request: MemberRequest; subm
       form={form}
       submitLabel={request.kind === 'sign_form' ? 'Sign and submit' : 'Submit'}
       onSubmit={submitAnswers}
-      canDiscardRef={canDiscardRef}
+      canDiscardRef={{ current: isDraftSaved }}
     >
       <RequestCard request={request} isRecipient />
       <AnswerFields definition={submission.form} form={form} padRef={padRef} />

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
@@ -6,33 +5,30 @@ import type { FormSubmission } from '@/api/schema.gen';
 import { useZodForm } from '@/components/form/useZodForm';
 import { useCurrentUser } from '@/contexts/UserContext';
 import { buildAnswerSchema, buildInitialAnswers, type FormAnswers } from '@/features/forms/answerRules';
-
-const DRAFTS_KEY = 'formDrafts';
+import { useSyncEngine } from '@/sync/SyncProvider';
 
 interface FormDraft {
   form: UseFormReturn<FormAnswers>;
-  discardDraft: () => void;
+  /** False after the device failed to read or write the draft. */
+  isDraftSaved: boolean;
 }
 
-/**
- * Returns a form that resumes where the user left it. A draft is personal data, so it lives in the query cache,
- * which holds it only in memory and is cleared when the session ends.
- */
+/** Returns a form that resumes where the user left it, also after a restart of the app. */
 export function useFormDraft({ id, form: { fields } }: FormSubmission): FormDraft {
-  const queryClient = useQueryClient();
-  const user = useCurrentUser();
-  const [initialAnswers] = useState(
-    () => queryClient.getQueryData<FormAnswers>([DRAFTS_KEY, id]) ?? buildInitialAnswers(fields, user),
-  );
-  const form = useZodForm(buildAnswerSchema(fields), initialAnswers);
+  const { draftStore } = useSyncEngine();
+  const form = useZodForm(buildAnswerSchema(fields), buildInitialAnswers(fields, useCurrentUser()));
+  const [isDraftSaved, setIsDraftSaved] = useState(true);
 
   useEffect(() => {
-    queryClient.setQueryDefaults([DRAFTS_KEY], { gcTime: Infinity });
+    const recordFailure = (): void => setIsDraftSaved(false);
+    draftStore
+      .readDraft<FormAnswers>(id)
+      .then((draft) => draft && form.reset(draft, { keepDefaultValues: true }), recordFailure);
     return form.subscribe({
       formState: { values: true },
-      callback: ({ values }) => void queryClient.setQueryData([DRAFTS_KEY, id], values),
+      callback: ({ values }) => void draftStore.saveDraft(id, values).then(() => setIsDraftSaved(true), recordFailure),
     });
-  }, [form, id, queryClient]);
+  }, [draftStore, form, id]);
 
-  return { form, discardDraft: () => queryClient.removeQueries({ queryKey: [DRAFTS_KEY, id] }) };
+  return { form, isDraftSaved };
 }

@@ -15,6 +15,8 @@ import type {
 import { useApi } from '@/contexts/RuntimeContext';
 import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
+import { useReportError } from '@/hooks/useReportError';
+import { useSyncEngine } from '@/sync/SyncProvider';
 import type { Loadable } from '@/utils/loadable';
 
 import { sortByUrgency } from '../requestRules';
@@ -25,15 +27,20 @@ interface RequestOperations {
   cancelRequest: () => Promise<unknown>;
 }
 
-/** Returns everything that the user has yet to answer, most urgent first. */
+/** Returns everything that the user has yet to answer, most urgent first, and deletes the drafts of all other requests. */
 export function useOpenRequests(): Loadable<MemberRequest[]> {
   const api = useApi();
+  const { draftStore } = useSyncEngine();
+  const reportError = useReportError();
   return useQuery({
     queryKey: ['requests', 'allOpen'],
-    queryFn: async () =>
-      sortByUrgency(
-        await fetchAllPages((page) => api.GET('/requests', { params: { query: { ...page, state: 'open' } } })),
-      ),
+    async queryFn() {
+      const requests = await fetchAllPages((page) =>
+        api.GET('/requests', { params: { query: { ...page, state: 'open' } } }),
+      );
+      draftStore.retainDrafts(requests.map(({ id }) => id)).catch(reportError);
+      return sortByUrgency(requests);
+    },
   });
 }
 
