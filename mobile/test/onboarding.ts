@@ -45,6 +45,7 @@ export function buildOnboarding(overrides: Partial<Onboarding> = {}): Onboarding
     stepCount: 5,
     completedStepCount: 2,
     submittedStepCount: 0,
+    blockedStepCount: 0,
     startedAt: NOW,
     ...overrides,
   };

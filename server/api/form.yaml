@@ -56,6 +56,10 @@ components:
         type: { $ref: '#/components/schemas/FormFieldType' }
         required: { type: boolean }
         prefill: { $ref: '#/components/schemas/FormPrefillSource' }
+        multiline:
+          type: boolean
+          description: Whether a text field is shown with room for several lines.
+          x-go-type-skip-optional-pointer: true
     FormDefinition:
       type: object
       required: [title, fields]

@@ -177,11 +177,22 @@ components:
         followUpAt: { type: string, format: date-time, description: When the member is next reminded. }
     MemberRequestDetail:
       type: object
-      required: [request, isRecipient]
+      required: [request, isRecipient, isMemberActive]
       properties:
         request: { $ref: '#/components/schemas/MemberRequest' }
         isRecipient: { type: boolean, description: Whether the request is addressed to the caller. }
+        isMemberActive: { type: boolean, description: Only an active member gets follow-ups and has a conversation. }
         submission: { $ref: '#/components/schemas/FormSubmission' }
+        credential: { $ref: '#/components/schemas/SentCredential' }
+    SentCredential:
+      type: object
+      description: The answer to an upload request, for as long as the member shares it.
+      required: [id, title, reviewState, reviewerNote]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        reviewState: { type: string, enum: [submitted, approved, rejected] }
+        reviewerNote: { type: string }
     FormSubmission:
       type: object
       description: An assigned form. It has the id of its request.

@@ -154,6 +154,7 @@ components:
       required: [text, isOutgoing, sentAt, unreadCount]
       properties:
         text: { type: string }
+        senderId: { type: string, format: uuid }
         isOutgoing: { type: boolean }
         sentAt: { type: string, format: date-time }
         unreadCount: { type: integer, description: The unread messages in the whole conversation. }

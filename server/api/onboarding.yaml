@@ -101,6 +101,16 @@ paths:
       responses:
         '204': { description: The onboarding no longer exists. }
         default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
+  /onboardings/{id}/blocked-steps/{stepId}:
+    parameters:
+      - $ref: 'common.yaml#/components/parameters/RecordId'
+      - { name: stepId, in: path, required: true, schema: { type: string, format: uuid } }
+    delete:
+      operationId: waiveOnboardingStep
+      summary: For admins. Lets the onboarding complete without a blocked step. Its only step is refused.
+      responses:
+        '204': { description: The step no longer counts. }
+        default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
 components:
   schemas:
     OnboardingPlan:
@@ -124,7 +134,7 @@ components:
       enum: [invited, in_progress, in_review, complete]
     Onboarding:
       type: object
-      required: [id, organizationName, memberId, memberName, planName, stage, stepCount, completedStepCount, submittedStepCount, startedAt]
+      required: [id, organizationName, memberId, memberName, planName, stage, stepCount, completedStepCount, submittedStepCount, blockedStepCount, startedAt]
       properties:
         id: { type: string, format: uuid }
         organizationName: { type: string }
@@ -135,15 +145,30 @@ components:
         stepCount: { type: integer }
         completedStepCount: { type: integer }
         submittedStepCount: { type: integer, description: The steps that await an admin's review. }
+        blockedStepCount: { type: integer, description: The steps that an admin must restore or waive. }
         dueOn: { type: string, format: date }
         startedAt: { type: string, format: date-time }
+    BlockedStepReason:
+      type: string
+      description: A checklist is empty when none of its items applies to the member's profession.
+      enum: [form_cancelled, checklist_removed, checklist_empty]
+    BlockedOnboardingStep:
+      type: object
+      description: A step that the member cannot do. Sending the form or assigning the checklist again restores it.
+      required: [id, title, reason]
+      properties:
+        id: { type: string, format: uuid, description: The id of the cancelled request or of the requirement set. }
+        title: { type: string }
+        reason: { $ref: '#/components/schemas/BlockedStepReason' }
+        templateId: { type: string, format: uuid, description: 'The template of a cancelled form, unless it was deleted.' }
     OnboardingDetail:
       type: object
-      required: [onboarding, requests]
+      required: [onboarding, requests, blockedSteps]
       properties:
         onboarding: { $ref: '#/components/schemas/Onboarding' }
         checklist: { $ref: 'requirement.yaml#/components/schemas/Checklist' }
         requests: { type: array, items: { $ref: 'memberrequest.yaml#/components/schemas/MemberRequest' } }
+        blockedSteps: { type: array, items: { $ref: '#/components/schemas/BlockedOnboardingStep' } }
     OnboardingInput:
       type: object
       required: [planId, memberIds]

@@ -119,9 +119,11 @@ func (f *fixture) addRequests() {
 	signedPath := f.expand("/requests/$signedRequest")
 	f.Member.SubmitForm(signedPath, nil).RequireSuccess()
 	f.recordIDs["signedFile"] = servertest.Decode[memberrequest.MemberRequestDetail](f.Member.Get(signedPath)).Submission.Document.ID
-	f.putRecord(f.Admin, "plan", "/organizations/$org/onboarding-plans", planBody)
+	f.putRecord(f.Admin, "plan", "/organizations/$org/onboarding-plans", `{"name": "New hire", "templateIds": ["$template", "$unusedTemplate"]}`)
 	started := f.sendRequest(f.Admin, "POST /organizations/$org/onboardings", onboardingBody)
 	f.recordIDs["onboarding"] = servertest.Decode[onboarding.StartedOnboardings](started).OnboardingIds[0]
+	f.recordIDs["blockedStep"] = servertest.Decode[onboarding.OnboardingDetail](f.Admin.Get(f.expand("/onboardings/$onboarding"))).Requests[1].ID
+	f.sendRequest(f.Admin, "POST /requests/$blockedStep/cancel", nil).RequireSuccess()
 	f.recordIDs["message"], f.recordIDs["attachment"] = uuid.New(), getID(f.Member.Post("/files", buildUpload()))
 	f.sendRequest(f.Member.Client, "POST /conversations/$member/messages", `{"id": "$message", "body": "Quokka", "documentId": "$attachment"}`).RequireSuccess()
 	f.recordIDs["notification"] = getFirstID(f.Member.Get("/notifications"))

@@ -81,6 +81,7 @@ func listRequestCases() []requestCase {
 			{admin, "PUT /organizations/$org/onboarding-plans/$plan", planBody},
 			{admin, "PUT /organizations/$org/onboarding-plans/$new", planBody},
 			{admin, "POST /organizations/$org/onboardings", onboardingBody},
+			{admin, "DELETE /onboardings/$onboarding/blocked-steps/$blockedStep", nil},
 			{memberOrAdmin, "POST /conversations/$member/messages", `{"id": "$new", "body": "Hello"}`},
 			{member, "POST /conversations/$member/messages", `{"id": "$new", "body": "", "documentId": "$attachment"}`},
 			{memberOrAdmin, "POST /conversations/$member/read", `{"lastMessageId": "$message"}`},

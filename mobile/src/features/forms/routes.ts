@@ -2,7 +2,8 @@ import type { FormDefinition } from '@/api/schema.gen';
 import type { FeatureRoutes } from '@/config/routes';
 import { scopeToOrganization } from '@/features/workspace/scopeToOrganization';
 
-import { FormBuilderScreen, FormPreviewScreen } from './screens/FormBuilderScreens';
+import { FormBuilderScreen } from './screens/FormBuilderScreen';
+import { FormPreviewScreen } from './screens/FormPreviewScreen';
 import { FormTemplateScreen } from './screens/FormTemplateScreen';
 import { FormTemplatesScreen } from './screens/FormTemplatesScreen';
 
@@ -10,7 +11,8 @@ declare global {
   interface RouteParams {
     FormTemplates: undefined;
     FormTemplate: { templateId: string };
-    FormBuilder: { templateId: string; isCopy?: boolean } | undefined;
+    /** Without `templateId`, `draft` is a starter form or a form to duplicate. */
+    FormBuilder: { templateId?: string; draft: FormDefinition } | undefined;
     FormPreview: { definition: FormDefinition };
   }
 }

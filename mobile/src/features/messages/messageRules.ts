@@ -5,6 +5,8 @@ import { type CalendarDate, countDaysBetween, formatDate, formatMonthAndDay, toC
 
 export const MAX_BODY_LENGTH = 4000;
 
+export const memberIdsSchema = z.array(z.string()).min(1, 'Choose at least one person.');
+
 export const messageSchema = z.object({
   body: z.string(),
   fileIds: z.array(z.string()).max(1, 'A message can carry one document.'),

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { Message } from '@/api/schema.gen';
@@ -67,6 +69,17 @@ it('shows a message that arrives while the conversation is open', async () => {
   await act(async () => publishLiveEvent(server, 'messages'));
 
   expect(await screen.findByText('Welcome aboard')).toBeOnTheScreen();
+});
+
+it('does not attribute another admin’s reply to the user', async () => {
+  const lastMessage = { text: 'Garage B', senderId: randomUUID(), isOutgoing: true, sentAt: NOW, unreadCount: 0 };
+  const conversation = { id: randomUUID(), title: 'Maya Okafor', isOwn: false, lastMessage };
+  await renderAdminApp({ '/conversations': [conversation] });
+  await openTab('Inbox');
+
+  await pressControl(/^Messages/);
+
+  expect(await screen.findByText('Admin: Garage B')).toBeOnTheScreen();
 });
 
 it('sends an announcement to the chosen members', async () => {

@@ -11,7 +11,7 @@ declare global {
     Conversation: { memberId: string };
     /** The same screen for an admin's link, which also switches to the organization's workspace. */
     OrganizationConversation: { memberId: string };
-    Announcement: undefined;
+    Announcement: { memberIds: string[]; body: string } | undefined;
   }
 }
 

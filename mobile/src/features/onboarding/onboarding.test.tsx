@@ -43,7 +43,6 @@ it('marks only those overdue who still have steps of their own', async () => {
 
 it('creates a plan from a form', async () => {
   const { server } = await openPipeline({ '/form-templates': [ATTESTATION] });
-  await pressControl('Onboarding plans');
   await pressControl('Create a plan');
 
   await fillField('Plan name', 'New student');
@@ -54,6 +53,48 @@ it('creates a plan from a form', async () => {
   expect(server.listRecords('/onboarding-plans')).toMatchObject([
     { name: 'New student', templateIds: [ATTESTATION.id] },
   ]);
+});
+
+it('adds a form that is built from the plan to that plan', async () => {
+  await openPipeline({});
+  await pressControl('Create a plan');
+
+  await pressControl(/Emergency contact/);
+  await pressControl('Save form');
+
+  expect(await screen.findByRole('checkbox', { name: /Emergency contact/, checked: true })).toBeOnTheScreen();
+});
+
+it('addresses a reminder to those who are in progress', async () => {
+  const member = buildMember();
+  const { server } = await openPipeline({
+    '/members': [member],
+    '/onboardings': [buildOnboarding({ memberId: member.id }), buildOnboarding({ stage: 'in_review' })],
+  });
+
+  await pressControl('Send a reminder');
+  await pressControl('Send announcement');
+
+  await screen.findByText('Sent to 1 person');
+  expect(server.listRequestBodies('POST /organizations/{id}/announcements')).toMatchObject([
+    { memberIds: [member.id] },
+  ]);
+});
+
+it('waives a canceled form once the admin confirms', async () => {
+  const step = { id: randomUUID(), title: ATTESTATION.title, reason: 'form_cancelled' };
+  const { server } = await openPipeline({
+    '/onboardings': [buildOnboarding({ blockedStepCount: 1 })],
+    '/blocked-steps': [step],
+  });
+  await pressControl(/1 on hold/);
+  await pressControl(/Health attestation/);
+
+  await pressControl('Waive this step');
+  await pressControl('Waive');
+
+  await screen.findByText('Step waived');
+  expect(server.listRecords('/blocked-steps')).toEqual([]);
 });
 
 it('assigns a plan to a member', async () => {

@@ -1,6 +1,5 @@
 import type { MemberRequest, Onboarding, OnboardingPlan, OnboardingStage, RequirementStatus } from '@/api/schema.gen';
 import type { Option } from '@/components/form/OptionSheet';
-import type { ListGroup } from '@/components/layout/GroupedList';
 import type { StatusPillProps } from '@/components/ui/StatusPill';
 import type { CalendarDate } from '@/utils/dates';
 import { formatCount, joinDetails } from '@/utils/text';
@@ -16,10 +15,16 @@ export const STAGE_PILLS: Record<OnboardingStage, StatusPillProps> = {
 /** The stage that waits on admins comes first. */
 const PIPELINE_ORDER: OnboardingStage[] = ['in_review', 'in_progress', 'invited', 'complete'];
 
-export function describeProgress({ stepCount, completedStepCount, submittedStepCount }: Onboarding): string {
+export function describeProgress({
+  stepCount,
+  completedStepCount,
+  submittedStepCount,
+  blockedStepCount,
+}: Onboarding): string {
   return joinDetails(
     `${completedStepCount} of ${stepCount} done`,
     submittedStepCount > 0 && `${submittedStepCount} in review`,
+    blockedStepCount > 0 && `${blockedStepCount} on hold`,
   );
 }
 
@@ -28,11 +33,12 @@ export function isOverdue({ stage, dueOn }: Onboarding, today: CalendarDate): bo
   return (stage === 'invited' || stage === 'in_progress') && dueOn !== undefined && dueOn < today;
 }
 
-export function groupByStage(onboardings: Onboarding[]): ListGroup<Onboarding>[] {
-  return PIPELINE_ORDER.map((stage) => {
-    const items = onboardings.filter((onboarding) => onboarding.stage === stage);
-    return { header: { title: STAGE_PILLS[stage].label, summary: items.length }, items };
-  });
+/** Leaves out the stages that no one is in. */
+export function groupByStage(onboardings: Onboarding[]): { stage: OnboardingStage; items: Onboarding[] }[] {
+  return PIPELINE_ORDER.map((stage) => ({
+    stage,
+    items: onboardings.filter((onboarding) => onboarding.stage === stage),
+  })).filter(({ items }) => items.length > 0);
 }
 
 export function describePlan({ requirementSetId, templateIds }: OnboardingPlan): string {
@@ -48,7 +54,7 @@ export function toPlanOption(plan: OnboardingPlan): Option {
   return { value: plan.id, label: plan.name, description: describePlan(plan) };
 }
 
-export const STEP_GROUPS = ['To do', 'Waiting for review', 'Done'] as const;
+export const STEP_GROUPS = ['To do', 'On hold', 'Waiting for review', 'Done'] as const;
 
 type StepGroup = (typeof STEP_GROUPS)[number];
 

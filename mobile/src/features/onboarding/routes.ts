@@ -15,7 +15,7 @@ declare global {
     OnboardingPipeline: undefined;
     OnboardingPlans: undefined;
     OnboardingPlanForm: { planId: string } | undefined;
-    StartOnboarding: { memberIds: string[] } | undefined;
+    StartOnboarding: { memberIds?: string[]; planId?: string } | undefined;
   }
 }
 

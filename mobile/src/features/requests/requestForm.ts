@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import type { CredentialCategory, MemberRequestInput } from '@/api/schema.gen';
-
-export const memberIdsSchema = z.array(z.string()).min(1, 'Choose at least one person.');
+import { memberIdsSchema } from '@/features/messages/messageRules';
 
 export const requestSchema = z
   .object({

@@ -1,10 +1,11 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { getUserPath } from '@/sync/storage/UserStorage';
 import { buildCredential, buildDocument } from '@test/factories';
 import { ATTESTATION, buildRequest } from '@test/onboarding';
 import { buildMember, buildMembership, renderAdminApp } from '@test/organizations';
-import { fillField, openTab, pickDate, pressControl, renderApp } from '@test/renderApp';
+import { fillField, openTab, pickDate, pressControl, renderApp, restartApp } from '@test/renderApp';
 import { buildProblem } from '@test/server/InMemoryServer';
 
 const SUBMIT_ROUTE = 'POST /requests/{id}/submission';
@@ -110,6 +111,28 @@ describe('form fill', () => {
     expect(screen.getByLabelText('Signature pad, signed')).toBeOnTheScreen();
   });
 
+  it('keeps the answers after a restart', async () => {
+    const { services } = await openForm();
+    await fillField('Full name', 'Dana M. Whitfield');
+
+    await restartApp(services);
+    await openTab('Inbox');
+    await pressControl(/Health attestation/);
+
+    expect(await screen.findByDisplayValue('Dana M. Whitfield')).toBeOnTheScreen();
+  });
+
+  it('deletes the draft of a submitted form from the device', async () => {
+    const { server, services } = await openForm();
+    const listDrafts = () => services.blobStore.listBlobs(getUserPath(server.user.id, 'drafts'));
+    await drawSignature();
+    await waitFor(async () => expect(await listDrafts()).toHaveLength(1));
+
+    await pressControl('Sign and submit');
+
+    await waitFor(async () => expect(await listDrafts()).toEqual([]));
+  });
+
   it('clears the signature', async () => {
     await openForm();
     await drawSignature();
@@ -175,6 +198,19 @@ describe('an admin', () => {
     expect(server.listRequestBodies('POST /organizations/{id}/requests')).toEqual([
       { templateId: ATTESTATION.id, memberIds: members.map(({ id }) => id), dueOn: '2027-01-15', note: '' },
     ]);
+  });
+
+  it('sees the credential that answered an upload request', async () => {
+    const credential = { ...buildCredential(), reviewState: 'submitted', reviewerNote: '' };
+    const request = buildRequest({ kind: 'upload', title: 'Life support card', state: 'completed' });
+    await renderAdminApp({ '/requests': [request], '/sent-credentials': [credential] });
+    await openTab('More');
+    await pressControl(/^Requests/);
+    await pressControl('1 Completed', 'checkbox');
+
+    await pressControl(/Life support card/);
+
+    expect(await screen.findByRole('button', { name: /ACLS/ })).toHaveTextContent(/Open to review/);
   });
 
   it('cancels an open request', async () => {

@@ -2,8 +2,10 @@ import type { FeatureRoutes } from '@/config/routes';
 import { scopeToOrganization } from '@/features/workspace/scopeToOrganization';
 
 import type { RequestFormValues } from './requestForm';
-import { OrganizationRequestsScreen, RequestsScreen } from './screens/RequestListScreens';
-import { OrganizationRequestScreen, RequestScreen } from './screens/RequestScreens';
+import { OrganizationRequestScreen } from './screens/OrganizationRequestScreen';
+import { OrganizationRequestsScreen } from './screens/OrganizationRequestsScreen';
+import { RequestScreen } from './screens/RequestScreen';
+import { RequestsScreen } from './screens/RequestsScreen';
 import { SendRequestScreen } from './screens/SendRequestScreen';
 
 declare global {

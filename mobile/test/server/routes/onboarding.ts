@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { FormSubmission, MemberRequest, MemberRequestState, Onboarding } from '@/api/schema.gen';
+import type { FormSubmission, MemberRequest, MemberRequestState, Onboarding, SentCredential } from '@/api/schema.gen';
 
 import { NOW } from '../../factories';
 import type { InMemoryServer } from '../InMemoryServer';
@@ -8,7 +8,13 @@ import type { InMemoryServer } from '../InMemoryServer';
 export function addRoutes(server: InMemoryServer) {
   const requests = server.getCollection<MemberRequest>('/requests');
   const submissions = server.getCollection<FormSubmission>('/submissions');
-  const getDetail = (id: string) => ({ request: requests.get(id) as MemberRequest, submission: submissions.get(id), isRecipient: server.user.accountType !== 'admin' });
+  const getDetail = (id: string) => ({
+    request: requests.get(id) as MemberRequest,
+    submission: submissions.get(id),
+    credential: server.listRecords<SentCredential>('/sent-credentials').at(0),
+    isRecipient: server.user.accountType !== 'admin',
+    isMemberActive: true,
+  });
   const listRequests = (state: string | null) => [...requests.values()].filter((request) => request.state === (state ?? request.state));
   const closeRequest = (id: string, state: MemberRequestState) => void requests.set(id, { ...getDetail(id).request, state, closedAt: NOW });
 
@@ -45,5 +51,7 @@ export function addRoutes(server: InMemoryServer) {
   server.setRoute('get', '/onboardings/{id}', ({ params }) => ({
     onboarding: server.getCollection('/onboardings').get(params.id) as Onboarding,
     requests: listRequests(null),
+    blockedSteps: server.listRecords('/blocked-steps'),
   }));
+  server.setRoute('delete', '/onboardings/{id}/blocked-steps/{stepId}', ({ params }) => void server.getCollection('/blocked-steps').delete(params.stepId));
 }

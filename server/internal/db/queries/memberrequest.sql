@@ -15,6 +15,9 @@ RETURNING id, member_id;
 -- name: GetOfferedCredential :one
 SELECT archived, file_ids FROM credential_records WHERE id = $1 AND owner_id = $2 AND version_id = current_version_id;
 
+-- name: GetSentCredential :one
+SELECT id, title, review_state, reviewer_note FROM shared_credentials WHERE member_id = $1 AND id = $2;
+
 -- name: GetMemberRequest :one
 SELECT * FROM member_request_records WHERE id = $1;
 

@@ -27,11 +27,10 @@ DELETE FROM onboarding_plans WHERE id = @id AND organization_id = @organization_
 SELECT member_id FROM onboardings WHERE plan_id = @plan_id::uuid AND member_id = ANY (@member_ids::uuid[]);
 
 -- name: CreateOnboardings :many
-INSERT INTO onboardings (id, member_id, plan_id, plan_name, checklist_id, due_on, started_at)
-SELECT gen_random_uuid(), m.id, p.id, p.name, c.id, sqlc.narg(due_on), @now
+INSERT INTO onboardings (id, member_id, plan_id, plan_name, requirement_set_id, due_on, started_at)
+SELECT gen_random_uuid(), m.id, p.id, p.name, p.requirement_set_id, sqlc.narg(due_on), @now
 FROM memberships m
 JOIN onboarding_plans p ON p.id = @plan_id
-LEFT JOIN checklists c ON c.member_id = m.id AND c.source_id = p.requirement_set_id
 WHERE m.id = ANY (@member_ids::uuid[])
 RETURNING id, member_id;
 
@@ -66,21 +65,31 @@ FOR NO KEY UPDATE OF o SKIP LOCKED;
 -- name: ListOnboardingMembers :many
 SELECT * FROM member_records WHERE id = ANY (@member_ids::uuid[]);
 
--- name: CountOnboardingForms :many
-SELECT l.onboarding_id, count(*)::integer AS form_count, count(*) FILTER (WHERE r.state = 'completed')::integer AS completed_form_count
-FROM onboarding_requests l JOIN member_requests r ON r.id = l.request_id
-WHERE l.onboarding_id = ANY (@ids::uuid[]) AND r.state <> 'cancelled'
-GROUP BY l.onboarding_id;
+-- name: ListOnboardingFormSteps :many
+SELECT s.onboarding_id, s.request_id, s.state, s.title, v.template_id
+FROM onboarding_form_steps s JOIN form_versions v ON v.id = s.form_version_id
+WHERE s.onboarding_id = ANY (@ids::uuid[])
+ORDER BY s.sequence_number;
 
 -- name: ListOnboardingRequests :many
-SELECT r.* FROM onboarding_requests l JOIN member_request_records r ON r.id = l.request_id
-WHERE l.onboarding_id = $1 AND r.state <> 'cancelled'
-ORDER BY r.sequence_number;
+SELECT r.* FROM onboarding_form_steps s JOIN member_request_records r ON r.id = s.request_id
+WHERE s.onboarding_id = $1 AND r.state <> 'cancelled'
+ORDER BY s.sequence_number;
 
 -- name: ListExclusiveOnboardingRequestIDs :many
-SELECT l.request_id FROM onboarding_requests l
-WHERE l.onboarding_id = $1
-  AND NOT EXISTS (SELECT FROM onboarding_requests other WHERE other.request_id = l.request_id AND other.onboarding_id <> $1);
+SELECT s.request_id FROM onboarding_form_steps s WHERE s.onboarding_id = @id
+EXCEPT
+SELECT other.request_id FROM onboardings o JOIN onboarding_form_steps other ON other.onboarding_id = o.id
+WHERE o.member_id = @member_id AND o.id <> @id;
+
+-- name: LockOnboarding :exec
+SELECT FROM onboardings WHERE id = $1 FOR NO KEY UPDATE;
+
+-- name: DeleteOnboardingRequest :exec
+DELETE FROM onboarding_requests WHERE onboarding_id = $1 AND request_id = $2;
+
+-- name: ClearOnboardingRequirementSet :exec
+UPDATE onboardings SET requirement_set_id = NULL WHERE id = $1;
 
 -- name: SetOnboardingsCompleted :exec
 UPDATE onboardings SET completed_at = @now::timestamptz WHERE id = ANY (@ids::uuid[]);
@@ -93,7 +102,7 @@ DELETE FROM onboardings WHERE id = $1;
 SELECT p.name FROM onboarding_plans p
 WHERE p.organization_id = @organization_id AND p.requirement_set_id = @requirement_set_id::uuid
 UNION
-SELECT o.plan_name FROM onboardings o JOIN checklists c ON c.id = o.checklist_id JOIN memberships m ON m.id = o.member_id
-WHERE m.organization_id = @organization_id AND c.requirement_set_id = @requirement_set_id::uuid
+SELECT o.plan_name FROM onboardings o JOIN memberships m ON m.id = o.member_id
+WHERE m.organization_id = @organization_id AND o.requirement_set_id = @requirement_set_id::uuid
   AND o.completed_at IS NULL AND m.status <> 'removed'
 ORDER BY 1;

@@ -13,6 +13,7 @@ import (
 	"capnora.app/server/internal/authorization"
 	"capnora.app/server/internal/db"
 	"capnora.app/server/internal/feature"
+	"capnora.app/server/internal/feature/organization"
 	"capnora.app/server/internal/platform/problem"
 )
 
@@ -74,6 +75,10 @@ func (h *handler) PutFormTemplate(ctx context.Context, request PutFormTemplateRe
 	}
 	var stored db.FormTemplate
 	err = h.Database.Transact(ctx, func(tx *db.Tx) error {
+		// The lock keeps concurrent writes within maxTemplateCount.
+		if err := organization.Lock(ctx, tx, request.ID); err != nil {
+			return err
+		}
 		stored, err = tx.UpsertFormTemplate(ctx, db.UpsertFormTemplateParams{ID: request.TemplateID, OrganizationID: request.ID, Definition: encoded, UpdatedAt: tx.Now})
 		if err != nil {
 			return err

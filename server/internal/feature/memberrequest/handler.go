@@ -4,9 +4,11 @@ package memberrequest
 import (
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/samber/lo"
 
 	"capnora.app/server/internal/authorization"
@@ -50,11 +52,29 @@ func (h *handler) loadDetail(ctx context.Context, id uuid.UUID) (MemberRequestDe
 	if err != nil {
 		return MemberRequestDetail{}, err
 	}
-	detail := MemberRequestDetail{Request: convertRequest(row), IsRecipient: isRecipient(ctx, row)}
+	member, err := h.Database.GetMember(ctx, row.MemberID)
+	if err != nil {
+		return MemberRequestDetail{}, err
+	}
+	detail := MemberRequestDetail{
+		Request: convertRequest(row), IsRecipient: isRecipient(ctx, row),
+		IsMemberActive: organization.MembershipStatus(member.Status) == organization.MembershipStatusActive,
+	}
 	if row.FormVersionID != nil {
 		detail.Submission, err = h.loadSubmission(ctx, row)
+	} else if row.CredentialID != nil {
+		detail.Credential, err = h.loadSentCredential(ctx, row)
 	}
 	return detail, err
+}
+
+// loadSentCredential returns nil once the member no longer shares the credential.
+func (h *handler) loadSentCredential(ctx context.Context, row db.MemberRequestRecord) (*SentCredential, error) {
+	shared, err := h.Database.GetSentCredential(ctx, db.GetSentCredentialParams{MemberID: row.MemberID, ID: *row.CredentialID})
+	if errors.Is(err, pgx.ErrNoRows) {
+		return nil, nil
+	}
+	return &SentCredential{ID: shared.ID, Title: shared.Title, ReviewState: SentCredentialReviewState(shared.ReviewState), ReviewerNote: shared.ReviewerNote}, err
 }
 
 func (h *handler) loadSubmission(ctx context.Context, row db.MemberRequestRecord) (*FormSubmission, error) {

@@ -130,6 +130,26 @@ func TestAnswer_SharesTheCredentialAndCompletesTheRequest(t *testing.T) {
 	assert.Equal(t, memberrequest.MemberRequestStateCompleted, getDetail(f.organization.Admin, requestPath).Request.State)
 }
 
+func TestAnswer_NamesTheCredentialToTheAdmin(t *testing.T) {
+	f := startWithForm(t)
+	requestPath, credentialID := f.organization.SendRequest(f.member, uploadInput), f.createDocumentedCredential()
+
+	f.member.Post(requestPath+"/answer", object{"credentialId": credentialID}).RequireSuccess()
+
+	expected := &memberrequest.SentCredential{ID: credentialID, Title: "ACLS", ReviewState: memberrequest.SentCredentialReviewStateSubmitted}
+	assert.Equal(t, expected, getDetail(f.organization.Admin, requestPath).Credential)
+}
+
+func TestAnswer_IsHiddenOnceConsentIsWithdrawn(t *testing.T) {
+	f := startWithForm(t)
+	requestPath := f.organization.SendRequest(f.member, uploadInput)
+	f.member.Post(requestPath+"/answer", object{"credentialId": f.createDocumentedCredential()}).RequireSuccess()
+
+	f.member.UpdateSharing(object{"shareConsent": false})
+
+	assert.Nil(t, getDetail(f.organization.Admin, requestPath).Credential)
+}
+
 func TestAnswer_NeverTurnsConsentOnWithoutConfirmation(t *testing.T) {
 	f := startWithForm(t)
 	f.member.UpdateSharing(object{"shareConsent": false})

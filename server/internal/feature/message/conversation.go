@@ -126,7 +126,7 @@ func buildConversations(ctx context.Context, queries *db.Queries, members []db.M
 		item := convertConversation(conversation{member: membersByID[row.MemberID], isOwn: isOwn})
 		item.LastMessage = &MessagePreview{
 			Text: cmp.Or(text.Truncate(row.Body, maxPreviewLength), "Sent a document"), IsOutgoing: row.IsFromMember == isOwn,
-			SentAt: row.SentAt, UnreadCount: unreadCounts[row.MemberID],
+			SenderID: row.SenderID, SentAt: row.SentAt, UnreadCount: unreadCounts[row.MemberID],
 		}
 		return item
 	}), err

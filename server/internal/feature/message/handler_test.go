@@ -155,7 +155,7 @@ func TestListConversations_PagesByTheLatestMessage(t *testing.T) {
 	firstPage := servertest.Decode[message.ListConversations200JSONResponse](f.Admin.Get(listPath))
 	secondPage := servertest.DecodeItems[message.Conversation](f.Admin.Get(listPath + "&cursor=" + *firstPage.NextCursor))
 
-	assert.Equal(t, &message.MessagePreview{Text: "Which lot?", SentAt: servertest.StartTime, UnreadCount: 1}, firstPage.Items[0].LastMessage)
+	assert.Equal(t, &message.MessagePreview{Text: "Which lot?", SenderID: &f.member.User.ID, SentAt: servertest.StartTime, UnreadCount: 1}, firstPage.Items[0].LastMessage)
 	assert.Equal(t, other.ID, secondPage[0].ID)
 }
 

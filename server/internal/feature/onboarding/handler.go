@@ -84,14 +84,11 @@ func (h *handler) GetOnboarding(ctx context.Context, request GetOnboardingReques
 
 func (h *handler) DeleteOnboarding(ctx context.Context, request DeleteOnboardingRequestObject) (DeleteOnboardingResponseObject, error) {
 	return DeleteOnboarding204Response{}, h.Database.Transact(ctx, func(tx *db.Tx) error {
-		row, member, err := getOnboardingWithMember(ctx, tx.Queries, request.ID)
+		row, member, err := lockOnboardingAsAdmin(ctx, tx, request.ID)
 		if err != nil {
 			return err
 		}
-		if _, err := authorization.RequireAdmin(ctx, tx.Queries, member.OrganizationID); err != nil {
-			return err
-		}
-		requestIDs, err := tx.ListExclusiveOnboardingRequestIDs(ctx, row.ID)
+		requestIDs, err := tx.ListExclusiveOnboardingRequestIDs(ctx, db.ListExclusiveOnboardingRequestIDsParams{ID: row.ID, MemberID: member.ID})
 		if err != nil {
 			return err
 		}
@@ -121,11 +118,22 @@ func loadDetail(ctx context.Context, queries *db.Queries, now time.Time, row db.
 	}
 	current := evaluated[0]
 	requests, err := queries.ListOnboardingRequests(ctx, row.ID)
-	detail := OnboardingDetail{Onboarding: current.buildSummary(), Requests: memberrequest.ConvertRequests(requests)}
+	detail := OnboardingDetail{Onboarding: current.buildSummary(), Requests: memberrequest.ConvertRequests(requests), BlockedSteps: current.listBlockedSteps()}
 	if current.checklist != nil {
 		detail.Checklist = new(requirement.ConvertChecklist(*current.checklist, current.results, current.today))
 	}
 	return detail, err
+}
+
+func lockOnboardingAsAdmin(ctx context.Context, tx *db.Tx, id uuid.UUID) (db.Onboarding, db.MemberRecord, error) {
+	if err := tx.LockOnboarding(ctx, id); err != nil {
+		return db.Onboarding{}, db.MemberRecord{}, err
+	}
+	row, member, err := getOnboardingWithMember(ctx, tx.Queries, id)
+	if err == nil {
+		_, err = authorization.RequireAdmin(ctx, tx.Queries, member.OrganizationID)
+	}
+	return row, member, err
 }
 
 func getOnboardingWithMember(ctx context.Context, queries *db.Queries, id uuid.UUID) (db.Onboarding, db.MemberRecord, error) {

@@ -53,8 +53,12 @@ func listOpenRequests(member servertest.Member) []memberrequest.MemberRequest {
 	return servertest.DecodeItems[memberrequest.MemberRequest](member.Get("/requests?state=open"))
 }
 
-func submitEverything(member servertest.Member) {
+func submitOpenForm(member servertest.Member) {
 	member.SubmitForm("/requests/"+listOpenRequests(member)[0].ID.String(), nil).RequireSuccess()
+}
+
+func submitAllSteps(member servertest.Member) {
+	submitOpenForm(member)
 	member.ShareCredential(object{"expiresOn": servertest.StartDate.AddDays(10)})
 }
 
@@ -94,7 +98,7 @@ func TestPipeline_IsInReviewWhenOnlyReviewsRemain(t *testing.T) {
 	f := startWithPlan(t)
 	member, _ := f.addHire()
 
-	submitEverything(member)
+	submitAllSteps(member)
 
 	assert.Equal(t, onboarding.OnboardingStageInReview, f.listPipeline()[0].Stage)
 }
@@ -102,7 +106,7 @@ func TestPipeline_IsInReviewWhenOnlyReviewsRemain(t *testing.T) {
 func TestPipeline_ReturnsToInProgressAfterARejection(t *testing.T) {
 	f := startWithPlan(t)
 	member, _ := f.addHire()
-	submitEverything(member)
+	submitAllSteps(member)
 	shared := f.GetCompliance(member).Credentials[0]
 
 	f.Admin.Put(member.Path+"/reviews/"+shared.ID.String(), object{"decision": "rejected", "note": "Blurry", "reviewToken": shared.ReviewToken}).RequireSuccess()
@@ -114,7 +118,7 @@ func TestPipeline_IsCompleteAfterTheLastApproval(t *testing.T) {
 	f := startWithPlan(t)
 	member, _ := f.addHire()
 
-	submitEverything(member)
+	submitAllSteps(member)
 	f.ApproveCredentials(member)
 
 	assert.Equal(t, onboarding.OnboardingStageComplete, f.listPipeline()[0].Stage)
@@ -123,7 +127,7 @@ func TestPipeline_IsCompleteAfterTheLastApproval(t *testing.T) {
 func TestPipeline_StaysCompleteWhenACredentialLaterExpires(t *testing.T) {
 	f := startWithPlan(t)
 	member, _ := f.addHire()
-	submitEverything(member)
+	submitAllSteps(member)
 	f.ApproveCredentials(member)
 	f.server.RunPeriodicJobs()
 
@@ -135,7 +139,7 @@ func TestPipeline_StaysCompleteWhenACredentialLaterExpires(t *testing.T) {
 func TestCompletion_NotifiesTheAdminOnce(t *testing.T) {
 	f := startWithPlan(t)
 	member, _ := f.addHire()
-	submitEverything(member)
+	submitAllSteps(member)
 	f.ApproveCredentials(member)
 
 	f.server.RunPeriodicJobs()
@@ -177,7 +181,7 @@ func TestOnboarding_SurvivesTheDeletionOfItsPlan(t *testing.T) {
 func TestStart_DoesNotAssignAPlanTwice(t *testing.T) {
 	f := startWithPlan(t)
 	member, _ := f.addHire()
-	submitEverything(member)
+	submitAllSteps(member)
 
 	assert.Empty(t, f.assignPlan(member))
 	assert.Empty(t, listOpenRequests(member))
@@ -203,6 +207,17 @@ func TestDelete_CancelsTheOpenForms(t *testing.T) {
 	assert.Empty(t, listOpenRequests(member))
 }
 
+func TestDelete_KeepsAFormThatAnotherOnboardingNeeds(t *testing.T) {
+	f := startWithPlan(t)
+	member, onboardingPath := f.addHire()
+	f.plan = servertest.Decode[onboarding.OnboardingPlan](putPlan(f.Organization, uuid.New(), object{"templateIds": f.plan.TemplateIds}))
+	f.assignPlan(member)
+
+	f.Admin.Delete(onboardingPath).RequireSuccess()
+
+	assert.Len(t, listOpenRequests(member), 1)
+}
+
 func TestDelete_IsNotForTheMember(t *testing.T) {
 	member, onboardingPath := startWithPlan(t).addHire()
 
@@ -212,7 +227,7 @@ func TestDelete_IsNotForTheMember(t *testing.T) {
 func TestCloseOrganization_RemovesItsOnboardings(t *testing.T) {
 	f := startWithPlan(t)
 	member, _ := f.addHire()
-	submitEverything(member)
+	submitAllSteps(member)
 
 	f.Admin.Delete(f.Path).RequireSuccess()
 
@@ -240,7 +255,7 @@ func TestPurge_RemovesTheMembersNameFromAdminNotifications(t *testing.T) {
 	f := startWithPlan(t)
 	member := f.AddUser(f.server.CreateUserWith(servertest.Profile{Name: "Priya Raman", Password: "correct horse"}))
 	f.assignPlan(member)
-	submitEverything(member)
+	submitAllSteps(member)
 	member.Post("/conversations/"+member.ID.String()+"/messages", object{"id": uuid.New(), "body": "All sent."}).RequireSuccess()
 	f.ApproveCredentials(member)
 	f.server.RunPeriodicJobs()

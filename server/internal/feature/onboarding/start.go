@@ -73,7 +73,7 @@ func assignPlanContents(ctx context.Context, tx *db.Tx, plan db.OnboardingPlanRe
 	return err
 }
 
-// createOnboardings links each member's checklist and open forms, including those assigned before the plan.
+// createOnboardings links each member's open forms, including those assigned before the plan.
 func createOnboardings(ctx context.Context, tx *db.Tx, plan db.OnboardingPlanRecord, batch memberrequest.Batch) ([]uuid.UUID, error) {
 	membersByID := lo.KeyBy(batch.Members, getMemberID)
 	created, err := tx.CreateOnboardings(ctx, db.CreateOnboardingsParams{PlanID: plan.ID, MemberIds: lo.Keys(membersByID), DueOn: batch.DueOn, Now: tx.Now})

@@ -5,15 +5,13 @@ import { View } from 'react-native';
 import type { FormDefinition, FormField } from '@/api/schema.gen';
 import { DateField } from '@/components/form/DateField';
 import { FieldMessage } from '@/components/form/Field';
-import { TextField } from '@/components/form/TextField';
 import { Text } from '@/components/ui/Text';
-import { useCurrentUser } from '@/contexts/UserContext';
 
 import { CheckField } from './CheckField';
 import { SignatureField } from './SignatureField';
-import { type FormAnswers, getPrefillValue } from '../answerRules';
+import { TextAnswerField } from './TextAnswerField';
+import type { FormAnswers } from '../answerRules';
 
-const MAX_ANSWER_LENGTH = 2000;
 /** The server puts the same sentence in the record of a submission without a signature. */
 const UNSIGNED_CONSENT_SENTENCE = 'By submitting, you confirm that these answers are yours.';
 
@@ -25,14 +23,12 @@ interface AnswerFieldsProps {
 
 /** A form as its member sees it, for filling in and for an admin's preview. */
 export function AnswerFields({ definition: { introduction, fields }, form, padRef }: AnswerFieldsProps): ReactNode {
-  const user = useCurrentUser();
   const requiresSignature = fields.some(({ type, required }) => type === 'signature' && required);
 
   function renderField(field: FormField, index: number): ReactNode {
     const { key, type, required } = field;
     const label = required ? field.label : `${field.label} (optional)`;
     const fieldProps = { form, label, name: `values.${key}` } as const;
-    const nextField = fields[index + 1];
     switch (type) {
       case 'signature':
         return <SignatureField key={key} form={form} label={label} padRef={padRef} />;
@@ -41,15 +37,7 @@ export function AnswerFields({ definition: { introduction, fields }, form, padRe
       case 'date':
         return <DateField key={key} {...fieldProps} isOptional={!required} />;
       case 'text':
-        return (
-          <TextField
-            key={key}
-            {...fieldProps}
-            maxLength={MAX_ANSWER_LENGTH}
-            hint={getPrefillValue(field, user) === '' ? undefined : 'Filled from your profile'}
-            nextField={nextField?.type === 'text' ? `values.${nextField.key}` : undefined}
-          />
-        );
+        return <TextAnswerField key={key} form={form} label={label} field={field} nextField={fields[index + 1]} />;
     }
   }
 

@@ -14,6 +14,7 @@ import { FIELD_TYPES, PREFILL_LABELS } from '../templateRules';
 const fieldSchema = z.object({
   label: z.string().trim().min(1, 'Enter a label.'),
   required: z.boolean(),
+  multiline: z.boolean(),
   prefill: z.custom<FormPrefillSource | 'none'>(),
 });
 
@@ -29,6 +30,7 @@ export function FieldSheet({ field, onSave, onClose }: FieldSheetProps): ReactNo
   const form = useZodForm(fieldSchema, {
     label: field.label,
     required: field.required,
+    multiline: field.multiline ?? false,
     prefill: field.prefill ?? 'none',
   });
   const { label, description } = FIELD_TYPES[field.type];
@@ -55,7 +57,10 @@ export function FieldSheet({ field, onSave, onClose }: FieldSheetProps): ReactNo
         maxLength={500}
       />
       {field.type === 'text' && (
-        <ChipField form={form} name="prefill" label="Fill from the member’s profile" options={PREFILL_OPTIONS} />
+        <>
+          <ChipField form={form} name="prefill" label="Fill from the member’s profile" options={PREFILL_OPTIONS} />
+          <SwitchField form={form} name="multiline" label="Long answer" hint="Room for several lines." />
+        </>
       )}
       <SwitchField form={form} name="required" label="Required" hint="The form can’t be submitted without it." />
     </FormSheet>

@@ -7,13 +7,12 @@ import { Column, Row } from '@/components/layout/Stack';
 import { Divider } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { Text } from '@/components/ui/Text';
-import { TextButton } from '@/components/ui/TextButton';
 import { TextInput } from '@/components/ui/TextInput';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 import { SignaturePad } from './SignaturePad';
-import type { FormAnswers, SignatureDraft } from '../answerRules';
+import { type FormAnswers, isSigned, type SignatureDraft } from '../answerRules';
 
 /** The server puts the same sentence in the signing record. */
 const CONSENT_SENTENCE = 'By signing, you agree to sign electronically.';
@@ -34,16 +33,19 @@ export function SignatureField({ form, label, padRef }: SignatureFieldProps): Re
     field.onChange({ ...form.getValues('signature'), ...changes });
   }
 
+  const clearAction = {
+    label: 'Clear',
+    accessibilityLabel: 'Clear signature',
+    onPress: () => updateSignature({ strokes: [], typedName: '' }),
+  };
+  const switchMethodAction = {
+    label: isDrawn ? 'Type instead' : 'Draw instead',
+    onPress: () => updateSignature({ method: isDrawn ? 'typed' : 'drawn' }),
+  };
+
   return (
     <>
-      <SectionHeader
-        title={label}
-        action={{
-          label: 'Clear',
-          accessibilityLabel: 'Clear signature',
-          onPress: () => updateSignature({ strokes: [], typedName: '' }),
-        }}
-      />
+      <SectionHeader title={label} action={isSigned(signature) ? clearAction : switchMethodAction} />
       <Column gap="xs">
         <View style={[styles.box, fieldState.invalid && styles.invalid]}>
           {isDrawn ? (
@@ -74,15 +76,7 @@ export function SignatureField({ form, label, padRef }: SignatureFieldProps): Re
             </Text>
           </Column>
         </View>
-        <Row style={styles.footer}>
-          <Column isFlexible>
-            <FieldMessage error={fieldState.error?.message} />
-          </Column>
-          <TextButton
-            label={isDrawn ? 'Type instead' : 'Draw instead'}
-            onPress={() => updateSignature({ method: isDrawn ? 'typed' : 'drawn' })}
-          />
-        </Row>
+        <FieldMessage error={fieldState.error?.message} />
       </Column>
     </>
   );
@@ -100,5 +94,4 @@ const useStyles = createThemedStyles(({ colors }) => ({
   invalid: { borderColor: colors.danger },
   typedName: { minHeight: 96, paddingHorizontal: spacing.md, fontSize: 24 },
   consent: { paddingHorizontal: spacing.md, paddingVertical: 6 },
-  footer: { paddingRight: spacing.xs },
 }));

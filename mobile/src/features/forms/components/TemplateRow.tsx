@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 
-import type { FormTemplate } from '@/api/schema.gen';
+import type { FormDefinition } from '@/api/schema.gen';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 
 import { describeTemplate, hasSignatureField } from '../templateRules';
 
-export function TemplateRow({ template, ...rowProps }: Partial<ListRowProps> & { template: FormTemplate }): ReactNode {
+export function TemplateRow({
+  template,
+  ...rowProps
+}: Partial<ListRowProps> & { template: FormDefinition }): ReactNode {
   return (
     <ListRow
       icon={hasSignatureField(template.fields) ? 'create' : 'reader'}

@@ -14,7 +14,7 @@ import { findLoadedRecord } from '@/utils/loadable';
 
 import { FormPreview } from '../components/FormPreview';
 import { useFormTemplates, useTemplateOperations } from '../hooks/useFormTemplates';
-import { describeTemplate } from '../templateRules';
+import { describeTemplate, MAX_TITLE_LENGTH } from '../templateRules';
 
 export function FormTemplateScreen({ route }: ScreenProps<'FormTemplate'>): ReactNode {
   return (
@@ -47,7 +47,10 @@ function TemplateDetail({ template }: { template: FormTemplate }): ReactNode {
         {
           icon: 'copy',
           title: 'Duplicate',
-          onPress: () => navigation.navigate('FormBuilder', { templateId, isCopy: true }),
+          onPress: () =>
+            navigation.navigate('FormBuilder', {
+              draft: { ...template, title: `Copy of ${title}`.slice(0, MAX_TITLE_LENGTH) },
+            }),
         },
         { icon: 'trash', tone: 'danger', title: 'Delete', onPress: deletion.run },
       ]}
@@ -63,7 +66,7 @@ function TemplateDetail({ template }: { template: FormTemplate }): ReactNode {
           label="Edit"
           icon="pencil"
           variant="secondary"
-          onPress={() => navigation.navigate('FormBuilder', { templateId })}
+          onPress={() => navigation.navigate('FormBuilder', { templateId, draft: template })}
         />
         <Button
           isFlexible

@@ -9,6 +9,7 @@ import { FloatingButton } from '@/components/ui/FloatingButton';
 import type { ScreenProps } from '@/config/routes';
 import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
 
+import { StarterForms } from '../components/StarterForms';
 import { TemplateRow } from '../components/TemplateRow';
 import { useFormTemplates } from '../hooks/useFormTemplates';
 
@@ -30,6 +31,7 @@ export function FormTemplatesScreen({ navigation }: ScreenProps<'FormTemplates'>
                   onPress={() => navigation.navigate('FormTemplate', { templateId: template.id })}
                 />
               )}
+              footer={<StarterForms templates={templates} />}
               emptyState={
                 <EmptyState
                   icon="create"

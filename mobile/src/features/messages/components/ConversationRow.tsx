@@ -7,6 +7,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { IconTile } from '@/components/ui/IconTile';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
+import { useCurrentUser } from '@/contexts/UserContext';
 import type { CalendarDate } from '@/utils/dates';
 
 import { UnreadBadge } from './UnreadBadge';
@@ -21,7 +22,8 @@ export function ConversationRow({
 }): ReactNode {
   const { id, title, isOwn, lastMessage } = conversation;
   const navigation = useNavigation();
-  const preview = lastMessage && `${lastMessage.isOutgoing ? 'You: ' : ''}${lastMessage.text}`;
+  const sender = lastMessage?.senderId === useCurrentUser().id ? 'You' : 'Admin';
+  const preview = lastMessage?.isOutgoing ? `${sender}: ${lastMessage.text}` : lastMessage?.text;
   return (
     <ListRow
       leading={isOwn ? <IconTile icon="business" /> : <Avatar name={title} />}

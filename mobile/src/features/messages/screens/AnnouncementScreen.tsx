@@ -8,12 +8,11 @@ import { useZodForm } from '@/components/form/useZodForm';
 import type { ScreenProps } from '@/config/routes';
 import { AttachmentsField } from '@/features/documents/components/AttachmentsField';
 import { MemberSelectionList } from '@/features/organization/components/MemberSelectionList';
-import { memberIdsSchema } from '@/features/requests/requestForm';
 import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
 import { formatCount } from '@/utils/text';
 
 import { useMessageSender } from '../hooks/useMessageSender';
-import { MAX_BODY_LENGTH, messageSchema } from '../messageRules';
+import { MAX_BODY_LENGTH, memberIdsSchema, messageSchema } from '../messageRules';
 
 const announcementSchema = messageSchema
   .extend({ memberIds: memberIdsSchema })
@@ -22,11 +21,12 @@ const announcementSchema = messageSchema
     message: 'Write a message or attach a document.',
   });
 
-export function AnnouncementScreen({ navigation }: ScreenProps<'Announcement'>): ReactNode {
+export function AnnouncementScreen({ navigation, route }: ScreenProps<'Announcement'>): ReactNode {
+  const { body = '', memberIds = [] } = route.params ?? {};
   const organizationId = useOrganization().id;
   const showToast = useToast();
   const { uploader, sendMessage } = useMessageSender();
-  const form = useZodForm(announcementSchema, { body: '', fileIds: [], memberIds: [] });
+  const form = useZodForm(announcementSchema, { body, fileIds: [], memberIds });
 
   async function sendAnnouncement(values: z.infer<typeof announcementSchema>): Promise<void> {
     await sendMessage({ ...values, organizationId });
@@ -47,6 +47,7 @@ export function AnnouncementScreen({ navigation }: ScreenProps<'Announcement'>):
           form={form}
           name="body"
           label="Message"
+          placeholder="What should everyone know?"
           hint="Replies go only to your admins."
           kind="paragraph"
           maxLength={MAX_BODY_LENGTH}

@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 
-import type { OnboardingDetail, RequirementStatus } from '@/api/schema.gen';
+import type { BlockedOnboardingStep, OnboardingDetail, RequirementStatus } from '@/api/schema.gen';
 import { Card, RowGroup } from '@/components/ui/Card';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { RequestRow } from '@/features/requests/components/RequestRow';
@@ -15,14 +15,16 @@ interface OnboardingStepsProps {
   /** The checklist's items as the user's side sees them. */
   items: RequirementStatus[];
   renderItem: (item: RequirementStatus) => ReactNode;
+  renderBlockedStep: (step: BlockedOnboardingStep) => ReactNode;
   notice?: ReactNode;
 }
 
 /** The stage and one checklist of credentials and forms, grouped by whose turn it is. */
 export function OnboardingSteps({
-  detail: { onboarding, requests },
+  detail: { onboarding, requests, blockedSteps },
   items,
   renderItem,
+  renderBlockedStep,
   notice,
 }: OnboardingStepsProps): ReactNode {
   const steps = [
@@ -32,6 +34,7 @@ export function OnboardingSteps({
       group: getRequestGroup(request),
       row: <RequestRow request={request} />,
     })),
+    ...blockedSteps.map((step) => ({ id: step.id, group: 'On hold' as const, row: renderBlockedStep(step) })),
   ];
   return (
     <>

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { joinDetails } from '@/utils/text';
 
 import { usePipeline } from '../hooks/useOnboardings';
-import { groupByStage } from '../onboardingRules';
+import { groupByStage, STAGE_PILLS } from '../onboardingRules';
 
 /** A card that opens the pipeline while anyone is onboarding. */
 export function PipelineSummary(): ReactNode {
@@ -14,7 +14,7 @@ export function PipelineSummary(): ReactNode {
   const unfinished = usePipeline().data?.filter(({ stage }) => stage !== 'complete') ?? [];
   if (unfinished.length === 0) return null;
   const stageCounts = groupByStage(unfinished).map(
-    ({ header, items }) => items.length > 0 && `${items.length} ${header?.title.toLowerCase()}`,
+    ({ stage, items }) => `${items.length} ${STAGE_PILLS[stage].label.toLowerCase()}`,
   );
   return (
     <RowGroup>

@@ -47,6 +47,13 @@ export function useStartOnboardings(): (input: OnboardingInput) => Promise<Start
   }).mutateAsync;
 }
 
+export function useWaiveStep(id: string, stepId: string): () => Promise<unknown> {
+  const api = useApi();
+  const params = { path: { id, stepId } };
+  return useMutation({ mutationFn: () => api.DELETE('/onboardings/{id}/blocked-steps/{stepId}', { params }) })
+    .mutateAsync;
+}
+
 export function useDeleteOnboarding(id: string): () => Promise<unknown> {
   const api = useApi();
   return useMutation({ mutationFn: () => api.DELETE('/onboardings/{id}', { params: { path: { id } } }) }).mutateAsync;

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { OnboardingDetail, RequirementStatus } from '@/api/schema.gen';
 import { HeaderMenu } from '@/components/feedback/ActionSheet';
+import { Banner } from '@/components/feedback/Banner';
 import { LoadedContent } from '@/components/feedback/LoadedContent';
 import { Header } from '@/components/layout/Header';
 import { PersonSummary } from '@/components/layout/PersonSummary';
@@ -13,6 +14,7 @@ import { MessageButton } from '@/features/messages/components/MessageButton';
 import { RequirementRow } from '@/features/requirements/components/RequirementRow';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
+import { BlockedStepMenu } from '../components/BlockedStepMenu';
 import { OnboardingSteps } from '../components/OnboardingSteps';
 import { useDeleteOnboarding, useOnboarding } from '../hooks/useOnboardings';
 
@@ -76,7 +78,21 @@ function MemberOnboarding({
       }
     >
       <ScrollBody onRefresh={onRefresh}>
-        <OnboardingSteps detail={detail} items={detail.checklist?.items ?? []} renderItem={renderItem} />
+        <OnboardingSteps
+          detail={detail}
+          items={detail.checklist?.items ?? []}
+          renderItem={renderItem}
+          renderBlockedStep={(step) => <BlockedStepMenu onboarding={detail.onboarding} step={step} />}
+          notice={
+            stage === 'invited' && (
+              <Banner
+                tone="primary"
+                icon="mail"
+                message="They’ll see this checklist once they accept the invitation."
+              />
+            )
+          }
+        />
       </ScrollBody>
     </Screen>
   );

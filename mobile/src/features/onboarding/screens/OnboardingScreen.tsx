@@ -12,6 +12,7 @@ import { MessageButton } from '@/features/messages/components/MessageButton';
 import { useOwnRequirements } from '@/features/requirements/hooks/useOwnRequirements';
 import { combineLoadables } from '@/utils/loadable';
 
+import { BlockedStepRow } from '../components/BlockedStepRow';
 import { OnboardingSteps } from '../components/OnboardingSteps';
 import { useOnboarding } from '../hooks/useOnboardings';
 
@@ -39,6 +40,7 @@ export function OnboardingScreen({ route }: ScreenProps<'Onboarding'>): ReactNod
                 detail={detail}
                 items={items}
                 renderItem={(item) => requirements && <OwnRequirementRow requirements={requirements} item={item} />}
+                renderBlockedStep={(step) => <BlockedStepRow step={step} subtitle="Nothing for you to do right now" />}
                 notice={<StageNotice onboarding={onboarding} />}
               />
             </ScrollBody>

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
-import type { OnboardingStage } from '@/api/schema.gen';
+import type { Onboarding, OnboardingStage } from '@/api/schema.gen';
 import { EmptyState, NoResults } from '@/components/feedback/EmptyState';
 import { LoadedContent } from '@/components/feedback/LoadedContent';
-import { GroupedList } from '@/components/layout/GroupedList';
+import { GroupedList, type ListGroup } from '@/components/layout/GroupedList';
 import { Header } from '@/components/layout/Header';
 import { HeaderStats } from '@/components/layout/HeaderStats';
 import { Screen } from '@/components/layout/Screen';
@@ -13,19 +13,23 @@ import { HeaderButton } from '@/components/ui/IconButton';
 import { SearchBar } from '@/components/ui/SearchBar';
 import type { ScreenProps } from '@/config/routes';
 import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
+import { combineLoadables } from '@/utils/loadable';
 import { matchesSearch } from '@/utils/text';
 
+import { NoPlans } from '../components/NoPlans';
 import { OnboardingRow } from '../components/OnboardingRow';
+import { useOnboardingPlans } from '../hooks/useOnboardingPlans';
 import { usePipeline } from '../hooks/useOnboardings';
 import { groupByStage, STAGE_PILLS } from '../onboardingRules';
 
 const FILTER_STAGES: OnboardingStage[] = ['invited', 'in_progress', 'in_review'];
+const REMINDER_TEXT = 'You still have onboarding steps to finish. Your checklist is at the top of your Inbox.';
 
 export function PipelineScreen({ navigation }: ScreenProps<'OnboardingPipeline'>): ReactNode {
-  const query = usePipeline();
+  const query = combineLoadables(usePipeline(), useOnboardingPlans());
   const [searchText, setSearchText] = useState('');
   const [selectedStage, setSelectedStage] = useState<OnboardingStage>();
-  const onboardings = query.data ?? [];
+  const [onboardings, plans] = query.data ?? [[], []];
   const hasOnboardings = onboardings.length > 0;
   const matches = onboardings.filter(
     ({ stage, memberName, planName }) =>
@@ -42,6 +46,27 @@ export function PipelineScreen({ navigation }: ScreenProps<'OnboardingPipeline'>
   function clearFilters(): void {
     setSearchText('');
     setSelectedStage(undefined);
+  }
+
+  function toListGroup({ stage, items }: { stage: OnboardingStage; items: Onboarding[] }): ListGroup<Onboarding> {
+    const title = STAGE_PILLS[stage].label;
+    if (stage !== 'in_progress') return { header: { title, summary: items.length }, items };
+    const memberIds = [...new Set(items.map(({ memberId }) => memberId))];
+    const openReminder = (): void => navigation.navigate('Announcement', { memberIds, body: REMINDER_TEXT });
+    return { header: { title, action: { label: 'Send a reminder', onPress: openReminder } }, items };
+  }
+
+  function renderEmptyState(): ReactNode {
+    if (hasOnboardings) return <NoResults onClear={clearFilters} />;
+    if (plans.length === 0) return <NoPlans />;
+    return (
+      <EmptyState
+        icon="rocket"
+        title="No one is onboarding"
+        message="A plan sends your checklist and forms in one step, and you both see what’s left."
+        action={{ label: 'Start onboarding', icon: 'add', onPress: openForm }}
+      />
+    );
   }
 
   return (
@@ -72,7 +97,7 @@ export function PipelineScreen({ navigation }: ScreenProps<'OnboardingPipeline'>
                 <SearchBar label="Search people and plans" value={searchText} onChange={setSearchText} />
               )
             }
-            groups={groupByStage(matches)}
+            groups={groupByStage(matches).map(toListGroup)}
             renderRow={(onboarding) => (
               <OnboardingRow
                 onboarding={onboarding}
@@ -81,18 +106,7 @@ export function PipelineScreen({ navigation }: ScreenProps<'OnboardingPipeline'>
                 subtitle={onboarding.planName}
               />
             )}
-            emptyState={
-              hasOnboardings ? (
-                <NoResults onClear={clearFilters} />
-              ) : (
-                <EmptyState
-                  icon="rocket"
-                  title="No one is onboarding"
-                  message="A plan sends your checklist and forms in one step, and you both see what’s left."
-                  action={{ label: 'Start onboarding', icon: 'add', onPress: openForm }}
-                />
-              )
-            }
+            emptyState={renderEmptyState()}
           />
         )}
       </LoadedContent>

@@ -17,8 +17,10 @@ import { GroupedList } from '@/components/layout/GroupedList';
 import { HeaderButton } from '@/components/ui/IconButton';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { ScreenProps } from '@/config/routes';
+import { StarterForms } from '@/features/forms/components/StarterForms';
 import { TemplateRow } from '@/features/forms/components/TemplateRow';
 import { useFormTemplates } from '@/features/forms/hooks/useFormTemplates';
+import { useNewRecordListener } from '@/features/forms/hooks/useNewRecordListener';
 import { useRequirementSets } from '@/features/organization/hooks/useRequirementSets';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 import { useRecordId } from '@/hooks/useRecordId';
@@ -57,6 +59,11 @@ function PlanForm({ plan }: { plan: OnboardingPlan | undefined }): ReactNode {
   const { name = '', requirementSetId = '', templateIds = [] } = plan ?? {};
   const form = useZodForm(planSchema, { name, requirementSetId, templateIds });
   const { field, fieldState } = useController({ control: form.control, name: 'templateIds' });
+  const [sets, templates] = query.data ?? [[], []];
+  const selectNextSet = useNewRecordListener(sets, (id) =>
+    form.setValue('requirementSetId', id, { shouldDirty: true }),
+  );
+  const selectNextTemplate = useNewRecordListener(templates, (id) => field.onChange([...field.value, id]));
   const isDeletedRef = useRef(false);
   const deletion = useConfirmedAction(
     {
@@ -71,6 +78,16 @@ function PlanForm({ plan }: { plan: OnboardingPlan | undefined }): ReactNode {
       navigation.goBack();
     },
   );
+
+  function openSetForm(): void {
+    selectNextSet();
+    navigation.navigate('RequirementSetForm');
+  }
+
+  function openFormBuilder(): void {
+    selectNextTemplate();
+    navigation.navigate('FormBuilder');
+  }
 
   async function submitPlan(values: z.infer<typeof planSchema>): Promise<void> {
     await savePlan({ ...values, requirementSetId: values.requirementSetId || undefined });
@@ -89,11 +106,12 @@ function PlanForm({ plan }: { plan: OnboardingPlan | undefined }): ReactNode {
       headerActions={plan && <HeaderButton icon="trash-outline" label="Delete plan" onPress={deletion.run} />}
     >
       <LoadedContent query={query}>
-        {([sets, templates]) => (
+        {() => (
           <GroupedList
             header={
               <>
                 <TextField form={form} name="name" label="Plan name" maxLength={200} />
+                <SectionHeader title="Credentials" action={{ label: 'New set', onPress: openSetForm }} />
                 <SelectField
                   form={form}
                   name="requirementSetId"
@@ -108,10 +126,7 @@ function PlanForm({ plan }: { plan: OnboardingPlan | undefined }): ReactNode {
                     })),
                   ]}
                 />
-                <SectionHeader
-                  title="Forms"
-                  action={{ label: 'New form', onPress: () => navigation.navigate('FormBuilder') }}
-                />
+                <SectionHeader title="Forms" action={{ label: 'New form', onPress: openFormBuilder }} />
                 <FieldMessage error={fieldState.error?.message} />
               </>
             }
@@ -123,6 +138,7 @@ function PlanForm({ plan }: { plan: OnboardingPlan | undefined }): ReactNode {
                 onPress={() => field.onChange(toggleItem(field.value, template.id))}
               />
             )}
+            footer={<StarterForms templates={templates} onOpen={selectNextTemplate} />}
             emptyState={<Banner tone="primary" icon="create" message="Forms you build will be listed here." />}
           />
         )}

@@ -5,6 +5,7 @@ import { GroupedList } from '@/components/layout/GroupedList';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { FloatingButton } from '@/components/ui/FloatingButton';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import type { ScreenProps } from '@/config/routes';
 import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
@@ -28,6 +29,13 @@ export function PlansScreen({ navigation }: ScreenProps<'OnboardingPlans'>): Rea
                 icon="albums"
                 title={plan.name}
                 subtitle={describePlan(plan)}
+                action={
+                  <IconButton
+                    icon="paper-plane-outline"
+                    label={`Send ${plan.name}`}
+                    onPress={() => navigation.navigate('StartOnboarding', { planId: plan.id })}
+                  />
+                }
                 onPress={() => navigation.navigate('OnboardingPlanForm', { planId: plan.id })}
               />
             )}

@@ -14,8 +14,8 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import type { ScreenProps } from '@/config/routes';
+import { memberIdsSchema } from '@/features/messages/messageRules';
 import { MemberSelectionList } from '@/features/organization/components/MemberSelectionList';
-import { memberIdsSchema } from '@/features/requests/requestForm';
 import { describeDelivery } from '@/features/requests/requestRules';
 
 import { NoPlans } from '../components/NoPlans';
@@ -37,7 +37,7 @@ export function StartOnboardingScreen({ route }: ScreenProps<'StartOnboarding'>)
     <LoadedContent query={useOnboardingPlans()} fallbackHeader={header}>
       {(plans) =>
         plans.length > 0 ? (
-          <OnboardingForm plans={plans} memberIds={route.params?.memberIds ?? []} />
+          <OnboardingForm plans={plans} {...route.params} />
         ) : (
           <Screen header={header}>
             <ScrollBody>
@@ -50,11 +50,21 @@ export function StartOnboardingScreen({ route }: ScreenProps<'StartOnboarding'>)
   );
 }
 
-function OnboardingForm({ plans, memberIds }: { plans: OnboardingPlan[]; memberIds: string[] }): ReactNode {
+interface OnboardingFormProps {
+  plans: OnboardingPlan[];
+  planId?: string;
+  memberIds?: string[];
+}
+
+function OnboardingForm({ plans, planId = '', memberIds = [] }: OnboardingFormProps): ReactNode {
   const navigation = useNavigation();
   const showToast = useToast();
   const startOnboardings = useStartOnboardings();
-  const form = useZodForm(onboardingSchema, { planId: plans.length === 1 ? plans[0]?.id : '', dueOn: '', memberIds });
+  const form = useZodForm(onboardingSchema, {
+    planId: plans.length === 1 ? plans[0]?.id : planId,
+    dueOn: '',
+    memberIds,
+  });
 
   async function submitOnboarding(values: z.infer<typeof onboardingSchema>): Promise<void> {
     const { onboardingIds } = await startOnboardings({ ...values, dueOn: values.dueOn || undefined });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { MemberRequestDetail } from '@/api/schema.gen';
@@ -14,6 +15,7 @@ import { describeRequestDate, getRequestPill } from '../requestRules';
 
 /** The other side of a request, with its date, state and note. */
 export function RequestCard({ request, isRecipient }: Pick<MemberRequestDetail, 'request' | 'isRecipient'>): ReactNode {
+  const navigation = useNavigation();
   return (
     <RowGroup>
       <ListRow
@@ -21,6 +23,7 @@ export function RequestCard({ request, isRecipient }: Pick<MemberRequestDetail, 
         title={isRecipient ? request.organizationName : request.memberName}
         subtitle={describeRequestDate(request)}
         trailing={<StatusPill {...getRequestPill(request, useToday())} />}
+        onPress={isRecipient ? undefined : () => navigation.navigate('MemberDetail', { memberId: request.memberId })}
       />
       {request.note !== '' && <Text style={{ paddingVertical: spacing.md }}>{request.note}</Text>}
     </RowGroup>

@@ -14,7 +14,9 @@ import { useZodForm } from '@/components/form/useZodForm';
 import { GroupedList } from '@/components/layout/GroupedList';
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/contexts/RuntimeContext';
+import { findCatalogEntry } from '@/features/wallet/catalogRules';
 import { CredentialRow } from '@/features/wallet/components/CredentialRow';
+import { useCatalog } from '@/features/wallet/hooks/useCatalog';
 import { useCredentials } from '@/features/wallet/hooks/useCredentials';
 import { useMemberships } from '@/features/workspace/hooks/useMemberships';
 import { useToday } from '@/hooks/useToday';
@@ -33,6 +35,7 @@ export function UploadAnswer({ request }: { request: MemberRequest }): ReactNode
   const confirm = useConfirm();
   const showToast = useToast();
   const today = useToday();
+  const catalog = useCatalog();
   const waitForWrites = useWaitForWrites();
   const { answerUpload } = useRequestOperations(request.id);
   const query = combineLoadables(useCredentials(), useMemberships());
@@ -47,8 +50,9 @@ export function UploadAnswer({ request }: { request: MemberRequest }): ReactNode
   );
   const { field, fieldState } = useController({ control: form.control, name: 'credentialId' });
   const [addedId, setAddedId] = useState<string>();
+  const getCatalogTitle = (name: string): string => findCatalogEntry(catalog, name)?.title ?? name;
   const isSuggested = (credential: Credential): boolean =>
-    credential.id === addedId || compareText(credential.title, title) === 0;
+    credential.id === addedId || compareText(getCatalogTitle(credential.title), getCatalogTitle(title)) === 0;
 
   function addCredential(): void {
     const credentialId = random.generateId();

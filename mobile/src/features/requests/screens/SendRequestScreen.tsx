@@ -14,6 +14,7 @@ import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import type { ScreenProps } from '@/config/routes';
 import { useFormTemplates } from '@/features/forms/hooks/useFormTemplates';
+import { useNewRecordListener } from '@/features/forms/hooks/useNewRecordListener';
 import { describeTemplate } from '@/features/forms/templateRules';
 import { MemberSelectionList } from '@/features/organization/components/MemberSelectionList';
 import { findCatalogEntry } from '@/features/wallet/catalogRules';
@@ -69,6 +70,15 @@ export function SendRequestScreen({ navigation, route }: ScreenProps<'SendReques
 function TemplateField({ form }: { form: UseFormReturn<RequestFormValues> }): ReactNode {
   const navigation = useNavigation();
   const query = useFormTemplates();
+  const selectNextTemplate = useNewRecordListener(query.data ?? [], (id) =>
+    form.setValue('templateId', id, { shouldValidate: true }),
+  );
+
+  function openBuilder(): void {
+    selectNextTemplate();
+    navigation.navigate('FormBuilder');
+  }
+
   if (!query.data) return <PendingContent query={query} />;
   const options = query.data.map((template) => ({
     value: template.id,
@@ -83,7 +93,7 @@ function TemplateField({ form }: { form: UseFormReturn<RequestFormValues> }): Re
           tone="primary"
           icon="create"
           message="You have no forms yet."
-          action={{ label: 'Build one', onPress: () => navigation.navigate('FormBuilder') }}
+          action={{ label: 'Build one', onPress: openBuilder }}
         />
       )}
     </>

@@ -4,7 +4,6 @@ import type { MemberRequestState } from '@/api/schema.gen';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Header } from '@/components/layout/Header';
 import { HeaderStats } from '@/components/layout/HeaderStats';
-import { HeaderTabs } from '@/components/layout/HeaderTabs';
 import { PagedList } from '@/components/layout/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { FloatingButton } from '@/components/ui/FloatingButton';
@@ -14,44 +13,13 @@ import { toOptions } from '@/utils/collections';
 import { joinDetails } from '@/utils/text';
 
 import { RequestRow } from '../components/RequestRow';
-import { useOrganizationRequests, useOwnRequests, useRequestCounts } from '../hooks/useRequests';
+import { useOrganizationRequests, useRequestCounts } from '../hooks/useRequests';
 
 const STATE_LABELS: Record<MemberRequestState, string> = {
   open: 'Open',
   completed: 'Completed',
   cancelled: 'Canceled',
 };
-
-export function RequestsScreen(): ReactNode {
-  const [state, setState] = useState<'open' | 'completed'>('open');
-  const tabs = (
-    <HeaderTabs options={toOptions({ open: 'To do', completed: 'Done' })} selectedValue={state} onSelect={setState} />
-  );
-  return (
-    <Screen header={<Header title="Requests and forms">{tabs}</Header>}>
-      <PagedList
-        query={useOwnRequests(state)}
-        renderRow={(request) => <RequestRow request={request} counterpartName={request.organizationName} />}
-        emptyState={
-          state === 'open' ? (
-            <EmptyState
-              icon="checkmark-done"
-              title="Nothing to do"
-              message="When an organization needs a document or a signature, you’ll find it here and in your Inbox."
-              action={{ label: 'See what you’ve sent', variant: 'secondary', onPress: () => setState('completed') }}
-            />
-          ) : (
-            <EmptyState
-              icon="create"
-              title="Nothing sent yet"
-              message="Your copy of every form you sign is kept here."
-            />
-          )
-        }
-      />
-    </Screen>
-  );
-}
 
 export function OrganizationRequestsScreen({ navigation }: ScreenProps<'OrganizationRequests'>): ReactNode {
   const [state, setState] = useState<MemberRequestState>('open');

@@ -23,12 +23,3 @@ export function RequestScreen({ route }: ScreenProps<'Request'>): ReactNode {
     </LoadedContent>
   );
 }
-
-export function OrganizationRequestScreen({ route }: ScreenProps<'OrganizationRequest'>): ReactNode {
-  const query = useRequest(route.params.requestId);
-  return (
-    <LoadedContent query={query} fallbackHeader={<Header title="Request" />}>
-      {(detail) => <RequestSummary detail={detail} onRefresh={query.refetch} />}
-    </LoadedContent>
-  );
-}
