@@ -1,87 +1,99 @@
-import { type Page, test } from '@playwright/test';
+import { test } from '@playwright/test';
 
-import { getDateFromToday, logIn } from '../support/api';
-import { findRow, openApp, openTab, pickDate, pressButton } from '../support/app';
-import { drawSignature } from '../support/forms';
+import { createAccount, logIn } from '../support/api';
+import { confirmDialog, findRow, openApp, openTab, pressButton } from '../support/app';
+import { createAttestation, createPlan, LONG_NAME, LONG_TITLE } from '../support/forms';
 import { createOrganization } from '../support/organizations';
-import { saveScreenshot } from '../support/screenshots';
+import { pressAndCapture, saveRequestStates, saveScreenshot } from '../support/screenshots';
 
-async function pressAndCapture(page: Page, buttonName: string | RegExp, name: string) {
-  await pressButton(page, buttonName);
-  await saveScreenshot(page, `onboarding-${name}`);
+/** Starts a plan of two forms. The member signs the first, and the admin cancels the second. */
+async function createBlockedOnboarding() {
+  const organization = await createOrganization();
+  const member = await organization.addMember(await createAccount({ name: LONG_NAME }));
+  const templates = [
+    await createAttestation(organization),
+    await createAttestation(organization, { title: LONG_TITLE }),
+  ];
+  const plan = await createPlan(organization, { name: LONG_TITLE, templateIds: templates.map(({ id }) => id) });
+  const started = await organization.sendRequest('POST', '/onboardings', { planId: plan.id, memberIds: [member.id] });
+  const onboardingPath = `/onboardings/${started.onboardingIds[0]}`;
+  const [signed, canceled] = (await member.account.sendRequest('GET', onboardingPath)).requests;
+  await member.account.sendRequest('POST', `/requests/${signed.id}/submission`, {
+    values: { name: LONG_NAME },
+    typedSignature: LONG_NAME,
+  });
+  await organization.admin.sendRequest('POST', `/requests/${canceled.id}/cancel`);
+  return { organization, member, blockedStepPath: `${onboardingPath}/blocked-steps/${canceled.id}` };
 }
 
-test('a member’s checklist and forms', async ({ page }) => {
+test('a member’s checklist', async ({ page }) => {
   await openApp(page, await logIn('dana@example.com'));
   await openTab(page, 'Inbox');
   await findRow(page, 'New clinician').waitFor();
   await saveScreenshot(page, 'onboarding-member-inbox');
-  await pressAndCapture(page, /^Malpractice insurance.*To upload/, 'member-upload');
-  await pressButton(page, 'Close');
-  await pressAndCapture(page, /^New clinician/, 'member-checklist');
-  await pressAndCapture(page, /^Privacy agreement/, 'member-signed');
-  await pressAndCapture(page, /^Privacy agreement.pdf/, 'member-signed-pdf');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Close');
-  await findRow(page, 'Health attestation').click();
-  await pressAndCapture(page, 'Sign and submit', 'member-fill-errors');
-  await pickDate(page, 'Date of last physical', getDateFromToday(-89));
-  await page.getByRole('checkbox').click();
-  await drawSignature(page);
-  await saveScreenshot(page, 'onboarding-member-fill');
-  await pressAndCapture(page, 'Type instead', 'member-fill-typed');
-});
-
-test('a member’s messages', async ({ page }) => {
-  await openApp(page, await logIn('dana@example.com'));
-  await openTab(page, 'Inbox');
-  await pressAndCapture(page, /^Messages/, 'member-messages');
-  await pressAndCapture(page, /^Lakeside/, 'member-conversation');
-  await pressAndCapture(page, 'Attach a document', 'member-conversation-attach');
+  await saveRequestStates(page, 'onboarding-member', '**/onboardings/*', () => pressButton(page, /^New clinician/));
+  await findRow(page, 'Privacy agreement').waitFor();
+  await saveScreenshot(page, 'onboarding-member');
 });
 
 test('the pipeline and plans', async ({ page }) => {
   await openApp(page, await logIn('admin@example.com'));
-  await pressAndCapture(page, /^Onboarding/, 'admin-pipeline');
-  await pressAndCapture(page, 'Start onboarding', 'admin-start');
+  await saveRequestStates(page, 'onboarding-pipeline', '**/onboarding-plans', () => pressButton(page, /^Onboarding/));
+  await findRow(page, 'Elena Vasquez').waitFor();
+  await saveScreenshot(page, 'onboarding-pipeline');
+  await page.getByLabel('Search people and plans').fill('zzz');
+  await saveScreenshot(page, 'onboarding-pipeline-no-results');
+  await pressButton(page, 'Show everything');
+  await pressAndCapture(page, 'Send a reminder', 'onboarding-reminder');
   await pressButton(page, 'Close');
-  await pressAndCapture(page, 'Onboarding plans', 'admin-plans');
-  await pressAndCapture(page, /^New clinician/, 'admin-plan');
+  await pressAndCapture(page, 'Start onboarding', 'onboarding-start');
+  await pressAndCapture(page, 'Send plan', 'onboarding-start-errors');
   await pressButton(page, 'Close');
-  await pressButton(page, 'Back');
-  await pressAndCapture(page, /^Elena Vasquez/, 'admin-hire');
+  await pressAndCapture(page, 'Onboarding plans', 'onboarding-plans');
+  await pressAndCapture(page, /^New clinician/, 'onboarding-plan');
+  await pressAndCapture(page, 'Delete plan', 'onboarding-plan-delete');
+});
+
+test('one hire', async ({ page }) => {
+  await openApp(page, await logIn('admin@example.com'));
+  await pressButton(page, /^Onboarding/);
+  await pressAndCapture(page, /^Elena Vasquez/, 'onboarding-hire');
+  await pressButton(page, 'More actions');
+  await pressAndCapture(page, 'Remove from pipeline', 'onboarding-hire-remove');
+  await confirmDialog(page, 'Cancel');
   await pressButton(page, 'More actions');
   await pressButton(page, 'Open member');
   await page.getByRole('radio', { name: 'Forms' }).click();
-  await saveScreenshot(page, 'onboarding-admin-member-forms');
-});
-
-test('forms and requests', async ({ page }) => {
-  await openApp(page, await logIn('admin@example.com'));
-  await pressAndCapture(page, /Forms out$/, 'admin-requests');
-  await pressAndCapture(page, /^Malpractice insurance/, 'admin-request');
+  await saveScreenshot(page, 'onboarding-hire-forms');
   await pressButton(page, 'Back');
-  await openTab(page, 'More');
-  await pressAndCapture(page, /^Forms/, 'admin-forms');
-  await pressAndCapture(page, /^Privacy agreement/, 'admin-form');
-  await pressAndCapture(page, 'Assign', 'admin-send');
-  await pressButton(page, 'Close');
-  await pressAndCapture(page, 'Edit', 'admin-builder');
-  await pressAndCapture(page, /^Full name/, 'admin-builder-field');
+  await pressButton(page, 'Back');
+  await page.getByRole('checkbox', { name: 'Invited' }).click();
+  await pressAndCapture(page, /^kim.tran/, 'onboarding-hire-invited');
 });
 
-test('an admin’s messages', async ({ page }) => {
-  await openApp(page, await logIn('admin@example.com'));
+test('a blocked step, for the admin', async ({ page }) => {
+  await openApp(page, (await createBlockedOnboarding()).organization.admin);
+  await pressAndCapture(page, /^Onboarding/, 'onboarding-pipeline-long');
+  await pressAndCapture(page, /1 on hold/, 'onboarding-hire-blocked');
+  await pressAndCapture(page, /Send it again or waive it/, 'onboarding-hire-blocked-menu');
+  await pressAndCapture(page, 'Waive this step', 'onboarding-hire-waive');
+});
+
+test('a blocked step and completion, for the member', async ({ page }) => {
+  const { organization, member, blockedStepPath } = await createBlockedOnboarding();
+  await openApp(page, member.account);
   await openTab(page, 'Inbox');
-  await pressAndCapture(page, /^Messages/, 'admin-messages');
-  await pressAndCapture(page, 'New announcement', 'admin-announcement');
+  await pressAndCapture(page, /1 on hold/, 'onboarding-member-blocked');
+  await organization.admin.sendRequest('DELETE', blockedStepPath);
+  await page.getByRole('img', { name: 'Stage: Complete' }).waitFor();
+  await saveScreenshot(page, 'onboarding-member-complete');
 });
 
-test('empty states', async ({ page }) => {
+test('an organization without plans', async ({ page }) => {
   await openApp(page, (await createOrganization()).admin);
   await openTab(page, 'More');
-  for (const title of ['Onboarding', 'Forms', 'Requests']) {
-    await pressAndCapture(page, new RegExp(`^${title}`), `empty-${title.toLowerCase()}`);
-    await pressButton(page, 'Back');
-  }
+  await pressAndCapture(page, /^Onboarding/, 'onboarding-pipeline-empty');
+  await pressAndCapture(page, 'Onboarding plans', 'onboarding-plans-empty');
+  await pressAndCapture(page, 'Create a plan', 'onboarding-plan-new');
+  await pressAndCapture(page, 'Save plan', 'onboarding-plan-errors');
 });

@@ -1,4 +1,28 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Page } from '@playwright/test';
+
+import type { Organization } from './organizations';
+
+export const LONG_NAME = 'Maria-Guadalupe Featherstonehaugh-Oyelaran';
+export const LONG_TITLE = 'Greater Riverbend University Health System clinical rotation, spring and summer cohort';
+export const LONG_TEXT =
+  'I have read the policies of each clinical site on controlled substances, patient privacy and infection control, and I will report any exposure or discrepancy the same day.';
+
+export function createAttestation(organization: Organization, overrides: object = {}) {
+  return organization.sendRequest('PUT', `/form-templates/${randomUUID()}`, {
+    title: 'Health attestation',
+    fields: [
+      { key: 'name', label: 'Full name', type: 'text', required: true, prefill: 'name' },
+      { key: 'signature', label: 'Signature', type: 'signature', required: true },
+    ],
+    ...overrides,
+  });
+}
+
+export function createPlan(organization: Organization, plan: object) {
+  return organization.sendRequest('PUT', `/onboarding-plans/${randomUUID()}`, plan);
+}
 
 /** Writes a row of loops on the signature pad with touch input, which would scroll the page if the pad let it. */
 export async function drawSignature(page: Page) {

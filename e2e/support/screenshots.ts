@@ -3,7 +3,7 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page, type Route, test } from '@playwright/test';
 
-import { expectText, findText } from './app';
+import { expectText, findText, pressButton } from './app';
 
 export const SMALL_VIEWPORT = { width: 360, height: 780 };
 const LARGE_VIEWPORT = { width: 430, height: 900 };
@@ -32,6 +32,11 @@ export async function saveScreenshot(page: Page, name: string, { isLoading = fal
   }
   // React Navigation sets the document title to the name of the focused screen.
   test.info().annotations.push({ type: 'screen', description: await page.title() });
+}
+
+export async function pressAndCapture(page: Page, buttonName: string | RegExp, name: string) {
+  await pressButton(page, buttonName);
+  await saveScreenshot(page, name);
 }
 
 /** Opens a screen and saves its skeleton and its error, by stalling and then failing the requests to `urlPattern`. */

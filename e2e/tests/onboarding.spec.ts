@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, type Page, test as base } from '@playwright/test';
 
 import { createAccount, getDateFromToday } from '../support/api';
@@ -17,8 +15,8 @@ import {
   selectOption,
 } from '../support/app';
 import { buildPdf } from '../support/files';
-import { drawSignature } from '../support/forms';
-import { createOrganization, type Organization } from '../support/organizations';
+import { createAttestation, createPlan, drawSignature } from '../support/forms';
+import { createOrganization } from '../support/organizations';
 
 /** `page` is the member's phone, and `adminPage` is the admin's. */
 const test = base.extend<{ adminPage: Page }>({
@@ -29,21 +27,10 @@ const test = base.extend<{ adminPage: Page }>({
   },
 });
 
-function createAttestation(organization: Organization, introduction = '') {
-  return organization.sendRequest('PUT', `/form-templates/${randomUUID()}`, {
-    title: 'Health attestation',
-    introduction,
-    fields: [
-      { key: 'name', label: 'Full name', type: 'text', required: true, prefill: 'name' },
-      { key: 'signature', label: 'Signature', type: 'signature', required: true },
-    ],
-  });
-}
-
 async function openAssignedForm(page: Page, introduction?: string) {
   const organization = await createOrganization();
   const member = await organization.addMember();
-  const template = await createAttestation(organization, introduction);
+  const template = await createAttestation(organization, { introduction });
   await organization.sendRequest('POST', '/requests', { templateId: template.id, memberIds: [member.id] });
   await openApp(page, member.account);
   await openTab(page, 'Inbox');
@@ -138,7 +125,7 @@ test('answers an upload request with a credential added for it', async ({ page }
 test('takes a hire from the invitation through a rejection to complete', async ({ page, adminPage }) => {
   const organization = await createOrganization();
   const hire = await createAccount();
-  await organization.sendRequest('PUT', `/onboarding-plans/${randomUUID()}`, {
+  await createPlan(organization, {
     name: 'New CRNA',
     requirementSetId: (await organization.createRequirementSet(['ACLS', 'BLS'])).id,
     templateIds: [(await createAttestation(organization)).id],
