@@ -113,6 +113,7 @@ paths:
   /organizations/{id}/onboardings: { $ref: 'onboarding.yaml#/paths/~1organizations~1{id}~1onboardings' }
   /onboardings: { $ref: 'onboarding.yaml#/paths/~1onboardings' }
   /onboardings/{id}: { $ref: 'onboarding.yaml#/paths/~1onboardings~1{id}' }
+  /onboardings/{id}/blocked-steps/{stepId}: { $ref: 'onboarding.yaml#/paths/~1onboardings~1{id}~1blocked-steps~1{stepId}' }
   /memberships: { $ref: 'organization.yaml#/paths/~1memberships' }
   /memberships/{id}: { $ref: 'organization.yaml#/paths/~1memberships~1{id}' }
   /memberships/{id}/accept: { $ref: 'organization.yaml#/paths/~1memberships~1{id}~1accept' }
