@@ -16,7 +16,7 @@ RETURNING id, member_id;
 SELECT archived, file_ids FROM credential_records WHERE id = $1 AND owner_id = $2 AND version_id = current_version_id;
 
 -- name: GetSentCredential :one
-SELECT id, title, review_state, reviewer_note FROM shared_credentials WHERE member_id = $1 AND id = $2;
+SELECT id, title, review_state, reviewer_note FROM reviewable_credentials WHERE member_id = $1 AND id = $2;
 
 -- name: GetMemberRequest :one
 SELECT * FROM member_request_records WHERE id = $1;
