@@ -22,6 +22,19 @@ paths:
                   items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
                   nextCursor: { type: string }
         default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
+  /open:
+    get:
+      operationId: showAppLinkPage
+      summary: The page behind the button of an email. It links to the app's screen at path.
+      tags: [raw]
+      security: []
+      parameters:
+        - { name: path, in: query, required: true, schema: { type: string, maxLength: 200, pattern: '^/[a-z0-9/-]+$' } }
+      responses:
+        '200':
+          description: A page with a capnora:// link.
+          content: { text/html: {} }
+        default: { $ref: 'common.yaml#/components/responses/ProblemReply' }
   /notifications/unread-count:
     get:
       operationId: countUnreadNotifications

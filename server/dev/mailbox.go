@@ -38,7 +38,7 @@ func mountMailbox(instance *localapp.Instance) {
 	instance.Router.Get("/dev/mail.json", httpserver.HandleErrors(func(w http.ResponseWriter, _ *http.Request) error {
 		w.Header().Set("Content-Type", "application/json")
 		return json.NewEncoder(w).Encode(lo.Map(instance.Mailbox.ListMessages(), func(message mail.Message, _ int) map[string]string {
-			return map[string]string{"to": message.To, "subject": message.Subject, "text": message.RenderText()}
+			return map[string]string{"to": message.To, "subject": message.Subject, "text": message.RenderText(), "html": lo.Must(message.RenderHTML())}
 		}))
 	}))
 }

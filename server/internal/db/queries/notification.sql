@@ -16,8 +16,8 @@ LEFT JOIN notification_settings n ON n.user_id = u.id
 WHERE u.id = ANY (@user_ids::uuid[]) AND u.deleted_at IS NULL;
 
 -- name: ListNotificationsForEmail :many
-SELECT n.kind, n.title, n.body, u.email
-FROM notifications n JOIN users u ON u.id = n.user_id
+SELECT n.kind, n.title, n.body, n.path, u.email, coalesce(o.name, '')::text AS organization_name
+FROM notifications n JOIN users u ON u.id = n.user_id LEFT JOIN organizations o ON o.id = n.organization_id
 WHERE n.id = ANY (@ids::uuid[]) AND u.deleted_at IS NULL
 ORDER BY n.sequence_number;
 

@@ -41,5 +41,5 @@ func loadRecipient(ctx context.Context, queries *db.Queries, userID uuid.UUID) (
 
 func selectChannels(recipient db.ListNotificationRecipientsRow, kind string) Channels {
 	canPush := recipient.PushEnabled && recipient.HasDevice
-	return Channels{Email: recipient.EmailEnabled || (kind == KindReminder && !canPush), Push: canPush}
+	return Channels{Email: recipient.EmailEnabled || kind == KindSecurity || (kind == KindReminder && !canPush), Push: canPush}
 }

@@ -11,8 +11,12 @@ import (
 	"capnora.app/server/internal/db"
 )
 
-// KindReminder is the kind of an expiry reminder, which is emailed whenever no phone can show it.
-const KindReminder = "reminder"
+const (
+	// KindReminder is the kind of an expiry reminder, which is emailed whenever no phone can show it.
+	KindReminder = "reminder"
+	// KindSecurity is always emailed, because whoever holds a session can turn the channels off.
+	KindSecurity = "security"
+)
 
 // Entry is one Inbox entry for one user.
 type Entry struct {

@@ -1,6 +1,7 @@
 package notification
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 
@@ -12,7 +13,11 @@ import (
 	"capnora.app/server/internal/platform/mail"
 )
 
-const emailFootnote = "Open the Capnora app for details. You can choose what we send you under Settings."
+const (
+	inboxPath        = "/inbox"
+	emailFootnote    = "You can choose what we send you in the app, under Settings."
+	securityFootnote = "We always email you about changes to how you sign in."
+)
 
 // deliveryOptions rank deliveries below other jobs, so that a morning's reminders cannot delay a sign-in code.
 var deliveryOptions = river.InsertOpts{Priority: 3}
@@ -29,21 +34,25 @@ func (h *handler) sendEmail(ctx context.Context, args sendEmailArgs) error {
 	if err != nil || len(rows) == 0 {
 		return err
 	}
-	return h.Mailer.Send(ctx, buildEmail(rows))
+	return h.Mailer.Send(ctx, h.buildEmail(rows))
 }
 
 // buildEmail takes at least one row, all of one user.
-func buildEmail(rows []db.ListNotificationsForEmailRow) mail.Message {
+func (h *handler) buildEmail(rows []db.ListNotificationsForEmailRow) mail.Message {
 	first := rows[0]
 	if len(rows) == 1 {
-		return mail.Message{To: first.Email, Subject: first.Title, Heading: first.Title, Paragraphs: []string{first.Body}, Footnote: emailFootnote}
+		return mail.Message{
+			To: first.Email, Subject: first.Title, Eyebrow: first.OrganizationName, Heading: first.Title, Paragraphs: []string{first.Body},
+			Action:   BuildEmailAction(h.Config, cmp.Or(first.Path, inboxPath)),
+			Footnote: lo.Ternary(first.Kind == KindSecurity, securityFootnote, emailFootnote),
+		}
 	}
 	subject := fmt.Sprintf("%d updates in your Capnora Inbox", len(rows))
 	if lo.EveryBy(rows, func(row db.ListNotificationsForEmailRow) bool { return row.Kind == KindReminder }) {
 		subject = fmt.Sprintf("%d credentials need renewing", len(rows))
 	}
 	return mail.Message{
-		To: first.Email, Subject: subject, Heading: subject, Footnote: emailFootnote,
+		To: first.Email, Subject: subject, Heading: subject, Action: BuildEmailAction(h.Config, inboxPath), Footnote: emailFootnote,
 		Rows: lo.Map(rows, func(row db.ListNotificationsForEmailRow, _ int) mail.Row {
 			return mail.Row{Title: row.Title, Detail: row.Body}
 		}),

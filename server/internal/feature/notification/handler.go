@@ -12,6 +12,7 @@ import (
 	"capnora.app/server/internal/db"
 	"capnora.app/server/internal/feature"
 	"capnora.app/server/internal/personaldata"
+	"capnora.app/server/internal/platform/httpserver"
 	"capnora.app/server/internal/platform/paging"
 )
 
@@ -23,6 +24,7 @@ type handler struct {
 func Register(registry *feature.Registry, dependencies feature.Dependencies) {
 	h := &handler{dependencies}
 	mountRoutes(registry.Router, h)
+	registry.Router.Get(appLinkPagePath, httpserver.HandleErrors(showAppLinkPage))
 	feature.AddJob(registry, h.sendEmail)
 	feature.AddJob(registry, h.sendPush)
 	registry.PersonalData.AddTables(

@@ -80,7 +80,7 @@ func createDigest(ctx context.Context, tx *db.Tx, organization db.Organization, 
 	err = notification.Create(ctx, tx, lo.Map(adminIDs, func(userID uuid.UUID, _ int) notification.Entry {
 		return notification.Entry{
 			UserID: userID, OrganizationID: &organization.ID, Kind: "reminder_digest", Title: "This week’s expirations",
-			Body: summarizeExpirations(organization, expirations), Path: "/organizations/" + organization.ID.String() + "/expirations", SkipEmail: true,
+			Body: summarizeExpirations(organization, expirations), Path: formatExpirationsPath(organization), SkipEmail: true,
 		}
 	})...)
 	if err != nil {
@@ -110,8 +110,13 @@ func (h *handler) sendDigest(ctx context.Context, args sendDigestArgs) error {
 			verb := lo.Ternary(item.Status == apitypes.CredentialStatusExpired, " expired ", " expires ")
 			return mail.Row{Title: markIfImported(item.MemberName, item), Detail: credential.FormatTitle(item.Title, item.State) + verb + item.ExpiresOn.FormatForDisplay()}
 		}),
+		Action:   notification.BuildEmailAction(h.Config, formatExpirationsPath(recipient.Organization)),
 		Footnote: "The full list is on your Capnora dashboard.",
 	})
+}
+
+func formatExpirationsPath(organization db.Organization) string {
+	return "/organizations/" + organization.ID.String() + "/expirations"
 }
 
 func listDigestExpirations(ctx context.Context, queries *db.Queries, organization db.Organization, now time.Time) ([]Expiration, error) {

@@ -4,6 +4,7 @@ package mail
 import (
 	"context"
 	_ "embed"
+	"encoding/base64"
 	"fmt"
 	"html/template"
 	"strings"
@@ -11,10 +12,14 @@ import (
 	"github.com/samber/lo"
 )
 
-//go:embed message.gohtml
-var layoutSource string
+var (
+	//go:embed message.gohtml
+	layoutSource string
+	//go:embed logo.png
+	logoPNG []byte
 
-var layout = template.Must(template.New("message").Parse(layoutSource))
+	layout = template.Must(template.New("message").Parse(layoutSource))
+)
 
 // Sender delivers a message or returns an error; the calling job retries.
 type Sender interface {
@@ -23,13 +28,16 @@ type Sender interface {
 
 // Message is the content of one email. Every field is plain text; empty fields are left out.
 type Message struct {
-	To         string
-	Subject    string
+	To      string
+	Subject string
+	// Eyebrow is a line above the heading, such as the name of an organization.
+	Eyebrow    string
 	Heading    string
 	Paragraphs []string
 	// Code is shown large, for the reader to type.
 	Code     string
 	Rows     []Row
+	Action   *Action
 	Footnote string
 }
 
@@ -39,17 +47,35 @@ type Row struct {
 	Detail string
 }
 
+// Action is the button of a message. Its URL is not sanitized, so it must hold no unvalidated input.
+type Action struct {
+	Label string
+	URL   template.URL
+}
+
 // RenderText returns the plain-text body.
 func (m Message) RenderText() string {
 	rows := lo.Map(m.Rows, func(row Row, _ int) string { return "- " + row.Title + ": " + row.Detail })
-	blocks := []string{m.Heading, strings.Join(m.Paragraphs, "\n\n"), m.Code, strings.Join(rows, "\n"), m.Footnote, "Capnora"}
+	var link string
+	if m.Action != nil {
+		link = m.Action.Label + ": " + string(m.Action.URL)
+	}
+	blocks := []string{m.Eyebrow, m.Heading, strings.Join(m.Paragraphs, "\n\n"), m.Code, strings.Join(rows, "\n"), link, m.Footnote, "Capnora"}
 	return strings.Join(lo.Compact(blocks), "\n\n") + "\n"
 }
 
-// RenderHTML returns the branded body.
+// RenderHTML returns the branded body as a self-contained page.
 func (m Message) RenderHTML() (string, error) {
+	return m.renderLayout(template.URL("data:image/png;base64," + base64.StdEncoding.EncodeToString(logoPNG)))
+}
+
+func (m Message) renderLayout(logoURL template.URL) (string, error) {
+	data := struct {
+		Message
+		LogoURL template.URL
+	}{m, logoURL}
 	var body strings.Builder
-	if err := layout.Execute(&body, m); err != nil {
+	if err := layout.Execute(&body, data); err != nil {
 		return "", fmt.Errorf("render mail layout: %w", err)
 	}
 	return body.String(), nil

@@ -1,6 +1,7 @@
 package mail
 
 import (
+	"bytes"
 	"context"
 	"fmt"
 
@@ -8,6 +9,9 @@ import (
 
 	"capnora.app/server/internal/platform/config"
 )
+
+// logoFileName is also the Content-ID of the logo, which is embedded because mail clients block data URLs and remote images.
+const logoFileName = "capnora.png"
 
 // SMTPSender delivers each message over its own SMTP connection.
 type SMTPSender struct {
@@ -31,7 +35,7 @@ func (s SMTPSender) Send(ctx context.Context, message Message) error {
 }
 
 func (s SMTPSender) buildMIMEMessage(message Message) (*gomail.Msg, error) {
-	html, err := message.RenderHTML()
+	html, err := message.renderLayout("cid:" + logoFileName)
 	if err != nil {
 		return nil, err
 	}
@@ -45,7 +49,7 @@ func (s SMTPSender) buildMIMEMessage(message Message) (*gomail.Msg, error) {
 	mimeMessage.Subject(message.Subject)
 	mimeMessage.SetBodyString(gomail.TypeTextPlain, message.RenderText())
 	mimeMessage.AddAlternativeString(gomail.TypeTextHTML, html)
-	return mimeMessage, nil
+	return mimeMessage, mimeMessage.EmbedReader(logoFileName, bytes.NewReader(logoPNG))
 }
 
 func (s SMTPSender) getClientOptions() []gomail.Option {

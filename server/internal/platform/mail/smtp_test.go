@@ -28,6 +28,15 @@ func TestSend_DeliversTextAndHTMLParts(t *testing.T) {
 	assert.Regexp(t, `(?s)text/plain.*123456.*text/html`, <-received)
 }
 
+func TestSend_EmbedsTheLogoThatTheHTMLRefersTo(t *testing.T) {
+	sender, received := startSMTPServer(t, "none")
+
+	require.NoError(t, sender.Send(t.Context(), mail.Message{To: "dana@example.com"}))
+
+	const softLineBreak = "=\r\n"
+	assert.Regexp(t, `(?is)"cid:capnora\.png".*Content-ID: <capnora\.png>`, strings.ReplaceAll(<-received, softLineBreak, ""))
+}
+
 func TestSend_KeepsALineBreakInTheSubjectFromAddingAHeader(t *testing.T) {
 	sender, received := startSMTPServer(t, "none")
 
