@@ -33,3 +33,12 @@ SELECT id FROM users WHERE deleted_at <= @deleted_before::timestamptz;
 
 -- name: PurgeUser :exec
 DELETE FROM users WHERE id = $1;
+
+-- name: CreateDeletionNotice :exec
+INSERT INTO deletion_notices (user_id, email) VALUES ($1, $2);
+
+-- name: GetDeletionNoticeEmail :one
+SELECT email FROM deletion_notices WHERE user_id = $1;
+
+-- name: DeleteDeletionNotice :exec
+DELETE FROM deletion_notices WHERE user_id = $1;

@@ -1,5 +1,5 @@
--- name: SetPasswordHash :exec
-UPDATE users SET password_hash = $2 WHERE id = $1;
+-- name: SetPasswordHash :one
+UPDATE users SET password_hash = $2 WHERE id = $1 RETURNING *;
 
 -- name: CreateSession :one
 INSERT INTO sessions (id, user_id, sign_in_method, device_name, refresh_token_hash, created_at, refreshed_at)
@@ -62,6 +62,9 @@ INSERT INTO auth_attempts (id, email, kind, occurred_at) VALUES ($1, $2, $3, $4)
 
 -- name: DeleteAttempt :exec
 DELETE FROM auth_attempts WHERE id = $1;
+
+-- name: DeleteAttemptsOfKind :exec
+DELETE FROM auth_attempts WHERE email = $1 AND kind = $2;
 
 -- name: DeleteAttemptsBefore :exec
 DELETE FROM auth_attempts WHERE occurred_at < $1;

@@ -30,14 +30,17 @@ WHERE organization_id = @organization_id AND status = @status AND role = coalesc
 ORDER BY lower(name), id LIMIT @row_limit::integer;
 
 -- name: ListUserMemberships :many
--- Active memberships, and the invitations to the user's address.
+-- Active memberships, and the invitations to the user's current or previous address.
 SELECT sqlc.embed(m), sqlc.embed(o),
        ARRAY(SELECT g.credential_id FROM credential_grants g WHERE g.member_id = m.id)::uuid[] AS credential_ids
 FROM memberships m JOIN organizations o ON o.id = m.organization_id
-WHERE (m.status = 'active' AND m.user_id = @user_id::uuid)
-   OR (m.status = 'invited' AND m.invite_email = (SELECT u.email FROM users u WHERE u.id = @user_id::uuid)
-       AND (m.user_id IS NULL OR m.user_id = @user_id::uuid))
+WHERE (m.status <> 'removed' AND m.user_id = @user_id::uuid)
+   OR (m.status = 'invited' AND m.user_id IS NULL AND m.invitee_id = @user_id::uuid)
+   OR (m.status = 'invited' AND m.user_id IS NULL AND m.invite_email = (SELECT u.email FROM users u WHERE u.id = @user_id::uuid))
 ORDER BY lower(o.name), m.id;
+
+-- name: SetInviteeByEmail :exec
+UPDATE memberships m SET invitee_id = u.id FROM users u WHERE u.id = @user_id AND m.status = 'invited' AND m.invite_email = u.email;
 
 -- name: CreateOwnerMembership :exec
 INSERT INTO memberships (id, organization_id, user_id, invite_email, role, status, is_owner, is_clinical, invited_at, joined_at)
@@ -123,5 +126,6 @@ SELECT * FROM member_records WHERE user_id = @user_id::uuid AND status = 'active
 
 -- name: ListRegisteredInvitees :many
 SELECT m.id, u.id AS user_id, o.name AS organization_name
-FROM memberships m JOIN users u ON u.email = m.invite_email JOIN organizations o ON o.id = m.organization_id
+FROM memberships m JOIN organizations o ON o.id = m.organization_id
+JOIN users u ON u.id = coalesce(m.user_id, (SELECT holder.id FROM users holder WHERE holder.email = m.invite_email), m.invitee_id)
 WHERE m.id = ANY (@ids::uuid[]);

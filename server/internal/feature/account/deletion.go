@@ -2,12 +2,14 @@ package account
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
 	"capnora.app/server/internal/audit"
 	"capnora.app/server/internal/authorization"
 	"capnora.app/server/internal/db"
+	"capnora.app/server/internal/platform/problem"
 )
 
 // purgeDelay gives admins a pay period to export payroll, which loses the name at the purge.
@@ -30,6 +32,10 @@ func (h *handler) DeleteCurrentUser(ctx context.Context, request DeleteCurrentUs
 		if err != nil {
 			return err
 		}
+		// A parallel request deleted the account while this one waited for the lock.
+		if user.DeletedAt != nil {
+			return problem.ErrUnauthenticated
+		}
 		for _, runHook := range h.personalData.DeletionHooks {
 			if err := runHook(ctx, tx, user); err != nil {
 				return err
@@ -38,20 +44,25 @@ func (h *handler) DeleteCurrentUser(ctx context.Context, request DeleteCurrentUs
 		if err := tx.MarkUserDeleted(ctx, db.MarkUserDeletedParams{ID: user.ID, Now: tx.Now}); err != nil {
 			return err
 		}
+		if err := enqueueDeletionNotice(ctx, tx, user); err != nil {
+			return err
+		}
 		return audit.RecordOwnAction(ctx, tx, user.ID, "account.deleted", user.ID)
 	})
 }
 
 // purgeAccounts relies on foreign keys to remove each user's rows, and on their triggers to release the files.
+// A failure for one user does not delay the others.
 func (h *handler) purgeAccounts(ctx context.Context, _ purgeAccountsArgs) error {
 	userIDs, err := h.Database.ListUsersDeletedBefore(ctx, h.Clock.Now().Add(-purgeDelay))
 	if err != nil {
 		return err
 	}
+	var purgeErr error
 	for _, userID := range userIDs {
 		if err := h.Database.PurgeUser(ctx, userID); err != nil {
-			return fmt.Errorf("purge user %s: %w", userID, err)
+			purgeErr = errors.Join(purgeErr, fmt.Errorf("purge user %s: %w", userID, err))
 		}
 	}
-	return h.Files.DiscardUnreferenced(ctx)
+	return errors.Join(purgeErr, h.Files.DiscardUnreferenced(ctx))
 }

@@ -7,6 +7,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"capnora.app/server/internal/db"
 	"capnora.app/server/internal/platform/problem"
@@ -73,6 +74,26 @@ func TestDelete_RevokesLinksAtOnce(t *testing.T) {
 	deleteAccount(user).RequireSuccess()
 
 	assert.Contains(t, string(server.NewClient("").Get(pagePath).Body), "no longer available")
+}
+
+func TestDelete_SendsOneConfirmationForParallelRequests(t *testing.T) {
+	server, user := startWithUser(t)
+
+	servertest.CountStatuses(2, func() servertest.Response { return deleteAccount(user) })
+	server.RunJobs()
+
+	messages := server.Mailbox.ListMessages()
+	require.Len(t, messages, 1)
+	assert.Equal(t, user.User.Email, messages[0].To)
+}
+
+func TestDelete_KeepsNoAddressAfterTheConfirmation(t *testing.T) {
+	server, user := startWithUser(t)
+
+	deleteAccount(user).RequireSuccess()
+	server.RunJobs()
+
+	assert.NotContains(t, server.DumpTable("users")+server.DumpTable("deletion_notices"), user.User.Email)
 }
 
 func TestDelete_ChangesNothingWhenAHookVetoes(t *testing.T) {

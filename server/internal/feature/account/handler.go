@@ -34,11 +34,13 @@ func Register(registry *feature.Registry, dependencies feature.Dependencies, ver
 	}
 	mountRoutes(registry.Router, h)
 	registry.Router.Get("/me/export", httpserver.HandleErrors(h.downloadExport))
+	feature.AddJob(registry, h.sendDeletionNotice)
 	feature.AddPeriodicJob(registry, time.Hour, h.purgeAccounts)
 	registry.PersonalData.AddTables(
 		personaldata.Table{Name: "users", ExportCondition: "id = $1", OmittedColumns: []string{"password_hash"}},
 		personaldata.Table{Name: "audit_events", ExportCondition: "subject_id = $1"},
 		personaldata.Table{Name: "overwritten_records", ExportCondition: "owner_id = $1"},
+		personaldata.Table{Name: "deletion_notices", ExportException: "Has a row only after the account is deleted."},
 		personaldata.Table{Name: "tombstones", ExportException: "Holds only the ids of deleted records."},
 	)
 }

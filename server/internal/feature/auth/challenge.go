@@ -62,7 +62,7 @@ func (h *handler) VerifyCode(ctx context.Context, request VerifyCodeRequestObjec
 	var result firstStepResult
 	answer := codeAnswer{purpose: purposeSignIn, challengeID: request.Body.ChallengeID, code: request.Body.Code}
 	err := h.consumeCode(ctx, answer, func(tx *db.Tx, challenge db.CodeChallenge) error {
-		user, err := findOrCreateUser(ctx, tx, challenge)
+		user, err := lockOrCreateUser(ctx, tx, challenge)
 		if err != nil {
 			return err
 		}
@@ -133,11 +133,14 @@ func (h *handler) hashCode(challengeID uuid.UUID, code string) []byte {
 	return secret.ComputeMAC(h.Config.SigningKey, "code", challengeID.String(), code)
 }
 
-// findOrCreateUser leaves an existing account unchanged: a sign-up for its address is only a sign-in.
-func findOrCreateUser(ctx context.Context, tx *db.Tx, challenge db.CodeChallenge) (db.User, error) {
+// lockOrCreateUser leaves an existing account unchanged: a sign-up for its address is only a sign-in.
+func lockOrCreateUser(ctx context.Context, tx *db.Tx, challenge db.CodeChallenge) (db.User, error) {
 	user, err := tx.GetUserByEmail(ctx, challenge.Email)
+	if err == nil {
+		return tx.GetUserForUpdate(ctx, user.ID)
+	}
 	if !db.IsNoRows(err) {
-		return user, err
+		return db.User{}, err
 	}
 	if challenge.AccountType == nil {
 		return db.User{}, errCodeExpired

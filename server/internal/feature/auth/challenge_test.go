@@ -134,34 +134,34 @@ func TestVerifyCode_GivesParallelGuessesFiveAttempts(t *testing.T) {
 	assert.Equal(t, map[int]int{http.StatusUnprocessableEntity: 5, http.StatusTooManyRequests: 15}, actual)
 }
 
-func TestVerifyCode_RefusesTheRightCodeAfterFiveMisses(t *testing.T) {
+func TestVerifyCode_RefusesTheRightCodeAfterFiveFailures(t *testing.T) {
 	issued := requestCode(startWithAccount(t))
 	issued.submitWrongCodes(5)
 
 	issued.submitCode().AssertProblem(http.StatusTooManyRequests, "code_locked")
 }
 
-func startWithTenMisses(t *testing.T) *servertest.Server {
+func startWithTenWrongCodes(t *testing.T) *servertest.Server {
 	server := startWithAccount(t)
 	requestCode(server).submitWrongCodes(5)
 	requestCode(server).submitWrongCodes(5)
 	return server
 }
 
-func TestVerifyCode_PausesAfterTenMissesInAnHour(t *testing.T) {
-	server := startWithTenMisses(t)
+func TestVerifyCode_PausesAfterTenFailuresInAnHour(t *testing.T) {
+	server := startWithTenWrongCodes(t)
 	server.Clock.Advance(59 * time.Minute)
 
 	requestCode(server).submitCode().AssertProblem(http.StatusTooManyRequests, "too_many_attempts")
 }
 
 func TestVerifyCode_ResumesAnHourAfterThePause(t *testing.T) {
-	server := startWithTenMisses(t)
+	server := startWithTenWrongCodes(t)
 	server.Clock.Advance(time.Hour)
 
 	assert.Equal(t, http.StatusOK, requestCode(server).submitCode().Status)
 }
 
 func TestLogIn_WorksWhileCodeSignInIsPaused(t *testing.T) {
-	assert.Equal(t, http.StatusOK, logIn(startWithTenMisses(t), password).Status)
+	assert.Equal(t, http.StatusOK, logIn(startWithTenWrongCodes(t), password).Status)
 }

@@ -7,12 +7,17 @@ import (
 	"math/big"
 
 	"github.com/google/uuid"
+	"github.com/samber/lo"
 
 	"capnora.app/server/internal/db"
 	"capnora.app/server/internal/platform/mail"
 )
 
-const unrequestedFootnote = "If you didn’t ask for this, you can ignore this email."
+const (
+	unrequestedFootnote = "If you didn’t ask for this, you can ignore this email."
+	// Only a signed-in device can request an identity code.
+	unrequestedIdentityFootnote = "If you didn’t ask for this, someone else is signed in to your account. Change your password in Settings to sign them out."
+)
 
 var codeInstructions = map[string]string{
 	purposeSignIn:      "Enter this code in the Capnora app.",
@@ -63,7 +68,8 @@ func buildCodeMessage(challenge db.CodeChallenge, code string, isRepeatedSignUp 
 		paragraphs = append(paragraphs, "You already have an account, so this code signs you in to it. Your password hasn’t changed.")
 	}
 	return mail.Message{
-		To: challenge.Email, Subject: "Your Capnora code", Heading: "Here’s your code", Paragraphs: paragraphs, Code: code, Footnote: unrequestedFootnote,
+		To: challenge.Email, Subject: "Your Capnora code", Heading: "Here’s your code", Paragraphs: paragraphs, Code: code,
+		Footnote: "Never share this code. " + lo.Ternary(challenge.Purpose == purposeIdentity, unrequestedIdentityFootnote, unrequestedFootnote),
 	}
 }
 

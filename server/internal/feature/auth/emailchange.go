@@ -9,6 +9,7 @@ import (
 	"capnora.app/server/internal/authorization"
 	"capnora.app/server/internal/db"
 	"capnora.app/server/internal/feature/account"
+	"capnora.app/server/internal/feature/organization"
 	"capnora.app/server/internal/platform/mail"
 	"capnora.app/server/internal/platform/problem"
 )
@@ -47,6 +48,9 @@ func (h *handler) ConfirmEmailChange(ctx context.Context, request ConfirmEmailCh
 func changeEmail(ctx context.Context, tx *db.Tx, userID uuid.UUID, newEmail string) (db.User, error) {
 	changeID := uuid.New()
 	if err := tx.CreateEmailChange(ctx, db.CreateEmailChangeParams{ID: changeID, UserID: userID, NewEmail: newEmail, Now: tx.Now}); err != nil {
+		return db.User{}, err
+	}
+	if err := organization.RetainInvitations(ctx, tx, userID); err != nil {
 		return db.User{}, err
 	}
 	user, err := tx.SetEmailIfUnregistered(ctx, db.SetEmailIfUnregisteredParams{ID: userID, Email: newEmail})

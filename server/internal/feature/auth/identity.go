@@ -34,10 +34,21 @@ func (h *handler) verifyIdentity(ctx context.Context, proof account.IdentityProo
 		return h.verifyOwnPassword(ctx, *proof.Password, "password")
 	case proof.ChallengeID != nil && proof.Code != nil:
 		answer := codeAnswer{purpose: purposeIdentity, userID: authorization.GetUserID(ctx), challengeID: *proof.ChallengeID, code: *proof.Code}
-		return h.consumeCode(ctx, answer, func(*db.Tx, db.CodeChallenge) error { return nil })
+		return h.verifyIdentityCode(ctx, answer)
 	default:
 		return errProofRequired
 	}
+}
+
+// verifyIdentityCode refuses a code that was sent to an address that the account no longer has.
+func (h *handler) verifyIdentityCode(ctx context.Context, answer codeAnswer) error {
+	return h.consumeCode(ctx, answer, func(tx *db.Tx, challenge db.CodeChallenge) error {
+		user, err := tx.GetUser(ctx, answer.userID)
+		if err == nil && user.Email != challenge.Email {
+			return errCodeExpired
+		}
+		return err
+	})
 }
 
 // verifyOwnPassword reports a wrong password on field. A 401 would make the app refresh its session.

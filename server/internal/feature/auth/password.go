@@ -10,7 +10,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/samber/lo"
 
-	"capnora.app/server/internal/audit"
 	"capnora.app/server/internal/authorization"
 	"capnora.app/server/internal/db"
 	"capnora.app/server/internal/feature/account"
@@ -25,6 +24,11 @@ const (
 )
 
 var errWrongPassword = problem.New(http.StatusUnauthorized, "wrong_credentials", "That email and password don’t match.")
+
+var passwordChangedEvent = account.SecurityEvent{
+	AuditAction: "password.changed", Path: "/settings", Title: "You have a new password",
+	Body: "Your other devices were signed out. If this wasn’t you, choose “I forgot my password” when you sign in.",
+}
 
 // getDummyHash is compared when there is no password, so that a refusal always takes as long.
 var getDummyHash = sync.OnceValue(func() []byte {
@@ -56,39 +60,52 @@ func (h *handler) LogIn(ctx context.Context, request LogInRequestObject) (LogInR
 }
 
 func (h *handler) SetPassword(ctx context.Context, request SetPasswordRequestObject) (SetPasswordResponseObject, error) {
-	user, err := h.Database.GetUser(ctx, authorization.GetUserID(ctx))
+	// Validation comes first, so that a refused newPassword does not use up an emailed code.
+	passwordHash, err := secret.HashPassword(request.Body.NewPassword, "newPassword", minPasswordLength)
 	if err != nil {
 		return nil, err
 	}
-	currentSession, err := h.Database.GetSession(ctx, authorization.GetPrincipal(ctx).SessionID)
-	if err != nil {
-		return nil, err
-	}
-	if err := h.authorizePasswordChange(ctx, currentSession, *request.Body); err != nil {
-		return nil, err
-	}
-	if user.PasswordHash, err = secret.HashPassword(request.Body.NewPassword, "newPassword", minPasswordLength); err != nil {
+	if err := h.authorizePasswordChange(ctx, *request.Body); err != nil {
 		return nil, err
 	}
 	var session Session
 	err = h.Database.Transact(ctx, func(tx *db.Tx) error {
-		if err := tx.SetPasswordHash(ctx, db.SetPasswordHashParams{ID: user.ID, PasswordHash: user.PasswordHash}); err != nil {
-			return err
-		}
-		if err := tx.DeleteUserSessions(ctx, user.ID); err != nil {
-			return err
-		}
-		if session, err = h.startSession(ctx, tx, user, signInByPassword, currentSession.DeviceName); err != nil {
-			return err
-		}
-		return audit.RecordOwnAction(ctx, tx, user.ID, "password.changed", user.ID)
+		session, err = h.replacePassword(ctx, tx, passwordHash)
+		return err
 	})
 	return SetPassword200JSONResponse(session), err
 }
 
-func (h *handler) authorizePasswordChange(ctx context.Context, session db.Session, body SetPasswordJSONRequestBody) error {
+// replacePassword ends every session of the caller and returns a new one for the same device.
+func (h *handler) replacePassword(ctx context.Context, tx *db.Tx, passwordHash []byte) (Session, error) {
+	user, err := tx.SetPasswordHash(ctx, db.SetPasswordHashParams{ID: authorization.GetUserID(ctx), PasswordHash: passwordHash})
+	if err != nil {
+		return Session{}, err
+	}
+	// The update locked the user. A change that committed before it has ended the caller's session, and must not be overwritten.
+	currentSession, err := getCurrentSession(ctx, tx.Queries)
+	if err != nil {
+		return Session{}, err
+	}
+	if err := tx.DeleteUserSessions(ctx, user.ID); err != nil {
+		return Session{}, err
+	}
+	if err := tx.DeleteAttemptsOfKind(ctx, db.DeleteAttemptsOfKindParams{Email: user.Email, Kind: passwordFailureThrottle.kind}); err != nil {
+		return Session{}, err
+	}
+	if err := account.RecordSecurityEvent(ctx, tx, user.ID, passwordChangedEvent); err != nil {
+		return Session{}, err
+	}
+	return h.startSession(ctx, tx, user, signInByPassword, currentSession.DeviceName)
+}
+
+func (h *handler) authorizePasswordChange(ctx context.Context, body SetPasswordJSONRequestBody) error {
 	if body.CurrentPassword != nil {
 		return h.verifyOwnPassword(ctx, *body.CurrentPassword, "currentPassword")
+	}
+	session, err := getCurrentSession(ctx, h.Database.Queries)
+	if err != nil {
+		return err
 	}
 	if body.Code == nil && session.SignInMethod == signInByCode && h.Clock.Now().Sub(session.CreatedAt) <= passwordResetWindow {
 		return nil

@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -55,6 +56,44 @@ func TestSetPassword_ReplacesAForgottenPasswordAfterACodeSignIn(t *testing.T) {
 	user.Put("/me/password", servertest.Object{"newPassword": "a new password"}).RequireSuccess()
 
 	assert.Equal(t, http.StatusOK, logIn(server, "a new password").Status)
+}
+
+func TestSetPassword_NeedsProofFifteenMinutesAfterACodeSignIn(t *testing.T) {
+	server := startWithAccount(t)
+	session := servertest.Decode[auth.Session](requestCode(server).submitCode())
+	server.Clock.Advance(15*time.Minute + time.Second)
+	user := useSession(server, refreshSession(server, session))
+
+	user.Put("/me/password", servertest.Object{"newPassword": "a new password"}).AssertProblem(http.StatusForbidden, "reauthentication_required")
+}
+
+func TestSetPassword_EndsThePauseAfterWrongPasswords(t *testing.T) {
+	server := startWithAccount(t)
+	servertest.CountStatuses(10, func() servertest.Response { return logIn(server, "wrong password") })
+
+	useSession(server, requestCode(server).submitCode()).Put("/me/password", servertest.Object{"newPassword": "a new password"}).RequireSuccess()
+
+	assert.Equal(t, http.StatusOK, logIn(server, "a new password").Status)
+}
+
+func TestSetPassword_AppliesOneOfParallelChanges(t *testing.T) {
+	user := servertest.Start(t).CreateUserWith(servertest.Profile{Password: password})
+
+	actual := servertest.CountStatuses(3, func() servertest.Response {
+		return user.Put("/me/password", servertest.Object{"newPassword": "a new password", "currentPassword": password})
+	})
+
+	assert.Equal(t, 1, actual[http.StatusOK])
+}
+
+func TestSetPassword_EmailsTheOwner(t *testing.T) {
+	server := servertest.Start(t)
+	user := server.CreateUserWith(servertest.Profile{Password: password})
+
+	user.Put("/me/password", servertest.Object{"newPassword": "a new password", "currentPassword": password}).RequireSuccess()
+	server.RunJobs()
+
+	assert.Equal(t, "You have a new password", server.Mailbox.ListMessages()[0].Subject)
 }
 
 func TestSetPassword_NeedsTheCurrentPasswordInAPasswordSession(t *testing.T) {

@@ -21,6 +21,7 @@ type firstStepResult struct {
 	challenge *TwoStepChallenge
 }
 
+// completeFirstStep needs the row of user locked, so that turning on two-step sign-in cannot overlook the new session.
 func (h *handler) completeFirstStep(ctx context.Context, tx *db.Tx, user db.User, signInMethod string, deviceName *string) (firstStepResult, error) {
 	needsSecondStep, err := tx.IsTwoStepEnabled(ctx, user.ID)
 	if err != nil {

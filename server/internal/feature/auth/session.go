@@ -55,6 +55,14 @@ func (h *handler) LogOut(ctx context.Context, _ LogOutRequestObject) (LogOutResp
 	return LogOut204Response{}, h.Database.DeleteSession(ctx, authorization.GetPrincipal(ctx).SessionID)
 }
 
+func getCurrentSession(ctx context.Context, queries *db.Queries) (db.Session, error) {
+	session, err := queries.GetSession(ctx, authorization.GetPrincipal(ctx).SessionID)
+	if db.IsNoRows(err) {
+		return db.Session{}, problem.ErrUnauthenticated
+	}
+	return session, err
+}
+
 func (h *handler) startSession(ctx context.Context, tx *db.Tx, user db.User, signInMethod string, deviceName *string) (Session, error) {
 	refreshToken := secret.GenerateToken()
 	row, err := tx.CreateSession(ctx, db.CreateSessionParams{

@@ -64,7 +64,10 @@ func (h *handler) EnableTwoStep(ctx context.Context, request EnableTwoStepReques
 		if err := tx.EnableAuthenticator(ctx, db.EnableAuthenticatorParams{UserID: principal.UserID, EnabledAt: &tx.Now}); err != nil {
 			return err
 		}
-		// Every remaining session has then passed the second step.
+		// The lock waits for a sign-in in progress, so that no session without the second step remains.
+		if _, err := tx.GetUserForUpdate(ctx, principal.UserID); err != nil {
+			return err
+		}
 		if err := tx.DeleteOtherSessions(ctx, db.DeleteOtherSessionsParams{UserID: principal.UserID, KeptSessionID: principal.SessionID}); err != nil {
 			return err
 		}
@@ -79,7 +82,7 @@ func (h *handler) DisableTwoStep(ctx context.Context, request DisableTwoStepRequ
 		if err := tx.DeleteAuthenticator(ctx, userID); err != nil {
 			return err
 		}
-		return recordEvent(ctx, tx, userID, disabledEvent)
+		return account.RecordSecurityEvent(ctx, tx, userID, disabledEvent)
 	})
 }
 
@@ -91,11 +94,11 @@ func (h *handler) ReplaceRecoveryCodes(ctx context.Context, request ReplaceRecov
 	return ReplaceRecoveryCodes200JSONResponse{Codes: codes}, err
 }
 
-func (h *handler) saveRecoveryCodes(ctx context.Context, tx *db.Tx, codes []string, event securityEvent) error {
+func (h *handler) saveRecoveryCodes(ctx context.Context, tx *db.Tx, codes []string, event account.SecurityEvent) error {
 	userID := authorization.GetUserID(ctx)
 	hashes := lo.Map(codes, func(code string, _ int) string { return hashRecoveryCode(h.Config.StorageKey, userID, code) })
 	if err := tx.SetRecoveryCodeHashes(ctx, db.SetRecoveryCodeHashesParams{UserID: userID, RecoveryCodeHashes: hashes}); err != nil {
 		return err
 	}
-	return recordEvent(ctx, tx, userID, event)
+	return account.RecordSecurityEvent(ctx, tx, userID, event)
 }

@@ -12,6 +12,7 @@ import (
 	"capnora.app/server/internal/audit"
 	"capnora.app/server/internal/db"
 	"capnora.app/server/internal/feature"
+	"capnora.app/server/internal/feature/account"
 	"capnora.app/server/internal/platform/problem"
 	"capnora.app/server/internal/platform/secret"
 )
@@ -23,7 +24,7 @@ const (
 
 var (
 	errWrongCode      = problem.New(http.StatusUnprocessableEntity, "wrong_code", "That code isn’t right, or it’s been used already. Try the next one.")
-	errLocked         = problem.New(http.StatusTooManyRequests, "too_many_attempts", "Too many wrong codes. Try again in an hour.")
+	errLocked         = problem.New(http.StatusTooManyRequests, "too_many_attempts", "Too many wrong codes. Try again in an hour, or use a recovery code.")
 	errNotEnabled     = problem.New(http.StatusConflict, "two_step_off", "Two-step sign-in is off for this account. Go back and start again.")
 	errAlreadyEnabled = problem.New(http.StatusConflict, "two_step_on", "Two-step sign-in is already on.")
 )
@@ -60,11 +61,11 @@ func (h *handler) consumeCode(ctx context.Context, answer codeAnswer, onVerified
 		case err != nil:
 			return err
 		case isLocked(authenticator, tx.Now):
-			return recordEvent(ctx, tx, answer.userID, lockedEvent)
+			return account.RecordSecurityEvent(ctx, tx, answer.userID, lockedEvent)
 		case !isCorrect:
 			return audit.RecordOwnAction(ctx, tx, answer.userID, "two_step.failed", answer.userID)
 		case len(authenticator.RecoveryCodeHashes) < previousCodeCount:
-			if err := recordEvent(ctx, tx, answer.userID, recoveryCodeUsedEvent); err != nil {
+			if err := account.RecordSecurityEvent(ctx, tx, answer.userID, recoveryCodeUsedEvent); err != nil {
 				return err
 			}
 		}
@@ -87,13 +88,12 @@ func lockAuthenticator(ctx context.Context, tx *db.Tx, answer codeAnswer) (db.Au
 		return db.Authenticator{}, errAlreadyEnabled
 	case !isEnabled && !answer.isSetup:
 		return db.Authenticator{}, errNotEnabled
-	case isLocked(authenticator, tx.Now):
-		return db.Authenticator{}, errLocked
 	}
 	return authenticator, nil
 }
 
 // applyAttempt changes authenticator to its state after an attempt with code.
+// A recovery code is too long to guess, so it ends a lockout. Otherwise whoever knows the password could keep the owner out.
 func (h *handler) applyAttempt(authenticator *db.Authenticator, code string, now time.Time) (isCorrect bool, err error) {
 	totpSecret, err := secret.Decrypt(h.Config.StorageKey, authenticator.UserID.String(), authenticator.EncryptedSecret)
 	if err != nil {
@@ -102,10 +102,12 @@ func (h *handler) applyAttempt(authenticator *db.Authenticator, code string, now
 	step, isAuthenticatorCode := findTimeStep(totpSecret, code, now, authenticator.LastUsedStep)
 	recoveryIndex := slices.Index(authenticator.RecoveryCodeHashes, hashRecoveryCode(h.Config.StorageKey, authenticator.UserID, code))
 	switch {
-	case isAuthenticatorCode:
-		authenticator.LastUsedStep = step
 	case recoveryIndex >= 0:
 		authenticator.RecoveryCodeHashes = slices.Delete(authenticator.RecoveryCodeHashes, recoveryIndex, recoveryIndex+1)
+	case isLocked(*authenticator, now):
+		return false, errLocked
+	case isAuthenticatorCode:
+		authenticator.LastUsedStep = step
 	default:
 		authenticator.FailureCount++
 		if authenticator.FailureCount%maxFailureCount == 0 {
@@ -113,7 +115,7 @@ func (h *handler) applyAttempt(authenticator *db.Authenticator, code string, now
 		}
 		return false, nil
 	}
-	authenticator.FailureCount = 0
+	authenticator.FailureCount, authenticator.LockedUntil = 0, nil
 	return true, nil
 }
 
