@@ -4,6 +4,7 @@ import { formatDataUri } from '@/utils/dataUri';
 import { buildFileName } from '@/utils/fileNames';
 
 import type { Authorize } from './authorization';
+import { CompletenessCheck } from './completeness';
 import { HttpError } from './errors';
 import { type RequestHeaders, runWithTimeout } from './transport';
 
@@ -37,6 +38,8 @@ export function createTransfers({ apiUrl, fetch, files }: Services, authorize: A
   async function startDownload(path: string, headers: RequestHeaders, signal: AbortSignal): Promise<Response> {
     const response = await fetch(apiUrl + path, { method: 'GET', headers, signal });
     if (!response.ok) throw new HttpError(response.status, await response.text());
+    // A captive portal answers 200 with its own page.
+    if (getMimeType(response) === 'text/html') throw new Error('download has Content-Type text/html');
     return response;
   }
 
@@ -52,15 +55,11 @@ export function createTransfers({ apiUrl, fetch, files }: Services, authorize: A
   const downloadImageBytes: Transfers['downloadImageBytes'] = (path) =>
     runTransfer(undefined, async (headers, signal) => {
       const response = await startDownload(path, headers, signal);
-      const mimeType = response.headers.get('Content-Type') ?? '';
-      // A captive portal answers 200 with its own page.
-      if (!mimeType.startsWith('image/')) throw new Error(`Content-Type ${mimeType} is not an image`);
       const content = new Uint8Array(await response.arrayBuffer());
-      // On Android, expo/fetch resolves to a truncated body when the connection fails.
-      const expectedBytes = Number(response.headers.get('Content-Length'));
-      if (content.length < expectedBytes)
-        throw new Error(`body has ${content.length} bytes, expected ${expectedBytes}`);
-      return { mimeType, content };
+      const completeness = new CompletenessCheck(response.headers);
+      completeness.addChunk(content);
+      completeness.assertComplete();
+      return { mimeType: getMimeType(response), content };
     });
 
   return {
@@ -87,19 +86,20 @@ export function createTransfers({ apiUrl, fetch, files }: Services, authorize: A
       runTransfer(options.signal, async (headers, signal, resetTimeout) => {
         const response = await startDownload(path, { ...options.headers, ...headers }, signal);
         if (!response.body) throw new Error('download response has no body');
-        const mimeType = response.headers.get('Content-Type')?.split(';')[0] ?? '';
+        const mimeType = getMimeType(response);
         const writer = files.createTemporaryFile(buildFileName(options.name, mimeType), mimeType);
         const reader = response.body.getReader();
-        let receivedBytes = 0;
+        const completeness = new CompletenessCheck(response.headers);
         try {
           for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
             resetTimeout();
             writer.write(chunk.value);
-            receivedBytes += chunk.value.length;
-            options.onProgress?.(receivedBytes);
+            completeness.addChunk(chunk.value);
+            options.onProgress?.(completeness.receivedBytes);
           }
+          completeness.assertComplete();
         } catch (error) {
-          writer.close();
+          files.deleteFile(writer.close());
           throw error;
         }
         return writer.close();
@@ -110,4 +110,8 @@ export function createTransfers({ apiUrl, fetch, files }: Services, authorize: A
       return formatDataUri(mimeType, content);
     },
   };
+}
+
+function getMimeType(response: Response): string {
+  return response.headers.get('Content-Type')?.split(';')[0] ?? '';
 }

@@ -1,5 +1,6 @@
-import { buildFileResponse } from '../../factories';
 import type { InMemoryServer } from '../InMemoryServer';
+
+export const EMPTY_ZIP = Uint8Array.of(0x50, 0x4b, 0x05, 0x06, ...new Uint8Array(18));
 
 export function addRoutes(server: InMemoryServer) {
   let requestedEmail = '';
@@ -14,5 +15,5 @@ export function addRoutes(server: InMemoryServer) {
   server.setRoute('get', '/me/sessions', () => ({ items: server.listRecords('/me/sessions') }));
   server.setRoute('delete', '/me/sessions/{id}', ({ params }) => void server.getCollection('/me/sessions').delete(params.id));
   server.setRoute('get', '/me/export/summary', () => ({ fileCount: 2, fileSizeBytes: 4096 }));
-  server.setRoute('get', '/me/export', () => buildFileResponse('application/zip'));
+  server.setRoute('get', '/me/export', () => new Response(EMPTY_ZIP, { headers: { 'Content-Type': 'application/zip' } }));
 }
