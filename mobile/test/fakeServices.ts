@@ -14,6 +14,7 @@ export function createFakeServices(server: InMemoryServer) {
   return {
     apiUrl: 'https://capnora.example',
     appearance: { setColorScheme: jest.fn() },
+    appVersion: '1.0.0',
     blobStore: createInMemoryBlobStore(),
     cipher: fakeCipher,
     clock: { getCurrentTime: jest.fn(() => new Date(NOW)) },
@@ -27,6 +28,7 @@ export function createFakeServices(server: InMemoryServer) {
     filePicker: {
       requestCameraPermission: jest.fn().mockResolvedValue(true),
       takePhoto: jest.fn().mockResolvedValue([]),
+      recoverPhoto: jest.fn(),
       pickPhotos: jest.fn().mockResolvedValue([]),
       pickFiles: jest.fn().mockResolvedValue([]),
     },

@@ -39,7 +39,7 @@ export function createRuntime(services: Services): Runtime {
 /** Restores the session and follows the app's lifecycle. Returns the function that stops doing so. */
 export function startRuntime(runtime: Runtime): () => void {
   const { services, sessionStore, queryClient, connectivity, resumeListeners } = runtime;
-  services.files.deleteTemporaryFiles();
+  services.files.deleteTemporaryFiles({ keepsRecoverablePhoto: true });
   void sessionStore.getState().synchronizeStorage();
 
   const appStateSubscription = AppState.addEventListener('change', (appState) => {

@@ -4,8 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { useServices } from '@/contexts/RuntimeContext';
+import { usePhotoRecovery } from '@/features/documents/hooks/usePhotoRecovery';
 import { useUnreadCount } from '@/features/inbox/hooks/useNotifications';
-import { useExternalLinks } from '@/features/inbox/hooks/useOpenNotification';
+import { useExternalLinks } from '@/features/inbox/hooks/useExternalLinks';
 import { PendingWorkspace } from '@/features/workspace/components/PendingWorkspace';
 import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
 import { spacing } from '@/theme/metrics';
@@ -29,6 +30,7 @@ export function TabNavigator(): ReactNode {
   const { kind, organization, isResolved } = useWorkspace();
   const unreadCount = useUnreadCount();
   useExternalLinks();
+  usePhotoRecovery();
   if (!isResolved) return <PendingWorkspace />;
 
   return (

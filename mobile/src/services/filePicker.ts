@@ -2,18 +2,21 @@ import { format } from 'date-fns/format';
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
-  type ImagePickerAsset,
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
+import { endCameraSession, findCapturedPhoto, hasOpenCameraSession, runCameraSession } from './cameraSession';
 import type { LocalFile } from './files';
 
 /** Each picker resolves to an empty list when the user cancels. */
 export interface FilePicker {
   requestCameraPermission: () => Promise<boolean>;
   takePhoto: () => Promise<LocalFile[]>;
+  /** Resolves, once, to the photo of a `takePhoto` call during which Android ended the app. */
+  recoverPhoto: () => Promise<LocalFile | undefined>;
   pickPhotos: () => Promise<LocalFile[]>;
   pickFiles: (mimeTypes: string[]) => Promise<LocalFile[]>;
 }
@@ -25,8 +28,17 @@ export const nativeFilePicker: FilePicker = {
   requestCameraPermission: async () => (await requestCameraPermissionsAsync()).granted,
 
   async takePhoto() {
-    const { assets } = await launchCameraAsync({ mediaTypes: 'images' });
-    return Promise.all((assets ?? []).map(compressPhoto));
+    const { assets } = await runCameraSession(() => launchCameraAsync({ mediaTypes: 'images' }));
+    return Promise.all((assets ?? []).map(({ uri }) => compressPhoto(uri)));
+  },
+
+  async recoverPhoto() {
+    if (!hasOpenCameraSession()) return undefined;
+    // The library has a pending result when only the activity was destroyed, and none when the process was killed.
+    const pending = await getPendingResultAsync();
+    const photo = pending && 'assets' in pending ? pending.assets?.[0] : findCapturedPhoto();
+    endCameraSession();
+    return photo && compressPhoto(photo.uri);
   },
 
   async pickPhotos() {
@@ -50,8 +62,9 @@ export const nativeFilePicker: FilePicker = {
   },
 };
 
-async function compressPhoto({ uri, width, height }: ImagePickerAsset): Promise<LocalFile> {
+async function compressPhoto(uri: string): Promise<LocalFile> {
   const context = ImageManipulator.manipulate(uri);
+  const { width, height } = await context.renderAsync();
   if (Math.max(width, height) > MAX_PHOTO_SIDE) {
     context.resize(width > height ? { width: MAX_PHOTO_SIDE } : { height: MAX_PHOTO_SIDE });
   }

@@ -1,5 +1,6 @@
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 
+import { hasOpenCameraSession, IMAGE_PICKER_DIRECTORY } from './cameraSession';
 import { nativeRandom } from './random';
 
 export interface LocalFile {
@@ -29,14 +30,14 @@ export interface Files {
   createTemporaryFile: (name: string, mimeType: string) => FileWriter;
   readFile: (file: LocalFile) => Promise<Uint8Array>;
   deleteFile: (file: LocalFile) => void;
-  /** Deletes temporary files and the copies that pickers made. */
-  deleteTemporaryFiles: () => void;
+  /** Deletes temporary files and the copies that pickers made, optionally except what `recoverPhoto` needs. */
+  deleteTemporaryFiles: (options?: { keepsRecoverablePhoto: boolean }) => void;
   /** Sends a multipart request and resolves for any HTTP status. */
   uploadFile: (upload: FileUpload) => Promise<{ status: number; body: string }>;
 }
 
 const EXPORT_DIRECTORY = 'exports';
-const TEMPORARY_DIRECTORIES = [EXPORT_DIRECTORY, 'DocumentPicker', 'ImagePicker', 'ImageManipulator', 'Print'];
+const TEMPORARY_DIRECTORIES = [EXPORT_DIRECTORY, 'DocumentPicker', IMAGE_PICKER_DIRECTORY, 'ImageManipulator', 'Print'];
 
 export const nativeFiles: Files = {
   createTemporaryFile(name, mimeType) {
@@ -59,8 +60,9 @@ export const nativeFiles: Files = {
     if (file.exists) file.delete();
   },
 
-  deleteTemporaryFiles() {
+  deleteTemporaryFiles(options) {
     for (const name of TEMPORARY_DIRECTORIES) {
+      if (name === IMAGE_PICKER_DIRECTORY && options?.keepsRecoverablePhoto && hasOpenCameraSession()) continue;
       const directory = new Directory(Paths.cache, name);
       if (directory.exists) directory.delete();
     }

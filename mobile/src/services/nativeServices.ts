@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { modelName } from 'expo-device';
 import { openSettings, openURL } from 'expo-linking';
 import { Appearance } from 'react-native';
@@ -27,6 +28,7 @@ export function createNativeServices(apiUrl: string, reporter: Reporter): Servic
   return {
     apiUrl: baseUrl,
     appearance: Appearance,
+    appVersion: Constants.expoConfig?.version,
     blobStore: nativeBlobStore,
     cipher: nativeCipher,
     clock: { getCurrentTime: () => new Date() },

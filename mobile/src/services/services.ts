@@ -22,6 +22,7 @@ export interface Services {
   apiUrl: string;
   /** Themes what the system draws, such as the keyboard and the date picker. */
   appearance: { setColorScheme: (scheme: 'light' | 'dark' | 'unspecified') => void };
+  appVersion: string | undefined;
   blobStore: BlobStore;
   cipher: Cipher;
   clock: { getCurrentTime: () => Date };

@@ -3,10 +3,7 @@ import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
 import { nativeFilePicker } from '@/services/filePicker';
 
-const mockImageContext = {
-  resize: jest.fn(),
-  renderAsync: async () => ({ saveAsync: async () => ({ uri: 'file:///compressed.jpg' }) }),
-};
+const mockImageContext = { resize: jest.fn(), renderAsync: jest.fn() };
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchCameraAsync: jest.fn(), launchImageLibraryAsync: jest.fn() }));
@@ -33,6 +30,7 @@ it.each([
 ])('limits the longer side of a %d by %d photo to 3000 pixels', async (width, height, expectedSizes) => {
   const assets = [{ uri: 'file:///photo.jpg', width, height }];
   jest.mocked(launchCameraAsync).mockResolvedValue({ canceled: false, assets });
+  mockImageContext.renderAsync.mockResolvedValue({ width, height, saveAsync: async () => ({ uri: 'file:///a.jpg' }) });
 
   await nativeFilePicker.takePhoto();
 

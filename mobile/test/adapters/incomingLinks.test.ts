@@ -17,6 +17,7 @@ function subscribeWithInitialUrl(url: string | null) {
   return onPath;
 }
 
+// The library also stores a URL that arrives without a subscription, as while the user is signed out.
 it('reports the link of a cold start', () => {
   expect(subscribeWithInitialUrl('capnora://credentials/1')).toHaveBeenCalledWith('/credentials/1');
 });

@@ -40,6 +40,19 @@ it('reports the notification that launched the app', () => {
   expect(onOpen).toHaveBeenCalledWith(data);
 });
 
+it('does not report a tap again to the subscription of the next user', () => {
+  library.getLastNotificationResponse.mockReturnValue({ notification: { request: { content: { data: {} } } } });
+  library.clearLastNotificationResponse.mockImplementation(() =>
+    library.getLastNotificationResponse.mockReturnValue(null),
+  );
+  const listener = { onOpen: jest.fn(), onReceive: jest.fn() };
+  nativeNotifications.subscribe(listener);
+
+  nativeNotifications.subscribe(listener);
+
+  expect(listener.onOpen).toHaveBeenCalledTimes(1);
+});
+
 it('schedules a reminder for its sendAt time', async () => {
   const sendAt = '2027-03-01T15:00:00Z';
 

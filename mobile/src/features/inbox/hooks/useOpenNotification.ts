@@ -1,8 +1,7 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useMutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
-import { invalidateDerivedQueries } from '@/api/queryClient';
-import { useApi, useServices } from '@/contexts/RuntimeContext';
+import { useApi } from '@/contexts/RuntimeContext';
 import { useOpenPath } from '@/hooks/useOpenPath';
 import type { NotificationTarget } from '@/services/notifications';
 
@@ -20,21 +19,4 @@ export function useOpenNotification(): (target: NotificationTarget) => void {
     },
     [markRead, openPath],
   );
-}
-
-/** Opens tapped notifications and capnora:// URLs. Call it in a screen, so that the navigator is ready. */
-export function useExternalLinks(): void {
-  const { notifications, incomingLinks } = useServices();
-  const queryClient = useQueryClient();
-  const openNotification = useOpenNotification();
-  const openPath = useOpenPath();
-  useEffect(
-    () =>
-      notifications.subscribe({
-        onOpen: openNotification,
-        onReceive: () => void invalidateDerivedQueries(queryClient),
-      }),
-    [notifications, openNotification, queryClient],
-  );
-  useEffect(() => incomingLinks.subscribe(openPath), [incomingLinks, openPath]);
 }
