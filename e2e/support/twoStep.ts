@@ -45,5 +45,5 @@ export async function submitPassword(page: Page, account: Account) {
   await fillField(page, 'Email', account.session.user.email);
   await fillField(page, 'Password', PASSWORD);
   await pressButton(page, 'Sign in');
-  await expectText(page, 'Open your authenticator app');
+  await expectText(page, 'Open your authenticator');
 }

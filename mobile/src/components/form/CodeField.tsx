@@ -46,6 +46,10 @@ export function CodeField<Values extends FieldValues>({ form, name, ...fieldText
         autoComplete="one-time-code"
         handleTextChange={updateCode}
         handleCellTextChange={distributeText}
+        // The library ignores text with a space, such as a pasted "482 913".
+        onChange={({ nativeEvent: { text } }) => {
+          if (/\s/.test(text)) distributeText(text);
+        }}
         // Replaces the library's key handler, which throws on Backspace after an unfilled cell.
         onKeyPress={({ nativeEvent }) => {
           const cells = input.current?.state;

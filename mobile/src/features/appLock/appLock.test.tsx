@@ -1,28 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
+import { enableAppLock, setLockSwitch } from '@test/accounts';
 import { NOW } from '@test/factories';
 import type { FakeServices } from '@test/fakeServices';
-import { openTab, pressControl, renderApp, restartApp, setAppState } from '@test/renderApp';
+import { pressControl, renderApp, restartApp, setAppState } from '@test/renderApp';
+import { openSetting } from '@test/settings';
 
 const LOCKED_TITLE = 'Capnora is locked';
 
-async function openAppLock() {
+async function renderWithAppLock() {
   const { services } = await renderApp();
-  await openTab('More');
-  await pressControl('Settings');
-  await pressControl('App lock');
-  return services;
-}
-
-async function setLockSwitch(isOn: boolean) {
-  await act(async () => fireEvent(screen.getByLabelText('Lock Capnora'), 'valueChange', isOn));
-}
-
-/** Turns the lock on with its one-minute default. Every later authentication fails. */
-async function enableAppLock() {
-  const services = await openAppLock();
-  await setLockSwitch(true);
-  services.deviceAuthentication.authenticateUser.mockResolvedValue(false);
+  await enableAppLock(services);
   return services;
 }
 
@@ -33,32 +21,32 @@ async function returnFromBackground(services: FakeServices, elapsedMs: number) {
 }
 
 it('stays unlocked within the timeout', async () => {
-  await returnFromBackground(await enableAppLock(), 59_999);
+  await returnFromBackground(await renderWithAppLock(), 59_999);
 
   expect(screen.queryByText(LOCKED_TITLE)).toBeNull();
 });
 
 it('hides the screens after the timeout', async () => {
-  await returnFromBackground(await enableAppLock(), 60_000);
+  await returnFromBackground(await renderWithAppLock(), 60_000);
 
   expect(screen.getByText(LOCKED_TITLE)).toBeVisible();
   expect(screen.queryByText('When to lock')).toBeNull();
 });
 
 it('locks when the clock was set back', async () => {
-  await returnFromBackground(await enableAppLock(), -1000);
+  await returnFromBackground(await renderWithAppLock(), -1000);
 
   expect(screen.getByText(LOCKED_TITLE)).toBeVisible();
 });
 
 it('locks on a cold start', async () => {
-  await restartApp(await enableAppLock());
+  await restartApp(await renderWithAppLock());
 
   expect(await screen.findByText(LOCKED_TITLE)).toBeVisible();
 });
 
 it('returns to the same screen after authentication', async () => {
-  const services = await enableAppLock();
+  const services = await renderWithAppLock();
   await returnFromBackground(services, 60_000);
   services.deviceAuthentication.authenticateUser.mockResolvedValue(true);
 
@@ -68,7 +56,7 @@ it('returns to the same screen after authentication', async () => {
 });
 
 it('cannot be turned off without authentication', async () => {
-  await enableAppLock();
+  await renderWithAppLock();
 
   await setLockSwitch(false);
 
@@ -76,7 +64,8 @@ it('cannot be turned off without authentication', async () => {
 });
 
 it('asks for a device passcode before it can be turned on', async () => {
-  const services = await openAppLock();
+  const { services } = await renderApp();
+  await openSetting(/^App lock/);
   services.deviceAuthentication.isEnrolled.mockResolvedValue(false);
 
   await setLockSwitch(true);

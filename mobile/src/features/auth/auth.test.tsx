@@ -1,29 +1,30 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { fillField, pressControl, renderApp } from '@test/renderApp';
+import { fillSignInForm, pasteCode, submitSignIn } from '@test/accounts';
+import { pressControl, renderApp } from '@test/renderApp';
 import { buildProblem } from '@test/server/InMemoryServer';
 
-async function fillSignInForm() {
+async function openCodeEntry() {
   const app = await renderApp({ isSignedIn: false });
-  await pressControl('Sign in');
-  await fillField('Email', ' dana@example.com ');
-  await fillField('Password', 'correct horse');
+  await fillSignInForm();
+  await pressControl('Email me a code');
+  await pressControl('Send code');
   return app;
 }
 
 it('shows the server’s message when sign-in is refused', async () => {
-  const { server } = await fillSignInForm();
+  const { server } = await renderApp({ isSignedIn: false });
   server.failOnce('POST /auth/login', buildProblem(401, 'wrong_credentials', 'Those don’t match.'));
 
-  await pressControl('Sign in');
+  await submitSignIn();
 
   expect(await screen.findByText('Those don’t match.')).toBeVisible();
 });
 
 it('keeps the input and offers Retry without a connection', async () => {
-  const { server } = await fillSignInForm();
+  const { server } = await renderApp({ isSignedIn: false });
   server.failOnce('POST /auth/login', 'disconnect');
-  await pressControl('Sign in');
+  await submitSignIn();
 
   await pressControl('Retry');
 
@@ -34,25 +35,40 @@ it('keeps the input and offers Retry without a connection', async () => {
 });
 
 it('submits a pasted code once', async () => {
-  const { server } = await fillSignInForm();
-  await pressControl('Email me a code');
-  await pressControl('Send code');
-  const [firstCell] = await screen.findAllByLabelText('Code digit');
+  const { server } = await openCodeEntry();
 
-  await act(async () => fireEvent.changeText(firstCell, '482913'));
+  await pasteCode('482913');
 
   await screen.findByText('Your wallet is empty');
   expect(server.listRequestBodies('POST /auth/code/verify')).toMatchObject([{ code: '482913' }]);
 });
 
-it('warns about a wrong NPI check digit and still saves', async () => {
-  const { server } = await renderApp();
-  await pressControl('Your profile');
-  await fillField('NPI (optional)', '1234567890');
-  expect(screen.getByText(/may have a typo/)).toBeVisible();
+it('accepts a pasted code with a space', async () => {
+  const { server } = await openCodeEntry();
+  const [firstCell] = await screen.findAllByLabelText('Code digit');
 
-  await pressControl('Save');
+  fireEvent(firstCell, 'change', { nativeEvent: { text: '482 913' } });
 
-  await screen.findByText('Profile saved');
-  expect(server.user.npi).toBe('1234567890');
+  await screen.findByText('Your wallet is empty');
+  expect(server.listRequestBodies('POST /auth/code/verify')).toMatchObject([{ code: '482913' }]);
+});
+
+it('clears a refused code', async () => {
+  const { server } = await openCodeEntry();
+  server.failOnce('POST /auth/code/verify', buildProblem(422, 'wrong_code', 'That code isn’t right.'));
+
+  await pasteCode('482913');
+
+  await screen.findByText('That code isn’t right.');
+  expect(screen.queryAllByDisplayValue(/^\d$/)).toEqual([]);
+});
+
+it('keeps a code for Retry without a connection', async () => {
+  const { server } = await openCodeEntry();
+  server.failOnce('POST /auth/code/verify', 'disconnect');
+  await pasteCode('482913');
+
+  await pressControl('Retry');
+
+  expect(await screen.findByText('Your wallet is empty')).toBeVisible();
 });

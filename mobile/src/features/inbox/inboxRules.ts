@@ -1,7 +1,9 @@
+import { format } from 'date-fns/format';
+
 import type { Notification } from '@/api/schema.gen';
 import type { ListGroup } from '@/components/layout/GroupedList';
 import type { IconName } from '@/components/ui/Icon';
-import { type CalendarDate, countDaysBetween, toCalendarDate } from '@/utils/dates';
+import { type CalendarDate, countDaysBetween, formatDate, toCalendarDate } from '@/utils/dates';
 
 const DAYS_PER_WEEK = 7;
 const GROUP_TITLES = ['Today', 'Past week', 'Earlier'] as const;
@@ -19,6 +21,7 @@ const KIND_ICONS: Record<string, IconName> = {
   shift: 'calendar',
   timesheet: 'time',
   packet: 'folder-open',
+  security: 'lock-closed',
 };
 
 export function getKindIcon(kind: string): IconName {
@@ -26,16 +29,22 @@ export function getKindIcon(kind: string): IconName {
 }
 
 export function groupByAge(entries: Notification[], today: CalendarDate): ListGroup<Notification>[] {
-  const titles = entries.map(({ createdAt }) =>
-    getGroupTitle(countDaysBetween(toCalendarDate(new Date(createdAt)), today)),
-  );
+  const titles = entries.map(({ createdAt }) => getGroupTitle(createdAt, today));
   return GROUP_TITLES.map((title) => ({
     header: { title },
     items: entries.filter((_entry, index) => titles[index] === title),
   }));
 }
 
-function getGroupTitle(ageDays: number): (typeof GROUP_TITLES)[number] {
+/** Leaves out what the title of the entry's group already says. */
+export function formatEntryTime(createdAt: string, today: CalendarDate): string {
+  const groupTitle = getGroupTitle(createdAt, today);
+  if (groupTitle === 'Earlier') return formatDate(createdAt);
+  return format(createdAt, groupTitle === 'Today' ? 'h:mm a' : "EEEE 'at' h:mm a");
+}
+
+function getGroupTitle(createdAt: string, today: CalendarDate): (typeof GROUP_TITLES)[number] {
+  const ageDays = countDaysBetween(toCalendarDate(new Date(createdAt)), today);
   if (ageDays <= 0) return 'Today';
-  return ageDays <= DAYS_PER_WEEK ? 'Past week' : 'Earlier';
+  return ageDays < DAYS_PER_WEEK ? 'Past week' : 'Earlier';
 }

@@ -8,14 +8,14 @@ const ADMIN: WorkspaceKind[] = ['organization', 'program'];
 // prettier-ignore
 const TILES: (Tile & { workspaces: WorkspaceKind[] })[] = [
   { workspaces: ['trainee'], screen: 'Packets', icon: 'folder-open', title: 'Packets', description: 'One PDF, one link' },
-  { workspaces: PERSONAL, screen: 'Documents', icon: 'documents', title: 'Documents', description: 'Every file in one place' },
+  { workspaces: PERSONAL, screen: 'Documents', icon: 'documents', title: 'Documents', description: 'All your files' },
   { workspaces: ['provider'], screen: 'CaseLog', icon: 'pulse', title: 'Case log', description: 'Cases and totals' },
   { workspaces: ['provider'], screen: 'ContinuingEducation', icon: 'book', title: 'Continuing education', description: 'Credits this cycle' },
   { workspaces: PERSONAL, screen: 'Career', icon: 'briefcase', title: 'Career', description: 'Resume and history' },
   { workspaces: PERSONAL, screen: 'Expenses', icon: 'receipt', title: 'Expenses', description: 'Mileage and receipts' },
   { workspaces: ['trainee'], screen: 'Schedule', icon: 'calendar', title: 'Schedule', description: 'Rotations and shifts' },
-  { workspaces: PERSONAL, screen: 'Applications', icon: 'create', title: 'Applications', description: 'Fill a facility’s PDF' },
-  { workspaces: PERSONAL, screen: 'Import', icon: 'cloud-upload', title: 'Import', description: 'PDFs and spreadsheets' },
+  { workspaces: PERSONAL, screen: 'Applications', icon: 'clipboard', title: 'Applications', description: 'Fill a facility’s PDF' },
+  { workspaces: PERSONAL, screen: 'Import', icon: 'cloud-upload', title: 'Import', description: 'From PDFs or Excel' },
   { workspaces: PERSONAL, screen: 'Requirements', icon: 'checkbox', title: 'Requirements', description: 'What’s asked of you' },
   { workspaces: PERSONAL, screen: 'Requests', icon: 'create', title: 'Requests', description: 'Forms and uploads' },
   { workspaces: PERSONAL, screen: 'Memberships', icon: 'business', title: 'Organizations', description: 'Who sees what' },
@@ -31,7 +31,6 @@ const TILES: (Tile & { workspaces: WorkspaceKind[] })[] = [
   { workspaces: ADMIN, screen: 'Reports', icon: 'bar-chart', title: 'Reports', description: 'Export to Excel' },
   { workspaces: ADMIN, screen: 'Activity', icon: 'time', title: 'Activity', description: 'Who did what' },
   { workspaces: ADMIN, screen: 'OrganizationSettings', icon: 'options', title: 'Organization', description: 'Details and admins' },
-  { workspaces: [...PERSONAL, ...ADMIN], screen: 'Settings', icon: 'settings', title: 'Settings', description: 'Profile and reminders' },
 ];
 
 export function listTiles(workspace: WorkspaceKind): Tile[] {

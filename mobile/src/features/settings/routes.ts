@@ -1,7 +1,8 @@
 import type { FeatureRoutes } from '@/config/routes';
 
-import { ChangeEmailScreen, ConfirmEmailScreen } from './screens/ChangeEmailScreens';
+import { ChangeEmailScreen } from './screens/ChangeEmailScreen';
 import { ChangePasswordScreen } from './screens/ChangePasswordScreen';
+import { ConfirmEmailScreen } from './screens/ConfirmEmailScreen';
 import { DataExportScreen } from './screens/DataExportScreen';
 import { DeleteAccountScreen } from './screens/DeleteAccountScreen';
 import { DevicesScreen } from './screens/DevicesScreen';

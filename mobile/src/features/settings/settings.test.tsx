@@ -1,7 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { darkTheme } from '@/theme/colors';
+import { pasteCode } from '@test/accounts';
 import { buildUser, NOW } from '@test/factories';
+import { buildMembership } from '@test/organizations';
 import { fillField, pressControl, renderApp, restartApp } from '@test/renderApp';
 import { buildProblem, InMemoryServer } from '@test/server/InMemoryServer';
 import { openSetting } from '@test/settings';
@@ -57,11 +59,20 @@ it('shows the new email address once its code is entered', async () => {
   await pressControl('Continue');
   await fillField('Current password', 'correct horse');
   await pressControl('Confirm');
-  const [firstCell] = await screen.findAllByLabelText('Code digit');
 
-  await act(async () => fireEvent.changeText(firstCell, '482913'));
+  await pasteCode('482913');
 
   expect(await screen.findByText('dana.w@example.com')).toBeVisible();
+});
+
+it('refuses the current email address before it asks for proof of identity', async () => {
+  await renderApp();
+  await openSetting(/^Email address/);
+  await fillField('New email', 'Dana@Example.com');
+
+  await pressControl('Continue');
+
+  expect(await screen.findByText('That’s already your email address.')).toBeVisible();
 });
 
 it('signs out another device', async () => {
@@ -107,6 +118,14 @@ it('returns to the welcome screen after deletion', async () => {
   await submitDeletion();
 
   expect(await screen.findByText('Create an account')).toBeVisible();
+});
+
+it('tells an owner to transfer the organization before deletion', async () => {
+  await renderApp({ records: { '/memberships': [buildMembership({ role: 'admin', isOwner: true })] } });
+
+  await openSetting('Delete account');
+
+  expect(await screen.findByText(/Transfer ownership or close it first/)).toBeVisible();
 });
 
 it('shows why the server refuses a deletion', async () => {

@@ -1,22 +1,16 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { fillSignInForm, pasteCode } from '@test/accounts';
 import { buildMembership, ORGANIZATION, renderAdminApp } from '@test/organizations';
 import { fillField, pressControl, renderApp } from '@test/renderApp';
 import { buildProblem } from '@test/server/InMemoryServer';
 import { openSetting } from '@test/settings';
 
-async function pasteCode(code: string) {
-  const [firstCell] = await screen.findAllByLabelText('Code digit');
-  await act(async () => fireEvent.changeText(firstCell, code));
-}
-
 async function openSignIn() {
   const app = await renderApp({ isSignedIn: false });
   app.server.setRoute('post', '/auth/login', () => ({ twoStepToken: 'token' }));
   app.server.setRoute('post', '/auth/code/verify', () => ({ twoStepToken: 'token' }));
-  await pressControl('Sign in');
-  await fillField('Email', 'dana@example.com');
-  await fillField('Password', 'correct horse');
+  await fillSignInForm();
   return app;
 }
 

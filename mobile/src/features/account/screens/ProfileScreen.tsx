@@ -8,15 +8,16 @@ import { useCurrentUser } from '@/contexts/UserContext';
 
 import { ProfileFields } from '../components/ProfileFields';
 import { useUpdateProfile } from '../hooks/useProfile';
-import { profileSchema, type ProfileValues, toProfileValues } from '../profileForm';
+import { getProfileSchema, type ProfileValues, toProfileValues, toUserPatch } from '../profileForm';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
-  const form = useZodForm(profileSchema, toProfileValues(useCurrentUser()));
+  const user = useCurrentUser();
+  const form = useZodForm(getProfileSchema(user), toProfileValues(user));
   const updateProfile = useUpdateProfile();
   const showToast = useToast();
 
   async function saveProfile(values: ProfileValues): Promise<void> {
-    await updateProfile(values);
+    await updateProfile(toUserPatch(values));
     showToast('Profile saved');
     navigation.goBack();
   }

@@ -9,12 +9,14 @@ import { useSignOut } from '@/features/auth/hooks/useSignOut';
 
 import { ProfileFields } from '../components/ProfileFields';
 import { useUpdateProfile } from '../hooks/useProfile';
-import { profileSchema, toProfileValues } from '../profileForm';
+import { getProfileSchema, toProfileValues, toUserPatch } from '../profileForm';
 
 export function ProfileSetupScreen(): ReactNode {
-  const form = useZodForm(profileSchema, toProfileValues(useCurrentUser()));
+  const user = useCurrentUser();
+  const form = useZodForm(getProfileSchema(user), toProfileValues(user));
   const updateProfile = useUpdateProfile();
   const signOut = useSignOut();
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   return (
     <FormScreen
       isStep
@@ -22,9 +24,9 @@ export function ProfileSetupScreen(): ReactNode {
       form={form}
       submitLabel="Open my wallet"
       headerActions={<HeaderButton icon="log-out-outline" label="Sign out" onPress={signOut.run} />}
-      onSubmit={(values) => updateProfile({ ...values, timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone })}
+      onSubmit={(values) => updateProfile({ ...toUserPatch(values), timeZone })}
     >
-      <Introduction title="Tell us about you" message="This appears on the cover of the packets you send." />
+      <Introduction title="Tell us about you" message="This goes on the cover of your packets." />
       <ProfileFields form={form} />
     </FormScreen>
   );

@@ -3,9 +3,9 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { TextField } from '@/components/form/TextField';
-import { Introduction } from '@/components/layout/Introduction';
 
 import { newPasswordSchema, PASSWORD_HINT } from '../schemas';
+import { StepIntroduction } from './StepIntroduction';
 
 export const newPasswordFormSchema = z.object({ newPassword: newPasswordSchema });
 
@@ -14,7 +14,7 @@ export type NewPasswordValues = z.infer<typeof newPasswordFormSchema>;
 export function NewPasswordFields({ form }: { form: UseFormReturn<NewPasswordValues> }): ReactNode {
   return (
     <>
-      <Introduction title="Choose a new password" message="Your other devices will be signed out." />
+      <StepIntroduction icon="key" title="Choose a new password" message="Your other devices will be signed out." />
       <TextField
         form={form}
         name="newPassword"

@@ -4,9 +4,9 @@ import { z } from 'zod';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
-import { Introduction } from '@/components/layout/Introduction';
 import type { ScreenProps } from '@/config/routes';
 
+import { StepIntroduction } from '../components/StepIntroduction';
 import { useAuthentication } from '../hooks/useAuthentication';
 import { emailSchema } from '../schemas';
 
@@ -26,7 +26,11 @@ export function CodeRequestScreen({ navigation, route }: ScreenProps<'CodeReques
 
   return (
     <FormScreen isStep title={TITLES[purpose]} form={form} submitLabel="Send code" onSubmit={sendCode}>
-      <Introduction title="What’s your email?" message="We’ll send a 6-digit code to confirm it’s you." />
+      <StepIntroduction
+        icon="mail"
+        title="What’s your email?"
+        message="We’ll send a 6-digit code to confirm it’s you."
+      />
       <TextField form={form} name="email" kind="email" label="Email" submitsForm />
     </FormScreen>
   );

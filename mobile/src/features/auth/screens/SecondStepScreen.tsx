@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from 'react';
 
-import { CodeField } from '@/components/form/CodeField';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
-import { Introduction } from '@/components/layout/Introduction';
 import { TextButton } from '@/components/ui/TextButton';
 import type { ScreenProps } from '@/config/routes';
 
+import { CodeStep } from '../components/CodeStep';
+import { StepIntroduction } from '../components/StepIntroduction';
 import { useAuthentication } from '../hooks/useAuthentication';
-import { codeFormSchema, twoStepCodeFormSchema } from '../schemas';
+import { twoStepCodeFormSchema } from '../schemas';
 
 const TITLE = 'Two-step sign-in';
 
@@ -34,13 +34,18 @@ export function SecondStepScreen({ navigation, route }: ScreenProps<'SecondStep'
 }
 
 function AuthenticatorStep({ onSubmit, onSwitchMethod }: StepProps): ReactNode {
-  const form = useZodForm(codeFormSchema, { code: '' });
   return (
-    <FormScreen isStep title={TITLE} form={form} submitLabel="Continue" onSubmit={onSubmit}>
-      <Introduction title="Open your authenticator app" message="Enter the code it shows for Capnora." />
-      <CodeField form={form} name="code" label="6-digit code" />
-      <TextButton label="Use a recovery code" onPress={onSwitchMethod} />
-    </FormScreen>
+    <CodeStep
+      title={TITLE}
+      introduction={{
+        icon: 'shield-checkmark',
+        title: 'Open your authenticator',
+        message: 'Enter the code it shows for Capnora.',
+      }}
+      submitLabel="Continue"
+      onSubmit={onSubmit}
+      alternative={{ label: 'Use a recovery code', onPress: onSwitchMethod }}
+    />
   );
 }
 
@@ -48,7 +53,11 @@ function RecoveryCodeStep({ onSubmit, onSwitchMethod }: StepProps): ReactNode {
   const form = useZodForm(twoStepCodeFormSchema, { code: '' });
   return (
     <FormScreen isStep title={TITLE} form={form} submitLabel="Continue" onSubmit={onSubmit}>
-      <Introduction title="Enter a recovery code" message="You saved ten of them during setup. Each works once." />
+      <StepIntroduction
+        icon="key"
+        title="Enter a recovery code"
+        message="You saved ten of them during setup. Each works once."
+      />
       <TextField
         form={form}
         name="code"

@@ -31,8 +31,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactNode {
 
   return (
     <FormScreen isStep title="Sign in" form={form} submitLabel="Sign in" onSubmit={logIn}>
-      <Introduction title="Welcome back" message="Your credentials are right where you left them." />
-      <TextField form={form} name="email" kind="email" label="Email" nextField="password" />
+      <Introduction title="Welcome back" message="Everything is right where you left it." />
+      <TextField form={form} name="email" kind="email" autoComplete="username" label="Email" nextField="password" />
       <TextField form={form} name="password" kind="password" label="Password" submitsForm />
       <SectionHeader title="Other ways in" />
       <RowGroup>

@@ -11,23 +11,18 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { ScreenProps } from '@/config/routes';
 
 import { type CodeRequest, useAuthentication } from '../hooks/useAuthentication';
-import { emailSchema, newPasswordSchema, PASSWORD_HINT } from '../schemas';
+import { emailSchema, optionalPasswordSchema, PASSWORD_HINT } from '../schemas';
 
 const ACCOUNT_TYPES = [
   { value: 'provider', icon: 'medkit', title: 'Practicing clinician', subtitle: 'CRNA, anesthesiologist or CAA' },
   { value: 'trainee', icon: 'school', title: 'Student or resident', subtitle: 'Free, and your records carry over' },
-  { value: 'admin', icon: 'business', title: 'Organization admin', subtitle: 'Group, agency or training program' },
+  { value: 'admin', icon: 'business', title: 'Organization admin', subtitle: 'Group, agency or program' },
 ] as const;
 
 const schema = z.object({
   accountType: z.enum(ACCOUNT_TYPES.map(({ value }) => value)),
   email: emailSchema,
-  password: z
-    .string()
-    .refine(
-      (password) => password === '' || newPasswordSchema.safeParse(password).success,
-      'Use at least 8 characters, or leave it empty.',
-    ),
+  password: optionalPasswordSchema,
 });
 
 export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactNode {

@@ -7,16 +7,15 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { MessagesRow } from '@/features/messages/components/MessagesRow';
 import { OnboardingRow } from '@/features/onboarding/components/OnboardingRow';
 import { RequestRow } from '@/features/requests/components/RequestRow';
-import { useMemberships } from '@/features/workspace/hooks/useMemberships';
 
 import type { InboxTasks } from '../hooks/useInboxTasks';
 
 const MAX_LISTED_REQUEST_COUNT = 5;
 
 /** What leads the Inbox: onboarding checklists, the most urgent requests, and the way to messages. */
-export function InboxTaskList({ tasks: { onboardings, requests, error, refetch } }: { tasks: InboxTasks }): ReactNode {
+export function InboxTaskList({ tasks }: { tasks: InboxTasks }): ReactNode {
+  const { onboardings, requests, canMessage, error, refetch } = tasks;
   const navigation = useNavigation();
-  const hasMembership = useMemberships().data?.some(({ status }) => status === 'active');
   const seeAll = { label: `See all ${requests.length}`, onPress: () => navigation.navigate('Requests') };
   return (
     <>
@@ -34,7 +33,7 @@ export function InboxTaskList({ tasks: { onboardings, requests, error, refetch }
           <RequestRow key={request.id} request={request} counterpartName={request.organizationName} />
         ))}
       </RowGroup>
-      <RowGroup>{hasMembership && <MessagesRow />}</RowGroup>
+      <RowGroup>{canMessage && <MessagesRow />}</RowGroup>
     </>
   );
 }

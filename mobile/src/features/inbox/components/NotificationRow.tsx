@@ -6,11 +6,17 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
-import { formatDateTime } from '@/utils/dates';
+import type { CalendarDate } from '@/utils/dates';
 
-import { getKindIcon } from '../inboxRules';
+import { formatEntryTime, getKindIcon } from '../inboxRules';
 
-export function NotificationRow({ entry, onPress }: { entry: Notification; onPress: () => void }): ReactNode {
+interface NotificationRowProps {
+  entry: Notification;
+  today: CalendarDate;
+  onPress: () => void;
+}
+
+export function NotificationRow({ entry, today, onPress }: NotificationRowProps): ReactNode {
   const styles = useStyles();
   const isUnread = entry.readAt === undefined;
   return (
@@ -23,7 +29,7 @@ export function NotificationRow({ entry, onPress }: { entry: Notification; onPre
       onPress={onPress}
     >
       <Text variant="chip" color={isUnread ? 'primary' : 'secondaryText'} style={styles.time}>
-        {formatDateTime(entry.createdAt)}
+        {formatEntryTime(entry.createdAt, today)}
       </Text>
     </ListRow>
   );

@@ -31,6 +31,7 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
   const invitations = useInvitations();
   const tasks = useInboxTasks();
   const hasTasks = tasks.onboardings.length + tasks.requests.length > 0;
+  const showsTaskList = filter === 'all' && (hasTasks || tasks.canMessage || Boolean(tasks.error));
   const today = useToday();
   const openSettings = (): void => navigation.navigate('ReminderSettings');
 
@@ -83,15 +84,18 @@ export function InboxScreen({ navigation }: ScreenProps<'Inbox'>): ReactNode {
         {(entries) => (
           <GroupedList
             header={
-              <>
-                <InvitationBanners invitations={invitations} />
-                {filter === 'all' && <InboxTaskList tasks={tasks} />}
-              </>
+              (showsTaskList || invitations.length > 0) && (
+                <>
+                  <InvitationBanners invitations={invitations} />
+                  {showsTaskList && <InboxTaskList tasks={tasks} />}
+                </>
+              )
             }
             groups={groupByAge(entries, today)}
             renderRow={(entry) => (
               <NotificationRow
                 entry={entry}
+                today={today}
                 onPress={() => openNotification({ notificationId: entry.id, path: entry.path })}
               />
             )}

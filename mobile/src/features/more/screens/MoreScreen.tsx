@@ -4,7 +4,10 @@ import { HeaderSurface } from '@/components/layout/HeaderSurface';
 import { PersonSummary } from '@/components/layout/PersonSummary';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
+import { Column, Row } from '@/components/layout/Stack';
 import { TileGrid } from '@/components/layout/TileGrid';
+import { HeaderButton } from '@/components/ui/IconButton';
+import type { ScreenProps } from '@/config/routes';
 import { STATE_NAMES } from '@/config/states';
 import { useCurrentUser } from '@/contexts/UserContext';
 import { PROFESSION_LABELS } from '@/features/account/professions';
@@ -14,7 +17,7 @@ import { joinDetails } from '@/utils/text';
 
 import { listTiles } from '../tiles';
 
-export function MoreScreen(): ReactNode {
+export function MoreScreen({ navigation }: ScreenProps<'More'>): ReactNode {
   const { name, profession, homeState } = useCurrentUser();
   const { kind, organization, organizations } = useWorkspace();
   const details = joinDetails(profession && PROFESSION_LABELS[profession], homeState && STATE_NAMES[homeState]);
@@ -23,7 +26,12 @@ export function MoreScreen(): ReactNode {
       header={
         <HeaderSurface>
           {organizations.length > 0 && <WorkspaceSwitcher />}
-          <PersonSummary name={name} details={organization ? 'Admin' : details} />
+          <Row gap="sm">
+            <Column isFlexible>
+              <PersonSummary name={name} details={organization ? 'Admin' : details} />
+            </Column>
+            <HeaderButton icon="settings-outline" label="Settings" onPress={() => navigation.navigate('Settings')} />
+          </Row>
         </HeaderSurface>
       }
     >

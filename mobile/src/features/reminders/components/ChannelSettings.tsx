@@ -53,7 +53,7 @@ export function ChannelSettings({ channels, onChange }: ChannelSettingsProps): R
         <ListRow
           icon="mail"
           title="Email"
-          subtitle={channels.emailEnabled ? email : 'Only reminders that no phone can show'}
+          subtitle={channels.emailEnabled ? email : 'Only security alerts, and reminders that no phone can show'}
           action={
             <Switch
               label="Email"

@@ -35,8 +35,9 @@ export function ConfirmIdentitySheet(props: ConfirmIdentitySheetProps): ReactNod
   const [challengeId, setChallengeId] = useState<string>();
   const codeRequest = useAction(async () => setChallengeId(await requestIdentityCode()));
 
-  if (challengeId)
-    return <CodeStep key={challengeId} {...props} challengeId={challengeId} onRequestCode={codeRequest.run} />;
+  if (challengeId) {
+    return <EmailedCodeStep key={challengeId} {...props} challengeId={challengeId} onRequestCode={codeRequest.run} />;
+  }
   if (hasPassword) return <PasswordStep {...props} onRequestCode={codeRequest.run} />;
   return (
     <Sheet title={TITLE} subtitle={`We’ll send a code to ${email}.`} onClose={props.onClose}>
@@ -49,13 +50,18 @@ function PasswordStep({ onConfirm, onRequestCode, ...sheet }: StepProps): ReactN
   const form = useZodForm(passwordFormSchema, { password: '' });
   return (
     <FormSheet {...sheet} title={TITLE} form={form} onSubmit={onConfirm}>
-      <TextField form={form} name="password" kind="password" label="Current password" />
+      <TextField form={form} name="password" kind="password" label="Current password" submitsForm />
       <TextButton label="Email me a code instead" onPress={onRequestCode} />
     </FormSheet>
   );
 }
 
-function CodeStep({ challengeId, onConfirm, onRequestCode, ...sheet }: StepProps & { challengeId: string }): ReactNode {
+function EmailedCodeStep({
+  challengeId,
+  onConfirm,
+  onRequestCode,
+  ...sheet
+}: StepProps & { challengeId: string }): ReactNode {
   const form = useZodForm(codeFormSchema, { code: '' });
   const subtitle = `We sent a code to ${useCurrentUser().email}.`;
   return (

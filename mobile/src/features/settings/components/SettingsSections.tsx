@@ -7,6 +7,8 @@ import { SectionHeader } from '@/components/ui/SectionHeader';
 import { listTimeZoneOptions } from '@/config/timeZones';
 import { useCurrentUser } from '@/contexts/UserContext';
 import { useUpdateProfile } from '@/features/account/hooks/useProfile';
+import { useAppLock } from '@/features/appLock/hooks/useAppLock';
+import { useTwoStepStatus } from '@/hooks/useTwoStepStatus';
 import { AppearanceContext } from '@/theme/AppearanceContext';
 
 import { useSaveAppearance } from './AppearanceProvider';
@@ -56,6 +58,8 @@ export function PreferencesSection(): ReactNode {
 export function SecuritySection(): ReactNode {
   const { navigate } = useNavigation();
   const { email, hasPassword } = useCurrentUser();
+  const { data: twoStep } = useTwoStepStatus();
+  const isAppLockOn = useAppLock().timeoutMs !== null;
   return (
     <>
       <SectionHeader title="Security" />
@@ -70,13 +74,13 @@ export function SecuritySection(): ReactNode {
         <ListRow
           icon="shield-checkmark"
           title="Two-step sign-in"
-          subtitle="With an authenticator app"
+          subtitle={twoStep ? formatSwitchState(twoStep.isEnabled) : 'With an authenticator app'}
           onPress={() => navigate('TwoStep')}
         />
         <ListRow
           icon="finger-print"
           title="App lock"
-          subtitle="Face, fingerprint or passcode"
+          subtitle={formatSwitchState(isAppLockOn)}
           onPress={() => navigate('AppLock')}
         />
         <ListRow
@@ -88,6 +92,10 @@ export function SecuritySection(): ReactNode {
       </RowGroup>
     </>
   );
+}
+
+function formatSwitchState(isOn: boolean): string {
+  return isOn ? 'On' : 'Off';
 }
 
 export function DataSection(): ReactNode {

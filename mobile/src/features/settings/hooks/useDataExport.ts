@@ -37,8 +37,7 @@ export function useDataExport(expectedBytes: number): DataExport {
     return api.downloadFile('/me/export', {
       name: `Capnora export ${today}`,
       signal,
-      // The archive is somewhat larger than its files.
-      onProgress: (receivedBytes) => setPercent(Math.min(99, Math.floor((100 * receivedBytes) / expectedBytes))),
+      onProgress: (receivedBytes) => setPercent(computePercent(receivedBytes, expectedBytes)),
     });
   }
 
@@ -55,4 +54,9 @@ export function useDataExport(expectedBytes: number): DataExport {
   });
 
   return { ...action, percent, archive, cancel: () => controller.current?.abort() };
+}
+
+/** `expectedBytes` counts only the files, so it is less than the archive's size and can be 0. */
+function computePercent(receivedBytes: number, expectedBytes: number): number {
+  return Math.min(99, Math.floor((100 * receivedBytes) / Math.max(expectedBytes, 1)));
 }

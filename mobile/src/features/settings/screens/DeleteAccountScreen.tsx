@@ -12,6 +12,8 @@ import { RowGroup } from '@/components/ui/Card';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { ScreenProps } from '@/config/routes';
+import { useMemberships } from '@/features/workspace/hooks/useMemberships';
+import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
 import { useDisclosure } from '@/hooks/useDisclosure';
 
 import { ConfirmIdentitySheet } from '../components/ConfirmIdentitySheet';
@@ -36,6 +38,13 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const { deleteAccount } = useAccountSecurity();
   const identitySheet = useDisclosure();
   const showToast = useToast();
+  const { selectWorkspace } = useWorkspace();
+  const ownedOrganization = useMemberships().data?.find(({ isOwner }) => isOwner)?.organization;
+
+  function openOrganizationSettings(organizationId: string): void {
+    selectWorkspace(organizationId);
+    navigation.navigate('OrganizationSettings');
+  }
 
   async function confirmDeletion(proof: IdentityProof): Promise<void> {
     await deleteAccount(proof);
@@ -61,9 +70,28 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           <ListRow icon="download" title="Export your data first" onPress={() => navigation.navigate('DataExport')} />
         </RowGroup>
       </ScrollBody>
-      <Footer>
-        <Button isFlexible label="Delete my account" variant="danger" onPress={identitySheet.open} />
-      </Footer>
+      {ownedOrganization ? (
+        <Footer
+          notice={
+            <Banner
+              tone="warning"
+              icon="business"
+              message={`You own ${ownedOrganization.name}. Transfer ownership or close it first.`}
+            />
+          }
+        >
+          <Button
+            isFlexible
+            label="Open its settings"
+            variant="secondary"
+            onPress={() => openOrganizationSettings(ownedOrganization.id)}
+          />
+        </Footer>
+      ) : (
+        <Footer>
+          <Button isFlexible label="Delete my account" variant="danger" onPress={identitySheet.open} />
+        </Footer>
+      )}
       {identitySheet.isOpen && (
         <ConfirmIdentitySheet
           submitLabel="Delete permanently"

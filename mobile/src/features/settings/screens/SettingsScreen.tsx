@@ -7,7 +7,9 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { RowGroup } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/config/routes';
+import { useServices } from '@/contexts/RuntimeContext';
 import { useCurrentUser } from '@/contexts/UserContext';
 import { useSignOut } from '@/features/auth/hooks/useSignOut';
 
@@ -16,6 +18,7 @@ import { DataSection, PreferencesSection, SecuritySection } from '../components/
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { name, accountType } = useCurrentUser();
+  const { appVersion } = useServices();
   const signOut = useSignOut();
   return (
     <Screen header={<Header title="Settings" />}>
@@ -33,6 +36,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
         <SecuritySection />
         <DataSection />
         <Button label="Sign out" icon="log-out-outline" variant="secondary" onPress={signOut.run} />
+        <Text variant="caption" color="secondaryText" align="center">
+          Capnora {appVersion}
+        </Text>
       </ScrollBody>
     </Screen>
   );

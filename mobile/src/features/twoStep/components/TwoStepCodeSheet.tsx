@@ -24,7 +24,13 @@ export function TwoStepCodeSheet({ isSetup, ...sheet }: TwoStepCodeSheetProps): 
   const form = useZodForm(twoStepCodeFormSchema, { code: '' });
   return (
     <FormSheet {...sheet} form={form}>
-      <TextField form={form} name="code" autoComplete="one-time-code" {...(isSetup ? SETUP_FIELD : ANY_CODE_FIELD)} />
+      <TextField
+        form={form}
+        name="code"
+        autoComplete="one-time-code"
+        submitsForm
+        {...(isSetup ? SETUP_FIELD : ANY_CODE_FIELD)}
+      />
     </FormSheet>
   );
 }

@@ -53,7 +53,7 @@ export function TwoStepControls({ recoveryCodeCount }: { recoveryCodeCount: numb
           icon="lock-open"
           tone="danger"
           title="Turn off"
-          subtitle="Also the way to change apps"
+          subtitle="Do this first to change apps"
           onPress={disableSheet.open}
         />
       </RowGroup>
