@@ -1,21 +1,36 @@
 import { test } from '@playwright/test';
 
-import { generateEmail, waitForCode } from '../support/api';
+import { createAccount, generateEmail, waitForCode } from '../support/api';
 import { expectText, fillField, findRow, openTab, pressButton, selectOption } from '../support/app';
 import { saveScreenshot } from '../support/screenshots';
 
-test('sign-in', async ({ page }) => {
+test('sign-in and a password reset', async ({ page }) => {
+  const { email } = (await createAccount()).session.user;
   await page.goto('/');
   await expectText(page, 'Capnora');
   await saveScreenshot(page, 'accounts-welcome');
   await pressButton(page, 'Sign in');
-  await fillField(page, 'Email', 'nobody@example.com');
+  await saveScreenshot(page, 'accounts-sign-in');
+  await fillField(page, 'Email', email);
   await fillField(page, 'Password', 'not my password');
   await pressButton(page, 'Sign in');
   await expectText(page, /don’t match/);
   await saveScreenshot(page, 'accounts-sign-in-refused');
   await findRow(page, 'I forgot my password').click();
   await saveScreenshot(page, 'accounts-code-request');
+  await page.route('**/auth/code/request', (route) => route.abort(), { times: 1 });
+  await pressButton(page, 'Send code');
+  await expectText(page, 'Retry');
+  await saveScreenshot(page, 'accounts-code-request-error');
+  await pressButton(page, 'Retry');
+  const code = await waitForCode(email, 2);
+  await page.getByLabel('Code digit').first().click();
+  await page.keyboard.type(code === '000000' ? '111111' : '000000');
+  await expectText(page, /isn’t right/);
+  await saveScreenshot(page, 'accounts-code-refused');
+  await page.keyboard.type(code);
+  await expectText(page, 'Choose a new password');
+  await saveScreenshot(page, 'accounts-new-password');
 });
 
 test('a new account', async ({ page }) => {
@@ -23,12 +38,18 @@ test('a new account', async ({ page }) => {
   await page.goto('/');
   await pressButton(page, 'Create an account');
   await saveScreenshot(page, 'accounts-sign-up');
+  await fillField(page, 'Password (optional)', 'short');
+  await pressButton(page, 'Continue');
+  await saveScreenshot(page, 'accounts-sign-up-invalid');
+  await fillField(page, 'Password (optional)', '');
   await fillField(page, 'Email', email);
   await pressButton(page, 'Continue');
   const code = await waitForCode(email);
   await page.getByLabel('Code digit').first().fill(code.slice(0, 3));
   await saveScreenshot(page, 'accounts-code');
   await page.keyboard.type(code.slice(3));
+  await pressButton(page, 'Open my wallet');
+  await saveScreenshot(page, 'accounts-profile-setup-invalid');
   await fillField(page, 'Full name', 'Dana Whitfield');
   await page.getByRole('radio', { name: 'CRNA' }).click();
   await fillField(page, 'NPI (optional)', '1234567890');

@@ -3,7 +3,8 @@ import { test } from '@playwright/test';
 import { createAccount } from '../support/api';
 import { expectText, findRow, openApp, openTab, pressButton } from '../support/app';
 import { createOrganization } from '../support/organizations';
-import { saveScreenshot } from '../support/screenshots';
+import { saveRequestStates, saveScreenshot } from '../support/screenshots';
+import { openSetting } from '../support/settings';
 import { enableTwoStep, finishSetup, generateCode, startSetup, submitPassword } from '../support/twoStep';
 
 test('setup and the policy for admins', async ({ page }) => {
@@ -12,7 +13,7 @@ test('setup and the policy for admins', async ({ page }) => {
   await openApp(page, admin);
   await openTab(page, 'More');
   await pressButton(page, /^Organization/);
-  await findRow(page, 'Admin sign-in').click();
+  await saveRequestStates(page, 'two-step-policy', '**/two-step-policy', () => findRow(page, 'Admin sign-in').click());
   await expectText(page, /your own account first/);
   await saveScreenshot(page, 'two-step-policy');
   await pressButton(page, 'Set it up');
@@ -32,6 +33,11 @@ test('setup and the policy for admins', async ({ page }) => {
   await page.reload();
   await expectText(page, 'Two-step sign-in is required');
   await saveScreenshot(page, 'two-step-required');
+});
+
+test('the request states of the setting', async ({ page }) => {
+  await openApp(page, await createAccount());
+  await saveRequestStates(page, 'two-step', '**/me/two-step', () => openSetting(page, 'Two-step sign-in'));
 });
 
 test('the second step of a sign-in', async ({ page }) => {
