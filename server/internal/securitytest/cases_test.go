@@ -76,7 +76,7 @@ func listWalletCases() []requestCase {
 		lo.FlatMap(ownCollections, func(c collection, _ int) []requestCase {
 			return []requestCase{{anyUser, "GET " + c.path, nil}, {owner, "GET " + c.path + "/$" + c.name, nil}, {owner, "PUT " + c.path + "/$" + c.name, c.body}}
 		}),
-		buildReads(anyone, "/healthz", "/readyz", "/fonts/Inter-Regular.ttf", "/share/$passcodeToken", "/calendar/$feedToken/shifts.ics"),
+		buildReads(anyone, "/healthz", "/readyz", "/open?path=/inbox", "/fonts/Inter-Regular.ttf", "/share/$passcodeToken", "/calendar/$feedToken/shifts.ics"),
 		buildReads(anyUser, "/catalog", "/files", "/applications", "/career", "/case-totals", "/reminders", "/credential-offers"),
 		buildReads(owner, "/credentials/$credential/versions", "/reminders?credentialId=$credential", "/share-links/$link/events"),
 		buildReadsUnder(owner, "/files/$file", "", "/references", "/thumbnail", "/pages/1", "/suggestion", "/application"),
