@@ -103,6 +103,7 @@ paths:
   /milestones/{id}: { $ref: 'milestone.yaml#/paths/~1milestones~1{id}' }
   /organizations/{id}/milestone-assignments: { $ref: 'milestone.yaml#/paths/~1organizations~1{id}~1milestone-assignments' }
   /notifications: { $ref: 'notification.yaml#/paths/~1notifications' }
+  /open: { $ref: 'notification.yaml#/paths/~1open' }
   /notifications/unread-count: { $ref: 'notification.yaml#/paths/~1notifications~1unread-count' }
   /notifications/read: { $ref: 'notification.yaml#/paths/~1notifications~1read' }
   /notifications/{id}/read: { $ref: 'notification.yaml#/paths/~1notifications~1{id}~1read' }
