@@ -70,7 +70,7 @@ func (h *handler) authorizeView(ctx context.Context, organizationID, memberID uu
 	if err != nil {
 		return uuid.Nil, err
 	}
-	if member.UserID == nil || !member.ShareConsent || !required.isGiven(member) {
+	if member.UserID == nil || !required.isGiven(member) {
 		return uuid.Nil, problem.ErrNotFound
 	}
 	event := audit.Event{OrganizationID: organizationID, MemberID: memberID, TargetID: memberID, Action: required.action, Summary: required.summary}

@@ -11,10 +11,10 @@ import (
 // ListGrantedSections returns the values of PacketSection that member's organization may see now.
 func ListGrantedSections(member db.MemberRecord) []string {
 	var sections []PacketSection
-	if member.ShareConsent && member.SharesResume {
+	if member.SharesResume {
 		sections = append(sections, PacketSectionSummary, PacketSectionWorkHistory, PacketSectionEducation)
 	}
-	if member.ShareConsent && member.SharesCaseTotals {
+	if member.SharesCaseTotals {
 		sections = append(sections, PacketSectionCaseTotals)
 	}
 	return convertStrings[string](sections)
