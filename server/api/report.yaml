@@ -52,6 +52,7 @@ paths:
       operationId: listAccessHistory
       summary: Lists the events that concern the caller's membership, newest first.
       parameters:
+        - { name: isDisclosureOnly, in: query, description: 'Keeps only views, downloads and new packet links.', schema: { type: boolean } }
         - $ref: 'common.yaml#/components/parameters/PageCursor'
         - $ref: 'common.yaml#/components/parameters/PageLimit'
       responses:

@@ -55,6 +55,9 @@ func (s *seeder) createGroup() {
 	s.inviteAddresses(group, "j.alvarez@example.com", "kim.tran@example.com")
 	agreement := samplefile.BuildCertificate(samplefile.Certificate{Title: "Employment agreement", Issuer: "Lakeside Anesthesia", Holder: group.members[0].account.Name})
 	s.sendRequest(group.admin, http.MethodPost, group.members[0].path+"/files", apiclient.Upload{FileName: "Employment agreement.pdf", Content: agreement})
+	// These views fill the first member's access history.
+	s.sendRequest(group.admin, http.MethodGet, group.members[0].path+"/career", nil)
+	s.sendRequest(group.admin, http.MethodGet, group.members[0].path+"/case-totals", nil)
 }
 
 func (s *seeder) createAgency() {

@@ -23,6 +23,7 @@ SELECT e.id, e.occurred_at, e.action, e.summary, e.member_id,
 FROM audit_events e LEFT JOIN users u ON u.id = e.actor_id LEFT JOIN member_records m ON m.id = e.member_id
 WHERE e.organization_id = @organization_id::uuid AND (sqlc.narg(member_id)::uuid IS NULL OR e.member_id = sqlc.narg(member_id))
   AND e.id < @before_id AND e.occurred_at >= @earliest_time
+  AND (NOT @is_disclosure_only::boolean OR e.action LIKE ANY (ARRAY['%.viewed', '%.downloaded', 'share_link.created']))
 ORDER BY e.id DESC LIMIT @row_limit::integer;
 
 -- name: HasRecentEvent :one

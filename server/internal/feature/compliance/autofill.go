@@ -21,7 +21,7 @@ import (
 // maxSourceNameLength leaves room for " packet" within the limit of a packet's name.
 const maxSourceNameLength = 190
 
-var errPacketsNotAllowed = problem.New(http.StatusConflict, "packets_not_allowed", "This member hasn’t allowed you to send packets on their behalf.")
+var errPacketsNotAllowed = problem.New(http.StatusConflict, "packets_not_allowed", "Ask this member to turn on “May send packets on my behalf” under Organizations.")
 
 // packetFiller holds the requirements of a packet and the credentials that may fill it.
 type packetFiller struct {

@@ -47,7 +47,9 @@ func (h *handler) ListAccessHistory(ctx context.Context, request ListAccessHisto
 	if err != nil {
 		return nil, err
 	}
-	filter := db.ListActivityParams{OrganizationID: member.OrganizationID, MemberID: &member.ID, IsOwnHistory: true}
+	filter := db.ListActivityParams{
+		OrganizationID: member.OrganizationID, MemberID: &member.ID, IsOwnHistory: true, IsDisclosureOnly: lo.FromPtr(request.Params.IsDisclosureOnly),
+	}
 	items, nextCursor, err := h.loadActivityPage(ctx, filter, request.Params.Cursor, request.Params.Limit)
 	return ListAccessHistory200JSONResponse{Items: items, NextCursor: nextCursor}, err
 }

@@ -8,6 +8,7 @@ import (
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 
+	"capnora.app/server/internal/feature/report"
 	"capnora.app/server/internal/platform/mail"
 	"capnora.app/server/internal/servertest"
 )
@@ -46,6 +47,17 @@ func TestExportActivity_ListsAnEarlierExportInLocalTime(t *testing.T) {
 	actual := string(group.Admin.Get(group.Path + "/reports/activity.csv").RequireSuccess())
 
 	assert.Contains(t, actual, "2027-01-09 12:00:00,Alex Rivera,Exported a report,,Compliance")
+}
+
+func TestListAccessHistory_KeepsOnlyDisclosuresOnRequest(t *testing.T) {
+	group := servertest.Start(t).CreateOrganization(nil)
+	member := group.AddMember()
+	member.UpdateSharing(servertest.Object{"sharesResume": true})
+	group.Admin.Get(member.Path + "/career").RequireSuccess()
+
+	events := servertest.DecodeItems[report.ActivityEvent](member.Get(member.MembershipPath + "/activity?isDisclosureOnly=true"))
+
+	assert.Equal(t, []string{"resume.viewed"}, lo.Map(events, func(event report.ActivityEvent, _ int) string { return event.Action }))
 }
 
 func TestDigest_IsSentOnceAWeekFromMondayMorning(t *testing.T) {

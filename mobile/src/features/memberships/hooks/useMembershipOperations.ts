@@ -5,10 +5,10 @@ import { useApi } from '@/contexts/RuntimeContext';
 import { type PagedQuery, usePagedQuery } from '@/hooks/usePagedQuery';
 import { useWaitForWrites } from '@/sync/useWaitForWrites';
 
-export function useAccessHistory(id: string): PagedQuery<ActivityEvent> {
+export function useAccessHistory(id: string, isDisclosureOnly: boolean): PagedQuery<ActivityEvent> {
   const api = useApi();
-  return usePagedQuery(['accessHistory', id], (query) =>
-    api.GET('/memberships/{id}/activity', { params: { path: { id }, query } }),
+  return usePagedQuery(['accessHistory', id, isDisclosureOnly], (page) =>
+    api.GET('/memberships/{id}/activity', { params: { path: { id }, query: { ...page, isDisclosureOnly } } }),
   );
 }
 

@@ -32,6 +32,7 @@ const ICONS_BY_VERB: Record<string, IconName> = {
 
 /** For an action whose verb has no icon, keyed by its noun. */
 const ICONS_BY_NOUN: Record<string, IconName> = {
+  assignment: 'business',
   eligibility: 'warning',
   invitation: 'mail',
   member: 'person',
@@ -48,13 +49,17 @@ function getActionIcon(action: string): IconName {
   return ICONS_BY_VERB[verb] ?? ICONS_BY_NOUN[noun] ?? 'time';
 }
 
+interface ActivityListProps {
+  query: PagedQuery<ActivityEvent>;
+  showsMemberNames?: boolean;
+  emptyMessage?: string;
+}
+
 export function ActivityList({
   query,
   showsMemberNames,
-}: {
-  query: PagedQuery<ActivityEvent>;
-  showsMemberNames?: boolean;
-}): ReactNode {
+  emptyMessage = 'Reviews, sharing changes and document views will appear here.',
+}: ActivityListProps): ReactNode {
   return (
     <PagedList
       query={query}
@@ -63,20 +68,14 @@ export function ActivityList({
         <ListRow
           icon={getActionIcon(action)}
           title={summary}
-          subtitle={joinDetails(detail, showsMemberNames && memberName !== actorName && memberName)}
+          subtitle={joinDetails(showsMemberNames && memberName !== actorName && memberName, detail)}
         >
           <Text variant="caption" color="secondaryText">
             {joinDetails(`By ${actorName}`, format(occurredAt, 'h:mm a'))}
           </Text>
         </ListRow>
       )}
-      emptyState={
-        <EmptyState
-          icon="time"
-          title="Nothing yet"
-          message="Reviews, sharing changes and document views will appear here."
-        />
-      }
+      emptyState={<EmptyState icon="time" title="Nothing yet" message={emptyMessage} />}
     />
   );
 }
