@@ -2,7 +2,7 @@ import { test } from '@playwright/test';
 
 import { createAccount, logIn } from '../support/api';
 import { confirmDialog, expectText, findRow, openApp, openTab, pressButton } from '../support/app';
-import { createOrganization } from '../support/organizations';
+import { createOrganization, createOrganizationWithMember } from '../support/organizations';
 import { saveScreenshot } from '../support/screenshots';
 
 test('a member’s side', async ({ page }) => {
@@ -30,6 +30,21 @@ test('a member’s side', async ({ page }) => {
   await confirmDialog(page, 'Cancel');
   await findRow(page, 'Access history').click();
   await saveScreenshot(page, 'membership-access-history');
+  await page.getByRole('radio', { name: 'All activity' }).click();
+  await saveScreenshot(page, 'membership-access-history-all');
+});
+
+test('a checklist that the wallet can fill', async ({ page }) => {
+  const { organization, member } = await createOrganizationWithMember();
+  await organization.assignChecklist(member, ['PALS', 'ACLS', 'BLS']);
+  for (const title of ['ACLS', 'BLS']) await member.account.createCredential({ title });
+  await openApp(page, member.account);
+  await pressButton(page, 'Review');
+  await saveScreenshot(page, 'membership-requirements-unshared');
+  await pressButton(page, 'Share all');
+  await pressButton(page, 'Share 2 credentials');
+  await expectText(page, 'Submitted');
+  await saveScreenshot(page, 'membership-requirements-submitted');
 });
 
 test('a user without an organization', async ({ page }) => {

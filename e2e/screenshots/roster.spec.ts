@@ -90,6 +90,9 @@ test('a member with long names who then stops sharing', async ({ page }) => {
   await member.shareCredential({ title: 'Advanced Perioperative Transesophageal Echocardiography certification' });
   await openMemberDetail(page, organization, name);
   await saveScreenshot(page, 'admin-member-long-text');
+  await findRow(page, 'Advanced Perioperative').click();
+  await saveScreenshot(page, 'admin-member-credential-without-file');
+  await pressButton(page, 'Back');
   await member.updateSharing({ shareConsent: false });
   await expectText(page, 'Their credentials appear here when they turn sharing on.');
   await saveScreenshot(page, 'admin-member-not-sharing');

@@ -20,7 +20,6 @@ export function listDeletedRecords(summary: ClosureSummary): ListRowProps[] {
     fileCount > 0 && {
       icon: 'file-tray-full',
       title: `${formatCount(fileCount, 'file')} you uploaded`,
-      subtitle: 'Download what you need from the vault.',
     },
     { icon: 'shield-checkmark', title: 'Everything else', subtitle: 'Reviews, messages, packet links and activity' },
   ];

@@ -1,4 +1,10 @@
-import type { Checklist, Credential, OwnRequirements, RequirementState, RequirementStatus } from '@/api/schema.gen';
+import type {
+  Credential,
+  OwnRequirements,
+  RequirementGap,
+  RequirementState,
+  RequirementStatus,
+} from '@/api/schema.gen';
 import type { StatusPillProps } from '@/components/ui/StatusPill';
 import { formatDate } from '@/utils/dates';
 import { joinDetails } from '@/utils/text';
@@ -18,6 +24,16 @@ export const REQUIREMENT_PILLS: Record<RequirementState | 'waived', StatusPillPr
   expired: { label: 'Expired', icon: 'alert-circle', tone: 'danger' },
   waived: { label: 'Waived', icon: 'remove-circle', tone: 'success' },
 };
+
+const PRIORITY_ORDER: (RequirementGap | RequirementState)[] = [
+  'rejected',
+  'not_shared',
+  'not_included',
+  'expired',
+  'expires_too_soon',
+  'absent',
+  'submitted',
+];
 
 export function formatRequirementTitle({ title, requiredState }: RequirementStatus): string {
   return joinDetails(title, requiredState);
@@ -49,15 +65,25 @@ export function describeRequirement(item: RequirementStatus): string {
   }
 }
 
+/** Puts what the member can fix at once first, and met items last. Items of equal priority keep their order. */
+export function sortByPriority(items: RequirementStatus[]): RequirementStatus[] {
+  return [...items].sort((first, second) => getPriorityIndex(first) - getPriorityIndex(second));
+}
+
+/** Returns the ids of the wallet's credentials that a checklist needs and the organization cannot see. */
+export function listUnsharedIds({ checklists }: OwnRequirements): string[] {
+  const unshared = checklists.flatMap(({ items }) => items).filter(({ gap }) => gap === 'not_shared');
+  return [...new Set(unshared.flatMap(({ credentialId }) => credentialId ?? []))];
+}
+
 /** Counts an item once, however many checklists have it. */
 export function countDistinctItems(items: RequirementStatus[]): number {
   return new Set(items.map(getItemKey)).size;
 }
 
-export function describeChecklistProgress(checklists: Checklist[]): string {
-  const items = checklists.flatMap((checklist) => checklist.items);
-  if (items.length === 0) return 'What it asks of you';
-  return `${items.filter(({ isMet }) => isMet).length} of ${items.length} complete`;
+export function describeProgress(items: RequirementStatus[]): string {
+  const itemCount = countDistinctItems(items);
+  return `${itemCount - countDistinctItems(items.filter(({ isMet }) => !isMet))} of ${itemCount} complete`;
 }
 
 /** Returns the rejections whose note no checklist item shows. */
@@ -84,10 +110,14 @@ export function listMissingItems(requirements: OwnRequirements[]): MissingItem[]
 }
 
 /** Counts the credentials that an organization has rejected, or needs and has not been given. */
-export function countCredentialsToFix({ shareConsent, checklists, rejections }: OwnRequirements): number {
-  if (!shareConsent) return 0;
-  const unshared = checklists.flatMap(({ items }) => items).filter(({ gap }) => gap === 'not_shared');
-  return new Set([...unshared, ...rejections].map(({ credentialId }) => credentialId)).size;
+export function countCredentialsToFix(requirements: OwnRequirements): number {
+  if (!requirements.shareConsent) return 0;
+  const rejectedIds = requirements.rejections.map(({ credentialId }) => credentialId);
+  return new Set([...listUnsharedIds(requirements), ...rejectedIds]).size;
+}
+
+function getPriorityIndex({ isMet, gap, state }: RequirementStatus): number {
+  return isMet ? PRIORITY_ORDER.length : PRIORITY_ORDER.indexOf(gap ?? state);
 }
 
 function getItemKey({ category, title, requiredState }: RequirementStatus): string {

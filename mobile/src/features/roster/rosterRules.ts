@@ -39,6 +39,7 @@ export function describeCompliance(
     const dayCount = countDaysBetween(today, cause.endsOn);
     return joinDetails(cause.title, dayCount > 0 ? formatCount(dayCount, 'day') : 'today');
   }
+  if (state === 'incomplete' && requiredCount - metCount > 1) return `${metCount} of ${requiredCount} approved`;
   // A missing item has an end date only when its credential falls short of the item's horizon.
   if (cause.state === 'missing' && cause.endsOn) return `${cause.title} expires too soon`;
   return [cause.title, INCOMPLETE_REASONS[cause.state]].filter(Boolean).join(' ');

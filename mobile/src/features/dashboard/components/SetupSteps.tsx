@@ -46,7 +46,7 @@ export function SetupSteps({ dashboard }: { dashboard: Dashboard }): ReactNode {
       <Card>
         <Column gap="xs">
           <Text role="heading" variant="subtitle">
-            Let’s get you set up
+            {doneCount < steps.length ? 'Let’s get you set up' : 'You’re all set'}
           </Text>
           <Text color="secondaryText">{`${doneCount} of ${steps.length} steps done. Your charts fill in as people join and share.`}</Text>
         </Column>

@@ -78,6 +78,7 @@ function CredentialChoiceSheet({
   const options = groupByCategory(useCredentials().data ?? [])
     .flatMap(({ items }) => items)
     .filter(({ archived, state }) => !archived && (item.requiredState === undefined || state === item.requiredState))
+    .sort((first, second) => Number(second.category === item.category) - Number(first.category === item.category))
     .map((credential) => ({
       value: credential.id,
       icon: getCredentialIcon(credential),
@@ -86,7 +87,7 @@ function CredentialChoiceSheet({
     }));
   return (
     <OptionSheet
-      title={`Share for ${formatRequirementTitle(item)}`}
+      title={`Share a credential for ${formatRequirementTitle(item)}`}
       options={[AUTOMATIC_OPTION, ...options]}
       selectedValue={item.isHandPicked ? item.credentialId : ''}
       {...handlers}

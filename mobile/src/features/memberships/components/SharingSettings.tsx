@@ -11,7 +11,7 @@ import { OnboardingRow } from '@/features/onboarding/components/OnboardingRow';
 import { useOwnOnboardings } from '@/features/onboarding/hooks/useOnboardings';
 import { useMembershipChanges } from '@/features/organization/hooks/useOrganizationOperations';
 import { useOwnRequirements } from '@/features/requirements/hooks/useOwnRequirements';
-import { describeChecklistProgress } from '@/features/requirements/requirementRules';
+import { describeProgress } from '@/features/requirements/requirementRules';
 import { OfferBanner } from '@/features/wallet/components/OfferBanner';
 import { useCredentialOffers } from '@/features/wallet/hooks/useCredentialOffers';
 import { useUpdateSharing } from '@/features/workspace/hooks/useMemberships';
@@ -38,6 +38,7 @@ export function SharingSettings({ membership }: { membership: Membership }): Rea
     (onboarding) => onboarding.memberId === memberId && onboarding.stage !== 'complete',
   );
   const requirements = useOwnRequirements().data?.find((entry) => entry.memberId === memberId);
+  const requiredItems = requirements?.checklists.flatMap(({ items }) => items) ?? [];
   const updateSharing = useUpdateSharing(memberId);
   const { endMembership } = useMembershipChanges();
   const update = useAction(updateSharing);
@@ -69,6 +70,14 @@ export function SharingSettings({ membership }: { membership: Membership }): Rea
         {openOnboardings.map((onboarding) => (
           <OnboardingRow key={onboarding.id} onboarding={onboarding} />
         ))}
+        {requiredItems.length > 0 && (
+          <ListRow
+            icon="checkbox"
+            title="Requirements"
+            subtitle={describeProgress(requiredItems)}
+            onPress={() => navigation.navigate('Requirements')}
+          />
+        )}
       </RowGroup>
       <RowGroup>
         <ListRow
@@ -113,12 +122,6 @@ export function SharingSettings({ membership }: { membership: Membership }): Rea
         </>
       )}
       <RowGroup>
-        <ListRow
-          icon="checkbox"
-          title="Requirements"
-          subtitle={describeChecklistProgress(requirements?.checklists ?? [])}
-          onPress={() => navigation.navigate('Requirements')}
-        />
         <ListRow
           icon="eye"
           title="Access history"

@@ -1,9 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import type { OwnRequirements, RequirementState, RequirementStatus } from '@/api/schema.gen';
-import { Banner } from '@/components/feedback/Banner';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { LoadedContent } from '@/components/feedback/LoadedContent';
 import { Header } from '@/components/layout/Header';
@@ -25,6 +22,7 @@ import { countDistinctItems, listUnlistedRejections } from '@/features/requireme
 import { spacing } from '@/theme/metrics';
 
 import { OwnRequirementRow } from '../components/OwnRequirementRow';
+import { SharingPrompt } from '../components/SharingPrompt';
 
 export function RequirementsScreen({ navigation }: ScreenProps<'Requirements'>): ReactNode {
   const query = useOwnRequirements();
@@ -66,27 +64,17 @@ export function RequirementsScreen({ navigation }: ScreenProps<'Requirements'>):
 }
 
 function OrganizationRequirements({ requirements }: { requirements: OwnRequirements }): ReactNode {
-  const { memberId, organizationName, shareConsent, checklists } = requirements;
-  const navigation = useNavigation();
+  const { memberId, organizationName, checklists } = requirements;
   const build = useBuildOwnPacket();
   return (
     <>
+      <SharingPrompt requirements={requirements} />
       <Row gap="sm" style={{ paddingHorizontal: spacing.xs, paddingTop: spacing.xs, marginBottom: -spacing.sm }}>
         <Icon name="business" color="secondaryText" size={14} />
         <Text variant="label" color="secondaryText">
           {organizationName}
         </Text>
       </Row>
-      {!shareConsent && (
-        <View style={{ paddingTop: spacing.sm }}>
-          <Banner
-            tone="neutral"
-            icon="lock-closed"
-            message={`Sharing is off, so ${organizationName} can’t review these.`}
-            action={{ label: 'Turn on', onPress: () => navigation.navigate('ChooseSharedCredentials', { memberId }) }}
-          />
-        </View>
-      )}
       <UnlistedRejections items={listUnlistedRejections(requirements)} />
       {checklists.map((checklist) => (
         <ChecklistCard

@@ -45,6 +45,7 @@ function ClosureForm({ summary }: { summary: ClosureSummary }): ReactNode {
   const { id, name } = useOrganization();
   const { closeOrganization } = useOrganizationOperations(id);
   const form = useZodForm(schema, { discardsUnapprovedHours: false, confirmation: '' });
+  const hasOwnFiles = summary.fileCount + summary.signedFormCount > 0;
 
   async function submitClosure({ discardsUnapprovedHours }: z.infer<typeof schema>): Promise<void> {
     await closeOrganization({ discardsUnapprovedHours });
@@ -63,7 +64,10 @@ function ClosureForm({ summary }: { summary: ClosureSummary }): ReactNode {
     >
       <Banner tone="danger" title="This can’t be undone." message={`Closing deletes every record of ${name}.`} />
       <FinalPayroll summary={summary} />
-      <SectionHeader title="What you lose" />
+      <SectionHeader
+        title="What you lose"
+        action={hasOwnFiles ? { label: 'Open the vault', onPress: () => navigation.navigate('Vault') } : undefined}
+      />
       <RowGroup>
         {listDeletedRecords(summary).map((row) => (
           <ListRow key={row.title} tone="neutral" {...row} />

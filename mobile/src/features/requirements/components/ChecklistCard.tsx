@@ -11,6 +11,8 @@ import { useToday } from '@/hooks/useToday';
 import { sizes } from '@/theme/metrics';
 import { formatDate } from '@/utils/dates';
 
+import { sortByPriority } from '../requirementRules';
+
 interface ChecklistCardProps {
   checklist: Checklist;
   action?: TextButtonProps;
@@ -20,8 +22,7 @@ interface ChecklistCardProps {
 /** A checklist's progress, then its items with the unmet ones first. */
 export function ChecklistCard({ checklist, action, renderItem }: ChecklistCardProps): ReactNode {
   const { source, dueOn, items } = checklist;
-  const metItems = items.filter(({ isMet }) => isMet);
-  const unmetItems = items.filter(({ isMet }) => !isMet);
+  const metCount = items.filter(({ isMet }) => isMet).length;
   const today = useToday();
   return (
     <>
@@ -30,19 +31,17 @@ export function ChecklistCard({ checklist, action, renderItem }: ChecklistCardPr
         <Column gap="sm" style={{ paddingVertical: sizes.cardPadding }}>
           <Row canWrap style={{ justifyContent: 'space-between' }}>
             <Text variant="label">
-              {items.length > 0
-                ? `${metItems.length} of ${items.length} complete`
-                : 'Nothing is required for this profession'}
+              {items.length > 0 ? `${metCount} of ${items.length} complete` : 'Nothing is required for this profession'}
             </Text>
-            {dueOn !== undefined && unmetItems.length > 0 && (
+            {dueOn !== undefined && metCount < items.length && (
               <Text variant="caption" color={dueOn < today ? 'danger' : 'secondaryText'}>
                 {`${dueOn < today ? 'Was due' : 'Due'} ${formatDate(dueOn)}`}
               </Text>
             )}
           </Row>
-          {items.length > 0 && <ProgressBar label={source.name} fraction={metItems.length / items.length} />}
+          {items.length > 0 && <ProgressBar label={source.name} fraction={metCount / items.length} />}
         </Column>
-        {[...unmetItems, ...metItems].map((item) => (
+        {sortByPriority(items).map((item) => (
           <Fragment key={item.itemId}>{renderItem(item)}</Fragment>
         ))}
       </RowGroup>

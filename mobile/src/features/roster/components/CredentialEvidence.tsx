@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { SharedCredential } from '@/api/schema.gen';
 import { Banner } from '@/components/feedback/Banner';
+import { EmptyState } from '@/components/feedback/EmptyState';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import { Card, RowGroup } from '@/components/ui/Card';
 import { PageViewer } from '@/components/viewer/PageViewer';
@@ -31,7 +32,14 @@ export function CredentialEvidence({ credential }: { credential: SharedCredentia
           message="An approval accepts it for that too."
         />
       )}
-      {documents.length === 0 && <Banner tone="warning" message="No file is attached." />}
+      {documents.length === 0 && (
+        <EmptyState
+          icon="document-attach"
+          tone="warning"
+          title="No file attached"
+          message="There’s no document to check these details against."
+        />
+      )}
       {preview && (
         <Card style={{ height: PREVIEW_HEIGHT, padding: 0, gap: 0, overflow: 'hidden' }}>
           <PageViewer basePath={`${vaultPath}/${preview.id}`} pageCount={preview.pageCount} />

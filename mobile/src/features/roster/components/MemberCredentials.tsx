@@ -87,12 +87,17 @@ export function MemberCredentials({
 function ReviewCard({ credential, canReview }: { credential: SharedCredential; canReview: boolean }): ReactNode {
   const vaultPath = useVaultPath();
   const preview = credential.documents.find(({ processingState }) => processingState === 'ready');
+  const details = [
+    credential.number,
+    describeValidity(credential),
+    credential.documents.length === 0 && 'No file attached',
+  ];
   return (
     <Card style={{ padding: sizes.cardPadding, paddingTop: 2, gap: 0 }}>
       <SharedCredentialRow
         credential={credential}
         leading={<Thumbnail path={preview && `${vaultPath}/${preview.id}/thumbnail`} />}
-        subtitle={[credential.number, describeValidity(credential)].filter(Boolean).join('\n')}
+        subtitle={details.filter(Boolean).join('\n')}
         trailing={undefined}
       />
       {canReview ? (

@@ -59,6 +59,12 @@ export function MemberFooter({ member }: { member: Member }): ReactNode {
               subtitle: 'Credentials and forms together',
               onPress: () => navigation.navigate('StartOnboarding', { memberIds: [member.id] }),
             },
+            member.status === 'active' && {
+              icon: 'business',
+              title: 'A facility',
+              subtitle: 'For a range of dates, with shifts',
+              onPress: () => navigation.navigate('AssignmentForm', { memberId: member.id }),
+            },
           ]}
           onClose={assignSheet.close}
         />
@@ -89,7 +95,7 @@ function PacketSourceSheet({
   if (!member.allowsPackets) {
     return (
       <Sheet title="Their permission comes first" onClose={onClose}>
-        <Text color="secondaryText">{`Ask ${member.name} to open More, then Organizations, and turn on “May send packets on my behalf”.`}</Text>
+        <Text color="secondaryText">{`Ask ${member.name} to open More, then Organizations, and turn on ${member.shareConsent ? '' : 'sharing and '}“May send packets on my behalf”.`}</Text>
         <Button label="Send a message" icon="chatbubble" onPress={openConversation} />
       </Sheet>
     );

@@ -48,7 +48,9 @@ export function MemberMenu({ member }: { member: Member }): ReactNode {
   const cancellation = useConfirmedAction(
     {
       title: 'Cancel this invitation?',
-      message: 'What you assigned or uploaded for this invitation is deleted with it.',
+      message: member.joinedAt
+        ? 'They stay a former member, and you keep your records about them.'
+        : 'What you assigned or uploaded for this invitation is deleted with it.',
       confirmLabel: 'Cancel invitation',
       cancelLabel: 'Keep it',
       successMessage: 'Invitation canceled',

@@ -6,6 +6,7 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { MemberRow } from '@/features/organization/components/MemberRow';
 import { describeMember } from '@/features/organization/memberRules';
 import { type CalendarDate, formatDate } from '@/utils/dates';
+import { joinDetails } from '@/utils/text';
 
 import { COMPLIANCE_PILLS, describeCompliance } from '../rosterRules';
 
@@ -19,11 +20,11 @@ export function RosterRow({
   const navigation = useNavigation();
   const detail = eligibleUntil ? `Ready through ${formatDate(eligibleUntil)}` : describeCompliance(summary, today);
   // A reason or a date is too long to share a line with the profession.
-  const separator = summary.cause || eligibleUntil ? '\n' : ' · ';
+  const subtitle = summary.cause || eligibleUntil ? detail : joinDetails(describeMember(member), detail);
   return (
     <MemberRow
       member={member}
-      subtitle={[describeMember(member), detail].filter(Boolean).join(separator)}
+      subtitle={subtitle}
       trailing={<StatusPill {...COMPLIANCE_PILLS[summary.state]} />}
       onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })}
     />

@@ -26,9 +26,9 @@ export function MemberPacketsScreen({ navigation }: ScreenProps<'MemberPackets'>
             title={memberName}
             subtitle={joinDetails(packet.name, packet.viewCount > 0 && describeViews(packet.viewCount))}
             trailing={
-              packet.activeLinkCount > 0 && (
+              packet.activeLinkCount > 0 ? (
                 <StatusPill icon="link" tone="primary" label={formatCount(packet.activeLinkCount, 'link')} />
-              )
+              ) : undefined
             }
             onPress={() => navigation.navigate('PacketDetail', { packetId: packet.id })}
           />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { LoadedContent } from '@/components/feedback/LoadedContent';
 import { Footer } from '@/components/layout/Footer';
-import { Header } from '@/components/layout/Header';
+import { Header, HeaderSummary } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { StatusPill } from '@/components/ui/StatusPill';
 import type { ScreenProps } from '@/config/routes';
@@ -25,11 +25,9 @@ export function SharedCredentialScreen({ navigation, route }: ScreenProps<'Share
       {(credential) => (
         <Screen
           header={
-            <Header
-              eyebrow={credential.memberName}
-              title={formatCredentialTitle(credential)}
-              actions={<StatusPill {...REQUIREMENT_PILLS[credential.reviewState]} />}
-            />
+            <Header actions={<StatusPill {...REQUIREMENT_PILLS[credential.reviewState]} />}>
+              <HeaderSummary eyebrow={credential.memberName} title={formatCredentialTitle(credential)} />
+            </Header>
           }
         >
           <CredentialEvidence credential={credential} />
