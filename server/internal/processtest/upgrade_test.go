@@ -21,7 +21,7 @@ import (
 )
 
 // Each version has a file in testdata that inserts rows as that schema required. These files never change.
-var seededSchemaVersions = []uint{4, 19, 23}
+var seededSchemaVersions = []uint{4, 19, 23, 80}
 
 // createOutdatedDeployment marks the test as parallel and returns a deployment at the last seeded schema version.
 func createOutdatedDeployment(t *testing.T) *deployment {
@@ -43,12 +43,13 @@ func createOutdatedDeployment(t *testing.T) *deployment {
 
 func TestUpgrade_KeepsEveryValueOfEveryRow(t *testing.T) {
 	d := createOutdatedDeployment(t)
-	// One query a table, for the columns that it has before the upgrade.
+	// One query a table, for the columns that it has before the upgrade. Migration 84 converts onboardings.checklist_id.
 	queries := queryValue[[]string](d, `
 		SELECT ARRAY(
 			SELECT format('SELECT ARRAY(SELECT ROW(%s)::text FROM %I)', string_agg(quote_ident(column_name), ', '), table_name)
 			FROM information_schema.columns JOIN information_schema.tables USING (table_schema, table_name)
 			WHERE table_schema = 'public' AND table_type = 'BASE TABLE' AND table_name <> 'schema_migrations'
+			  AND (table_name, column_name) <> ('onboardings', 'checklist_id')
 			GROUP BY table_name)`)
 	expected := lo.Map(queries, func(query string, _ int) []string { return queryValue[[]string](d, query) })
 	require.NotEmpty(t, lo.Flatten(expected))
@@ -74,11 +75,13 @@ func TestUpgrade_ServesTheEarlierRecords(t *testing.T) {
 		"/share-links/00000000-0000-4000-8000-000000000031/events": "pdf_download", "/notifications": "License expires soon", "/me/reminder-settings": "120",
 		"/case-logs": "Cesarean delivery", "/resumes": "Cardiac CRNA", "/work-history": "Bayshore Medical", "/education": "Gulf Coast University",
 		"/expenses": "8040", "/milestones": "Board exam", "/target-sets": "nbcrna", "/memberships": "Lakeside Anesthesia", "/requirements": "approved",
+		"/onboardings/00000000-0000-4000-8000-000000000060": "APRN license", "/requests": "Attestation", "/conversations": "Where do I park?",
 	} {
 		assert.Contains(t, string(owner.downloadFile(path)), expected, path)
 	}
 	for subpath, expected := range map[string]string{
 		"/roster": "Dana Whitfield", "/facilities": "Mercy Regional", "/requirement-sets": "APRN license", "/files": "License scan.pdf",
+		"/shifts?from=2026-12-07&to=2026-12-13": "Main OR", "/payroll.csv?from=2026-12-07&to=2026-12-13": "Dana Whitfield",
 	} {
 		assert.Contains(t, string(admin.downloadFile(organizationPath+subpath)), expected, subpath)
 	}
