@@ -12,11 +12,11 @@ import (
 	"capnora.app/server/internal/record"
 )
 
-// InsertCases adds cases for ownerID with one COPY.
+// InsertCases adds cases for ownerID with one COPY. Their ids ascend, so a list keeps the order of inputs.
 // The inputs must satisfy the contract's CaseLogInput. Their UpdatedAt is ignored.
 func InsertCases(ctx context.Context, tx *db.Tx, ownerID uuid.UUID, inputs []CaseLogInput) error {
 	_, err := tx.CopyCaseLogs(ctx, lo.Map(inputs, func(input CaseLogInput, _ int) db.CopyCaseLogsParams {
-		return db.CopyCaseLogsParams(buildRow(uuid.New(), input, record.Metadata{OwnerID: ownerID, UpdatedAt: tx.Now}))
+		return db.CopyCaseLogsParams(buildRow(uuid.Must(uuid.NewV7()), input, record.Metadata{OwnerID: ownerID, UpdatedAt: tx.Now}))
 	}))
 	return err
 }

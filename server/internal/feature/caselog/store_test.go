@@ -1,9 +1,10 @@
 package caselog_test
 
 import (
-	"slices"
+	"strconv"
 	"testing"
 
+	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -24,16 +25,20 @@ func TestPutCaseLog_RefusesAnInvalidField(t *testing.T) {
 	}
 }
 
-func TestInsertCases_AddsEveryCaseToTheOwnersLog(t *testing.T) {
+func TestInsertCases_AddsEveryCaseInOrder(t *testing.T) {
 	server := servertest.Start(t)
 	user := server.CreateUser()
-	inputs := slices.Repeat([]caselog.CaseLogInput{{
-		Date: servertest.StartDate, ProcedureType: "Eye", AnesthesiaType: "mac", AsaClass: 2, AgeBand: "years_2", Role: "Primary",
-	}}, 150)
+	expected := lo.Times(150, strconv.Itoa)
+	inputs := lo.Map(expected, func(procedureType string, _ int) caselog.CaseLogInput {
+		return caselog.CaseLogInput{
+			Date: servertest.StartDate, ProcedureType: procedureType, AnesthesiaType: "mac", AsaClass: 2, AgeBand: "years_2", Role: "Primary",
+		}
+	})
 
 	require.NoError(t, server.Database.Transact(t.Context(), func(tx *db.Tx) error {
 		return caselog.InsertCases(t.Context(), tx, user.User.ID, inputs)
 	}))
 
-	assert.Len(t, servertest.DecodeItems[caselog.CaseLog](user.Get("/case-logs")), 150)
+	cases := servertest.DecodeItems[caselog.CaseLog](user.Get("/case-logs"))
+	assert.Equal(t, expected, lo.Map(cases, func(caseLog caselog.CaseLog, _ int) string { return caseLog.ProcedureType }))
 }
