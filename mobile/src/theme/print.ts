@@ -23,10 +23,10 @@ export const printStylesheet = `
     @bottom-right { ${pageFooter} white-space: nowrap; content: 'Page ' counter(page) ' of ' counter(pages); }
   }
   * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; }
-  html { font: 9.5pt/1.45 Inter, sans-serif; font-variant-ligatures: none; color: ${colors.text}; overflow-wrap: anywhere; }
+  html { font: 9.5pt/1.36 Inter, sans-serif; font-variant-ligatures: none; color: ${colors.text}; overflow-wrap: anywhere; }
   h1 { margin: 1pt 0; font-size: 22pt; line-height: 1.2; letter-spacing: -0.4pt; }
   h2, h3, th, b { font-weight: 600; }
-  h2 { margin: 16pt 0 6pt; padding-bottom: 4pt; border-bottom: 0.75pt solid ${colors.divider}; font-size: 11.5pt; break-after: avoid; }
+  h2 { margin: 13pt 0 5pt; padding-bottom: 3pt; border-bottom: 0.75pt solid ${colors.divider}; font-size: 11.5pt; break-after: avoid; }
   h3 { font-size: 10pt; }
   p { white-space: pre-line; }
   ul { margin-top: 2pt; padding-left: 13pt; }
@@ -35,7 +35,7 @@ export const printStylesheet = `
   th, td { padding: 4pt 8pt 4pt 0; border-bottom: 0.75pt solid ${colors.divider}; text-align: left; vertical-align: top; }
   th { color: ${colors.secondaryText}; }
   tr, .entry, .figure, .split { break-inside: avoid; }
-  .masthead { display: flex; align-items: center; gap: 4pt; margin-bottom: 20pt; font-size: 9pt; color: ${colors.secondaryText}; }
+  .masthead { display: flex; align-items: center; gap: 4pt; margin-bottom: 16pt; font-size: 9pt; color: ${colors.secondaryText}; }
   .masthead svg { width: 18pt; height: 18pt; fill: none; stroke: ${brandColor}; stroke-linecap: round; stroke-linejoin: round; }
   .masthead b { flex: 1; font-size: 11.5pt; color: ${brandColor}; }
   .headline { margin-bottom: 2pt; font-size: 11.5pt; color: ${colors.primary}; }

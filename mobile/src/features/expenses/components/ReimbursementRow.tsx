@@ -38,7 +38,7 @@ export function ReimbursementRow({ owedEntries }: { owedEntries: ExpenseEntry[] 
     <ListRow
       icon="checkmark-done"
       title="Mark all as repaid"
-      subtitle="Or open an entry to mark only that one"
+      subtitle="Or open one entry to mark it"
       onPress={reimbursement.run}
     />
   );

@@ -4,7 +4,6 @@ import { useWatch } from 'react-hook-form';
 import type { ExpenseEntry } from '@/api/schema.gen';
 import { ChipField } from '@/components/form/ChipField';
 import { DateField } from '@/components/form/DateField';
-import { FieldRow } from '@/components/form/Field';
 import { RecordFormScreen } from '@/components/form/RecordFormScreen';
 import { RecordLoader } from '@/components/form/RecordLoader';
 import { SelectField } from '@/components/form/SelectField';
@@ -78,16 +77,14 @@ function ExpenseForm({ record, lastRate }: { record?: ExpenseEntry; lastRate?: n
         maxLength={200}
         hint={isMileage ? 'A mileage log for taxes needs a destination and a purpose.' : undefined}
       />
-      <FieldRow>
-        <DateField form={form} name="date" label="Date" />
-        <SelectField
-          form={form}
-          name="taxCategory"
-          label="Tax category"
-          placeholder={isMileage ? MILEAGE_CATEGORY : undefined}
-          options={TAX_CATEGORY_OPTIONS}
-        />
-      </FieldRow>
+      <DateField form={form} name="date" label="Date" />
+      <SelectField
+        form={form}
+        name="taxCategory"
+        label="Tax category"
+        placeholder={isMileage ? MILEAGE_CATEGORY : undefined}
+        options={TAX_CATEGORY_OPTIONS}
+      />
       <SwitchField form={form} name="reimbursable" label="Reimbursable" hint="An employer or agency pays this back." />
       {isReimbursable && <SwitchField form={form} name="reimbursed" label="Reimbursed" hint="You have been repaid." />}
       <AttachmentsField form={form} name="receiptFileIds" label="Receipt" uploader={uploader} />

@@ -48,7 +48,7 @@ export function MemberMilestonesScreen({ navigation, route }: ScreenProps<'Membe
           />
         )}
       </LoadedContent>
-      {isProgram && (
+      {isProgram && query.data && (
         <FloatingButton
           label="Assign a milestone"
           onPress={() => navigation.navigate('AssignMilestone', { memberId: member.id })}

@@ -18,6 +18,12 @@ export function PortfolioActions({ credentials }: { credentials: Credential[] })
       <SectionHeader title="Portfolio" />
       <RowGroup>
         <ListRow
+          icon="briefcase"
+          title="Build your resume"
+          subtitle="Education, work and a summary"
+          onPress={() => navigation.navigate('Career')}
+        />
+        <ListRow
           icon="folder-open"
           title="Start a portfolio packet"
           subtitle="Transcripts, evaluations, certifications, resume and case totals, ready for employers"
