@@ -41,6 +41,10 @@ test('rotations', async ({ page }) => {
   await saveRequestStates(page, 'rotations', /\/assignments\?/, () => openTab(page, 'Rotations'));
   await expectText(page, 'Upcoming');
   await saveScreenshot(page, 'rotations');
+  await pressButton(page, 'Shift schedule');
+  await page.getByRole('radio', { name: 'People' }).click();
+  await saveScreenshot(page, 'rotations-shifts');
+  await pressButton(page, 'Back');
   await page.getByLabel('Search people and facilities').fill('Burn unit');
   await saveScreenshot(page, 'rotations-no-results');
   await pressButton(page, 'New rotation');

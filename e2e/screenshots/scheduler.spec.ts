@@ -1,7 +1,7 @@
 import { test } from '@playwright/test';
 
 import { logIn } from '../support/api';
-import { expectText, findRow, openApp, openTab, pressButton, selectOption } from '../support/app';
+import { confirmDialog, expectText, findRow, openApp, openTab, pressButton, selectOption } from '../support/app';
 import { createOrganization } from '../support/organizations';
 import { createIneligiblePlacement, createShift } from '../support/schedules';
 import { saveRequestStates, saveScreenshot } from '../support/screenshots';
@@ -63,10 +63,14 @@ test('the shift form', async ({ page }) => {
 
 test('an empty scheduler', async ({ page }) => {
   await openApp(page, (await createOrganization()).admin);
-  await openTab(page, 'Schedule');
-  await saveScreenshot(page, 'scheduler-empty');
-  await findRow(page, 'scheduled · ').click();
+  await saveRequestStates(page, 'scheduler-today', /\/attendance\?/, async () => {
+    await openTab(page, 'Schedule');
+    await findRow(page, 'Who’s in and who’s late').click();
+  });
+  await expectText(page, 'Nobody is scheduled today');
   await saveScreenshot(page, 'scheduler-today-empty');
+  await pressButton(page, 'Back');
+  await saveScreenshot(page, 'scheduler-empty');
   await pressButton(page, 'Add a shift');
   await expectText(page, 'Invite');
   await saveScreenshot(page, 'scheduler-form-no-people');
@@ -78,12 +82,6 @@ test('the scheduler with long text', async ({ page }) => {
   await openApp(page, organization.admin);
   await openTab(page, 'Schedule');
   await saveScreenshot(page, 'scheduler-long-text');
-  await findRow(page, 'Not ready').click();
-  await saveScreenshot(page, 'scheduler-shift-long-text');
-  await pressButton(page, 'Cancel shift');
-  await saveScreenshot(page, 'scheduler-cancel');
-  await pressButton(page, 'Keep');
-  await pressButton(page, 'Back');
   await pressButton(page, 'More actions');
   await saveScreenshot(page, 'scheduler-menu');
   await findRow(page, 'Copy this week').click();
@@ -96,4 +94,23 @@ test('the scheduler with long text', async ({ page }) => {
   await page.getByRole('radio', { name: 'Call' }).click();
   await pressButton(page, 'Apply');
   await saveScreenshot(page, 'scheduler-no-results');
+});
+
+test('canceling the only shift at risk', async ({ page }) => {
+  const { organization, member, fields } = await createIneligiblePlacement();
+  await createShift(organization, member, 95, fields);
+  await openApp(page, organization.admin);
+  await openTab(page, 'Schedule');
+  await pressButton(page, 'Review shifts at risk');
+  await pressButton(page, /1 shift from /);
+  await pressButton(page, /Pediatric cardiac/);
+  await saveScreenshot(page, 'scheduler-shift-long-text');
+  await pressButton(page, 'Cancel shift');
+  await saveScreenshot(page, 'scheduler-cancel');
+  await confirmDialog(page, 'Cancel shift');
+  await expectText(page, 'No shifts this week');
+  await saveScreenshot(page, 'scheduler-member-week-empty');
+  await pressButton(page, 'Back');
+  await expectText(page, 'No shifts at risk');
+  await saveScreenshot(page, 'scheduler-risks-empty');
 });

@@ -2,7 +2,7 @@ import { test } from '@playwright/test';
 
 import { logIn } from '../support/api';
 import { expectText, findRow, openApp, openTab, pressButton } from '../support/app';
-import { createOrganization, createOrganizationWithMember } from '../support/organizations';
+import { createOrganization, createOrganizationWithMember, openMemberDetail } from '../support/organizations';
 import { createShift } from '../support/schedules';
 import { saveRequestStates, saveScreenshot } from '../support/screenshots';
 
@@ -43,6 +43,16 @@ test('empty timesheets', async ({ page }) => {
   await saveScreenshot(page, 'timesheets-empty');
   await page.getByRole('radio', { name: 'Custom' }).click();
   await saveScreenshot(page, 'timesheets-period');
+});
+
+test('a member’s empty timesheet', async ({ page }) => {
+  await openMemberDetail(page, (await createOrganizationWithMember()).organization);
+  await page.getByRole('radio', { name: 'Schedule' }).click();
+  await saveRequestStates(page, 'timesheets-member', /\/timesheets\//, () =>
+    findRow(page, 'Hours, corrections').click(),
+  );
+  await expectText(page, 'No punches in this period');
+  await saveScreenshot(page, 'timesheets-member-empty');
 });
 
 test('a correction in another time zone, on the night that the clocks went back', async ({ page }) => {

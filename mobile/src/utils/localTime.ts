@@ -58,7 +58,7 @@ export function formatDay(date: CalendarDate): string {
 export function formatLocalTime(instant: LocalInstant, referenceDate: CalendarDate): string {
   const date = getLocalDate(instant);
   const time = formatTimeOfDay(getLocalTime(instant));
-  return date === referenceDate ? time : `${formatWeekday(date)} ${time}`;
+  return date === referenceDate ? time : `${formatWeekday(date)}\u00A0${time}`;
 }
 
 /** Returns text such as " EST", or none when the device's clock shows the same time at `instant`. */
@@ -88,7 +88,7 @@ export function formatDuration(minuteCount: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
-/** Returns text such as "412 h", for a total that has little room. */
-export function formatWholeHours(minuteCount: number): string {
-  return `${formatNumber(Math.round(minuteCount / MINUTES_PER_HOUR))} h`;
+/** Returns text such as "41.9 h", for a total that has little room. */
+export function formatDecimalHours(minuteCount: number): string {
+  return `${formatNumber(Math.round((10 * minuteCount) / MINUTES_PER_HOUR) / 10)} h`;
 }

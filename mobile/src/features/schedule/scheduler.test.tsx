@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildFacility, buildMembership, ORGANIZATION, renderAdminApp } from '@test/organizations';
 import { fillField, openTab, pressControl } from '@test/renderApp';
@@ -116,6 +116,26 @@ it('names the shifts that a week copy left out', async () => {
 
   expect(await screen.findByText('4 shifts copied. 1 left out:')).toBeOnTheScreen();
   expect(screen.getByText('Jonas Lindqvist isn’t ready.')).toBeOnTheScreen();
+});
+
+it('builds a packet for an assignment’s facility', async () => {
+  const facility = buildFacility({ requirementSetId: 'set' });
+  const { server } = await renderAdminApp({
+    '/facilities': [facility],
+    '/assignments': [buildAssignment({ facilityId: facility.id })],
+  });
+  server.setRoute('post', '/organizations/{id}/members/{memberId}/packets', () => ({ id: 'packet' }));
+  await openTab('More');
+  await pressControl(/Who is placed where/);
+  await pressControl(/Maya Okafor/);
+
+  await pressControl('Build packet');
+
+  await waitFor(() =>
+    expect(server.listRequestBodies('POST /organizations/{id}/members/{memberId}/packets')).toEqual([
+      { facilityId: facility.id },
+    ]),
+  );
 });
 
 it('keeps timesheets for a program that has recorded hours', async () => {

@@ -1,8 +1,14 @@
 import { formatISO } from 'date-fns/formatISO';
 
-import { buildShift } from '@test/schedules';
+import { buildLocalInstant, buildShift } from '@test/schedules';
 
-import { describeClockChange, describeShiftHours } from './shiftRules';
+import {
+  describeClockChange,
+  describeShiftHours,
+  describeShiftTotal,
+  selectClockShifts,
+  summarizeRiskReasons,
+} from './shiftRules';
 
 const FALL_NIGHT = buildShift({
   startsAt: '2027-11-06T19:00:00-04:00',
@@ -22,7 +28,7 @@ it('omits the time zone when the device’s clock shows the same times', () => {
 });
 
 it('names both time zones when the clocks change during a shift', () => {
-  expect(describeShiftHours(FALL_NIGHT)).toMatch(/^7:00\sPM\sEDT to Sun 7:00\sAM\sEST$/);
+  expect(describeShiftHours(FALL_NIGHT)).toMatch(/^7:00\sPM\sEDT to Sun\s7:00\sAM\sEST$/);
 });
 
 it.each([
@@ -31,4 +37,24 @@ it.each([
   ['on an ordinary day', buildShift(), undefined],
 ])('describes the clock change %s', (_name, shift, expected) => {
   expect(describeClockChange(shift)).toBe(expected);
+});
+
+it('keeps a half hour in a total', () => {
+  expect(describeShiftTotal([buildShift({ minuteCount: 450 })])).toBe('1 shift · 7.5 h');
+});
+
+it.each([
+  [['ACLS', 'PALS'], 'ACLS, PALS'],
+  [['ACLS', 'PALS', 'BLS', 'MMR'], 'ACLS, PALS and 2 more'],
+])('summarizes the risk reasons %j', (reasons, expected) => {
+  expect(summarizeRiskReasons(reasons)).toBe(expected);
+});
+
+it.each([
+  ['14:29', 1],
+  ['14:30', 2],
+])('at %s, gives a clock card to %d of two adjacent shifts', (time, expected) => {
+  const shifts = [buildShift(), buildShift({ clockInOpensAt: buildLocalInstant('14:30') })];
+
+  expect(selectClockShifts({ shifts, serverTime: buildLocalInstant(time) })).toHaveLength(expected);
 });

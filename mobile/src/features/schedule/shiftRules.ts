@@ -1,4 +1,4 @@
-import type { Attendance, FacilityAssignment, Shift, ShiftKind, ShiftRisk } from '@/api/schema.gen';
+import type { Attendance, FacilityAssignment, Shift, ShiftKind, ShiftRisk, Timeclock } from '@/api/schema.gen';
 import type { IconName } from '@/components/ui/Icon';
 import type { StatusPillProps } from '@/components/ui/StatusPill';
 import { CLOCKED_IN_PILL } from '@/features/timeclock/punchRules';
@@ -7,7 +7,7 @@ import { type CalendarDate, formatMonthAndDay } from '@/utils/dates';
 import {
   formatDuration,
   formatTimeRange,
-  formatWholeHours,
+  formatDecimalHours,
   getUtcOffsetMinutes,
   type ZoneDisplay,
 } from '@/utils/localTime';
@@ -16,6 +16,8 @@ import { compareText, formatCount, joinDetails } from '@/utils/text';
 export const SHIFT_KIND_LABELS: Record<ShiftKind, string> = { regular: 'Regular', call: 'Call' };
 export const SHIFT_KIND_ICONS: Record<ShiftKind, IconName> = { regular: 'sunny', call: 'moon' };
 export const AT_RISK_PILL: StatusPillProps = { label: 'At risk', icon: 'alert-circle', tone: 'danger' };
+
+const MAX_LISTED_REASON_COUNT = 2;
 
 const ATTENDANCE_PILLS: Record<Attendance, StatusPillProps | undefined> = {
   upcoming: undefined,
@@ -45,10 +47,12 @@ export function getLocationName(shift: Shift): string {
 }
 
 export function describeShiftHours(shift: Shift, zoneDisplay?: ZoneDisplay): string {
-  return joinDetails(
-    shift.kind === 'call' && SHIFT_KIND_LABELS.call,
-    formatTimeRange(shift.startsAt, shift.endsAt, shift, zoneDisplay),
-  );
+  return formatTimeRange(shift.startsAt, shift.endsAt, shift, zoneDisplay);
+}
+
+/** Returns text such as "Call · OB". It is empty for a regular shift without a label. */
+export function describeShiftWork({ kind, label }: Shift): string {
+  return joinDetails(kind === 'call' && SHIFT_KIND_LABELS.call, label);
 }
 
 /** Explains why a shift's length differs from what its local times suggest. */
@@ -64,7 +68,7 @@ export function describeClockChange({ startsAt, endsAt }: Shift): string | undef
 export function describeShiftTotal(shifts: Shift[]): string {
   return joinDetails(
     formatCount(shifts.length, 'shift'),
-    formatWholeHours(sumBy(shifts, (shift) => shift.minuteCount)),
+    formatDecimalHours(sumBy(shifts, (shift) => shift.minuteCount)),
   );
 }
 
@@ -76,6 +80,21 @@ export function describeLateness({ lateMinuteCount }: Shift): string | undefined
 export function describeRisk({ firstShift, shiftCount }: ShiftRisk): string {
   const [location, date] = [getLocationName(firstShift), formatMonthAndDay(firstShift.date).replace(' ', '\u00A0')];
   return shiftCount === 1 ? `1 shift at ${location} on ${date}` : `${shiftCount} shifts at ${location} from ${date}`;
+}
+
+/** Returns text such as "ACLS, PALS" or "ACLS, PALS and 9 more". */
+export function summarizeRiskReasons(reasons: string[]): string {
+  const listed = reasons.slice(0, MAX_LISTED_REASON_COUNT).join(', ');
+  const omittedCount = reasons.length - MAX_LISTED_REASON_COUNT;
+  return omittedCount > 0 ? `${listed} and ${omittedCount} more` : listed;
+}
+
+/** Returns the timeclock's first shift, and any later one whose clock-in has opened. */
+export function selectClockShifts({ shifts, serverTime }: Timeclock): Shift[] {
+  return shifts.filter(
+    ({ clockInOpensAt, startsAt }, index) =>
+      index === 0 || Date.parse(clockInOpensAt ?? startsAt) <= Date.parse(serverTime),
+  );
 }
 
 export function compareShifts(first: Shift, second: Shift): number {

@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { type TimeclockState, usePunchActions, useServerMinute } from '@/features/timeclock/hooks/useTimeclock';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { formatLocalTime } from '@/utils/localTime';
+import { formatLocalTime, formatZoneSuffix } from '@/utils/localTime';
 
 /** Clock in or Clock out for one of the timeclock's shifts, with the reason while it is unavailable. */
 export function ClockButton({ shift, timeclock }: { shift: Shift; timeclock: TimeclockState }): ReactNode {
@@ -14,6 +14,7 @@ export function ClockButton({ shift, timeclock }: { shift: Shift; timeclock: Tim
   const { clockIn, clockOut } = usePunchActions(shift.id);
   const opensAt = shift.clockInOpensAt ?? shift.startsAt;
   const hasOpened = nowMs >= Date.parse(opensAt);
+  const zoneSuffix = formatZoneSuffix(opensAt, shift.startZoneAbbreviation ?? shift.zoneAbbreviation);
   const hasClockedOut = shift.attendance === 'clocked_out';
 
   return (
@@ -30,7 +31,7 @@ export function ClockButton({ shift, timeclock }: { shift: Shift; timeclock: Tim
             isLoading={clockIn.isRunning}
             onPress={clockIn.run}
           />
-          {!hasOpened && <Note text={`Clock-in opens at ${formatLocalTime(opensAt, shift.date)}`} />}
+          {!hasOpened && <Note text={`Clock-in opens at ${formatLocalTime(opensAt, shift.date)}${zoneSuffix}`} />}
         </>
       )}
       {!isOnline && <Note text="The timeclock needs a connection." />}

@@ -11,11 +11,11 @@ import { CardHeading } from '@/features/timeclock/components/CardHeading';
 import { OverlongBanner } from '@/features/timeclock/components/PunchCard';
 import { type TimeclockState, useServerMinute } from '@/features/timeclock/hooks/useTimeclock';
 import { toCalendarDate } from '@/utils/dates';
-import { formatDuration, formatLocalTime, formatWeekday, MS_PER_MINUTE } from '@/utils/localTime';
+import { formatDuration, formatLocalTime, formatWeekday, formatZoneSuffix, MS_PER_MINUTE } from '@/utils/localTime';
 import { joinDetails } from '@/utils/text';
 
 import { ClockButton } from './ClockButton';
-import { describeShiftHours, getLocationName, getShiftPill } from '../shiftRules';
+import { describeShiftHours, describeShiftWork, getLocationName, getShiftPill } from '../shiftRules';
 
 interface ClockCardProps {
   shift: Shift;
@@ -35,7 +35,7 @@ export function ClockCard({ shift, timeclock, onOpenShift }: ClockCardProps): Re
       <Touchable onPress={onOpenShift}>
         <CardHeading
           title={joinDetails(shift.date !== today && formatWeekday(shift.date), getLocationName(shift))}
-          subtitle={`${describeShiftHours(shift, 'always')}\n${shift.label}`.trim()}
+          subtitle={`${describeShiftHours(shift, 'always')}\n${describeShiftWork(shift)}`.trim()}
           pill={getShiftPill(shift)}
         />
       </Touchable>
@@ -43,7 +43,7 @@ export function ClockCard({ shift, timeclock, onOpenShift }: ClockCardProps): Re
         <>
           <Duration
             minuteCount={Math.max(0, nowMs - Date.parse(openPunch.inAt)) / MS_PER_MINUTE}
-            caption={`since ${formatLocalTime(openPunch.inAt, today)}`}
+            caption={`since ${formatLocalTime(openPunch.inAt, today)}${formatZoneSuffix(openPunch.inAt, openPunch.zoneAbbreviation)}`}
           />
           <ProgressBar label="Shift progress" fraction={minutesSinceStart / shift.minuteCount} />
           <OverlongBanner punch={openPunch} />

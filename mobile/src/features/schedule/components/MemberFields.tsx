@@ -3,15 +3,13 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 
 import { getUserMessage } from '@/api/errors';
-import type { ShiftCandidate } from '@/api/schema.gen';
+import type { Shift } from '@/api/schema.gen';
 import { Banner } from '@/components/feedback/Banner';
-import type { Option } from '@/components/form/OptionSheet';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
-import { PROFESSION_LABELS } from '@/features/account/professions';
 import { type CalendarDate, formatDate } from '@/utils/dates';
-import { joinDetails } from '@/utils/text';
 
+import { buildCandidateOptions } from '../candidateOptions';
 import { useShiftCandidates } from '../hooks/useShifts';
 import type { ScheduleForm, ScheduleFormValues } from '../scheduleForm';
 import { toFacilityId } from '../weekRows';
@@ -23,10 +21,18 @@ interface MemberFieldsProps {
   isMemberFixed?: boolean;
   /** Shown while the saved member is not a candidate, as after they left. */
   savedMemberName?: string;
+  /** The other shifts that start on the form's date. */
+  sameDayShifts?: Shift[];
 }
 
 /** The member picker, with each person's eligibility through the last day, and the override for one who lacks it. */
-export function MemberFields({ form, computeLastDate, isMemberFixed, savedMemberName }: MemberFieldsProps): ReactNode {
+export function MemberFields({
+  form,
+  computeLastDate,
+  isMemberFixed,
+  savedMemberName,
+  sameDayShifts = [],
+}: MemberFieldsProps): ReactNode {
   const navigation = useNavigation();
   const { control } = form;
   const [memberId, selectedFacilityId] = useWatch({ control, name: ['memberId', 'facilityId'] });
@@ -38,9 +44,7 @@ export function MemberFields({ form, computeLastDate, isMemberFixed, savedMember
     refetch,
   } = useShiftCandidates({ facilityId, through }, useFormState({ control }).submitCount);
   const selected = candidates?.find(({ id }) => id === memberId);
-  const options = [...(candidates ?? [])]
-    .sort((first, second) => Number(second.isEligible) - Number(first.isEligible))
-    .map((candidate) => buildOption(candidate, facilityId !== undefined));
+  const options = buildCandidateOptions(candidates ?? [], { hasFacility: facilityId !== undefined, sameDayShifts });
 
   return (
     <>
@@ -86,14 +90,4 @@ export function MemberFields({ form, computeLastDate, isMemberFixed, savedMember
       )}
     </>
   );
-}
-
-function buildOption(candidate: ShiftCandidate, hasFacility: boolean): Option {
-  const { id: value, name, profession, isEligible, eligibleUntil, gapTitles } = candidate;
-  const label = joinDetails(name, profession && PROFESSION_LABELS[profession]);
-  if (!hasFacility) return { value, label, icon: 'person' };
-  if (!isEligible)
-    return { value, label, icon: 'alert-circle', tone: 'danger', description: `Not ready: ${gapTitles.join(', ')}` };
-  const description = eligibleUntil ? `Ready through ${formatDate(eligibleUntil)}` : 'Ready';
-  return { value, label, icon: 'shield-checkmark', tone: 'success', description };
 }

@@ -57,7 +57,11 @@ export function OwnWeek({
         <EmptyState
           icon="calendar"
           title="No shifts this week"
-          message="When an organization you belong to schedules you, the shift shows up here and we let you know."
+          message={
+            nextShift
+              ? 'We let you know if that changes.'
+              : 'When an organization you belong to schedules you, the shift shows up here and we let you know.'
+          }
           action={todayAction && { ...todayAction, variant: 'secondary' }}
         />
         {nextShiftSection}

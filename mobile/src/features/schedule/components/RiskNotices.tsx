@@ -6,14 +6,14 @@ import { Banner } from '@/components/feedback/Banner';
 import { Text } from '@/components/ui/Text';
 import { useOpenPath } from '@/hooks/useOpenPath';
 
-import { isAtRisk } from '../shiftRules';
+import { isAtRisk, summarizeRiskReasons } from '../shiftRules';
 
 /** The last line of a row that is at risk. */
 export function RiskReasons({ reasons }: { reasons: string[] }): ReactNode {
   if (reasons.length === 0) return null;
   return (
-    <Text variant="caption" color="danger" numberOfLines={2}>
-      {`Not ready: ${reasons.join(', ')}`}
+    <Text variant="caption" color="danger" numberOfLines={3}>
+      {`Not ready: ${summarizeRiskReasons(reasons)}`}
     </Text>
   );
 }
@@ -26,7 +26,7 @@ export function OwnRiskBanner({ title, reasons }: { title: string; reasons: stri
     <Banner
       tone="danger"
       title={title}
-      message={`Needs ${reasons.join(', ')}.`}
+      message={`Needs ${summarizeRiskReasons(reasons)}.`}
       action={{ label: 'Fix', accessibilityLabel: 'Fix requirements', onPress: () => openPath('/requirements') }}
     />
   );

@@ -9,16 +9,16 @@ import { StatusPill } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 
 import { RiskReasons } from './RiskNotices';
-import { describeShiftHours, getLocationName, getShiftPill } from '../shiftRules';
+import { describeShiftHours, describeShiftWork, getLocationName, getShiftPill } from '../shiftRules';
 
 interface ShiftRowProps extends Partial<ListRowProps> {
   shift: Shift;
-  /** The line under the hours. The default is the shift's label. */
+  /** The line under the hours. The default is the shift's kind and label. */
   details?: string;
 }
 
 /** A shift under its date and facility. Other row props replace those defaults. */
-export function ShiftRow({ shift, details = shift.label, ...rowProps }: ShiftRowProps): ReactNode {
+export function ShiftRow({ shift, details = describeShiftWork(shift), ...rowProps }: ShiftRowProps): ReactNode {
   const pill = getShiftPill(shift);
   return (
     <ListRow

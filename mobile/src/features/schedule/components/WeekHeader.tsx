@@ -1,3 +1,4 @@
+import { useNavigationState, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -25,11 +26,14 @@ interface WeekHeaderProps {
 export function WeekHeader({ selectedDate, today, shifts, menu, onSelect }: WeekHeaderProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { key } = useRoute();
+  const hasBackButton = useNavigationState((state) => state.routes[0]?.key !== key);
   const week = getWeek(selectedDate);
   const actions = (
     <>
       <PeriodButtons
         unit="week"
+        isBesideBack={hasBackButton}
         onMove={(direction) => onSelect(addCalendarDays(selectedDate, direction * DAYS_PER_WEEK))}
       />
       {menu}

@@ -15,7 +15,7 @@ import { joinDetails } from '@/utils/text';
 
 import { MemberShiftRow } from '../components/ShiftRow';
 import { useAttendance } from '../hooks/useShifts';
-import { describeLateness, selectByAttendance } from '../shiftRules';
+import { describeLateness, describeShiftWork, selectByAttendance } from '../shiftRules';
 
 const GROUP_TITLES: Record<Attendance, string> = {
   late: 'Not in yet',
@@ -57,7 +57,7 @@ export function AttendanceScreen({ navigation }: ScreenProps<'Attendance'>): Rea
                 trailing={undefined}
                 details={joinDetails(
                   shift.facilityName,
-                  shift.label,
+                  describeShiftWork(shift),
                   shift.date < date && `Since ${formatMonthAndDay(shift.date)}`,
                   describeLateness(shift),
                 )}

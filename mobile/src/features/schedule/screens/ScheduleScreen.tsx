@@ -22,7 +22,7 @@ import { OwnRiskBanner } from '../components/RiskNotices';
 import { RowSection } from '../components/RowSection';
 import { WeekHeader } from '../components/WeekHeader';
 import { useOwnSchedule } from '../hooks/useOwnSchedule';
-import { describeRisk } from '../shiftRules';
+import { describeRisk, selectClockShifts } from '../shiftRules';
 
 export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>): ReactNode {
   const timeclockQuery = useTimeclock();
@@ -36,7 +36,7 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<'Schedule'>): 
   const query = combineLoadables(weekQuery, timeclockQuery);
   const [schedule, punches = []] = weekQuery.data ?? [];
   const closedPunches = punches.filter(({ outAt }) => outAt !== undefined);
-  const clockShifts = timeclock && (selectedDate === today || timeclock.openPunch) ? timeclock.shifts : [];
+  const clockShifts = timeclock && (selectedDate === today || timeclock.openPunch) ? selectClockShifts(timeclock) : [];
   const openShift = (shiftId: string): void => navigation.navigate('OwnShift', { shiftId });
 
   /** Another week opens on today if it has it, and otherwise on its first day, so that it reads in order. */

@@ -64,6 +64,20 @@ export function SchedulerScreen({ navigation }: ScreenProps<'Scheduler'>): React
     });
   }
 
+  function renderEmptyState(): ReactNode {
+    if (!query.data) return <PendingContent query={query} />;
+    const nextStep =
+      view === 'day' ? `Add a shift for ${formatDay(date)}.` : 'Add a shift, or copy the week before from the menu.';
+    return (
+      <EmptyState
+        icon={filterText ? 'funnel' : 'calendar'}
+        title={filterText ? 'No matching shifts' : 'Nobody is scheduled'}
+        message={filterText ? 'Clear the filter to see every shift, or add one.' : nextStep}
+        action={{ label: 'Add a shift', icon: 'add', onPress: addShift }}
+      />
+    );
+  }
+
   const menu = <SchedulerMenu date={date} hasShifts={shifts.length > 0} facility={facility} onSelectDate={setDate} />;
   const listProps = {
     hasFloatingButton: true,
@@ -88,18 +102,7 @@ export function SchedulerScreen({ navigation }: ScreenProps<'Scheduler'>): React
         )}
       </>
     ),
-    emptyState: query.data ? (
-      <EmptyState
-        icon="calendar"
-        title={filterText ? 'No matching shifts' : 'Nobody is scheduled'}
-        message={
-          view === 'day' ? `Add a shift for ${formatDay(date)}.` : 'Add a shift, or copy the week before from the menu.'
-        }
-        action={{ label: 'Add a shift', icon: 'add', onPress: addShift }}
-      />
-    ) : (
-      <PendingContent query={query} />
-    ),
+    emptyState: renderEmptyState(),
   };
   const rows =
     view === 'members'

@@ -18,14 +18,21 @@ import { useTimecard } from '@/features/timeclock/hooks/usePunches';
 import { useTimeclock } from '@/features/timeclock/hooks/useTimeclock';
 import { hasRecordedTime } from '@/features/timeclock/punchRules';
 import { combineLoadables } from '@/utils/loadable';
-import { formatDay, formatDuration, formatLocalTime, formatTimeRange } from '@/utils/localTime';
+import { formatDay, formatDuration, formatLocalTime } from '@/utils/localTime';
 
 import { ClockButton } from '../components/ClockButton';
 import { FactList } from '../components/FactList';
 import { MemberRiskBanner, OverrideBanner, OwnRiskBanner } from '../components/RiskNotices';
 import { ShiftActions } from '../components/ShiftActions';
 import { useShift } from '../hooks/useShifts';
-import { describeClockChange, describeLateness, getLocationName, getShiftPill, SHIFT_KIND_LABELS } from '../shiftRules';
+import {
+  describeClockChange,
+  describeLateness,
+  describeShiftHours,
+  getLocationName,
+  getShiftPill,
+  SHIFT_KIND_LABELS,
+} from '../shiftRules';
 
 export function OwnShiftScreen({ route: { params } }: ScreenProps<'OwnShift'>): ReactNode {
   const query = combineLoadables(useShift(params.shiftId), useTimecard(params.shiftId));
@@ -113,7 +120,7 @@ function ShiftFacts({
       {clockChange !== undefined && <Banner tone="primary" icon="time" message={clockChange} />}
       <FactList
         facts={{
-          Hours: formatTimeRange(shift.startsAt, shift.endsAt, shift, 'always'),
+          Hours: describeShiftHours(shift, 'always'),
           Length: formatDuration(shift.minuteCount),
           Type: shift.kind === 'call' && SHIFT_KIND_LABELS.call,
           ...otherFacts,

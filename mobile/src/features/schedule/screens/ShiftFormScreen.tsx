@@ -16,6 +16,7 @@ import { useFacilities } from '@/features/organization/hooks/useFacilities';
 import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
 import { useToday } from '@/hooks/useToday';
 import { formatDay } from '@/utils/localTime';
+import { getWeek } from '@/utils/periods';
 import { formatCount, joinDetails } from '@/utils/text';
 
 import { FacilityField } from '../components/FacilityField';
@@ -23,7 +24,7 @@ import { FixedMemberRow } from '../components/FixedMemberRow';
 import { HoursFields } from '../components/HoursFields';
 import { MemberFields } from '../components/MemberFields';
 import { WeekdaysField } from '../components/WeekdaysField';
-import { useSaveShifts } from '../hooks/useShifts';
+import { useSaveShifts, useShifts } from '../hooks/useShifts';
 import {
   buildDefaultValues,
   buildShiftSeriesInput,
@@ -64,7 +65,11 @@ function ShiftForm({
     shiftSchema,
     shift ? convertShiftToValues(shift) : buildDefaultValues(date, memberId, facilityId),
   );
-  const [selectedFacilityId, isRepeating] = useWatch({ control: form.control, name: ['facilityId', 'isRepeating'] });
+  const [selectedFacilityId, selectedDate, isRepeating] = useWatch({
+    control: form.control,
+    name: ['facilityId', 'date', 'isRepeating'],
+  });
+  const weekShifts = useShifts(getWeek(selectedDate)).data ?? [];
   const { timeZone } = facilities.find(({ id }) => id === selectedFacilityId) ?? organization;
 
   async function submitForm(values: ScheduleFormValues): Promise<void> {
@@ -100,6 +105,9 @@ function ShiftForm({
         computeLastDate={computeLastShiftDate}
         isMemberFixed={hasRecordedTime}
         savedMemberName={shift?.memberName}
+        sameDayShifts={
+          isRepeating ? [] : weekShifts.filter((other) => other.date === selectedDate && other.id !== shift?.id)
+        }
       />
     </FormScreen>
   );

@@ -41,7 +41,7 @@ export function ManagedTimecard({ shift, timecard }: { shift: Shift; timecard: T
         <ListRow
           icon="stopwatch"
           title="Add a missed punch"
-          subtitle="For time worked without clocking in"
+          subtitle="For work done off the clock"
           onPress={() => openCorrectionForm()}
         />
       </RowGroup>

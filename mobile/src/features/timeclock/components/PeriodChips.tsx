@@ -54,12 +54,7 @@ export function PeriodChips({ period, onChange }: PeriodChipsProps): ReactNode {
 
   return (
     <>
-      <ChipGroup
-        isScrollable
-        options={OPTIONS}
-        selectedValues={[selected?.label ?? CUSTOM_LABEL]}
-        onPress={selectPreset}
-      />
+      <ChipGroup options={OPTIONS} selectedValues={[selected?.label ?? CUSTOM_LABEL]} onPress={selectPreset} />
       {sheet.isOpen && <CustomPeriodSheet period={period} onChange={onChange} onClose={sheet.close} />}
     </>
   );

@@ -6,7 +6,7 @@ import { HeaderStats } from '@/components/layout/HeaderStats';
 import { PeriodButtons } from '@/components/layout/PeriodButtons';
 import { useToday } from '@/hooks/useToday';
 import { sumBy } from '@/utils/aggregates';
-import { formatWholeHours } from '@/utils/localTime';
+import { formatDecimalHours } from '@/utils/localTime';
 import { formatPeriod, getAdjacentPeriod, type Period } from '@/utils/periods';
 
 interface TimesheetHeaderProps {
@@ -19,8 +19,8 @@ interface TimesheetHeaderProps {
 
 export function TimesheetHeader({ title, period, timesheets, onChange }: TimesheetHeaderProps): ReactNode {
   const stats = [
-    { label: 'Regular', value: formatWholeHours(sumBy(timesheets ?? [], (sheet) => sheet.regularMinuteCount)) },
-    { label: 'Call', value: formatWholeHours(sumBy(timesheets ?? [], (sheet) => sheet.callMinuteCount)) },
+    { label: 'Regular', value: formatDecimalHours(sumBy(timesheets ?? [], (sheet) => sheet.regularMinuteCount)) },
+    { label: 'Call', value: formatDecimalHours(sumBy(timesheets ?? [], (sheet) => sheet.callMinuteCount)) },
     { label: 'To review', value: sumBy(timesheets ?? [], (sheet) => sheet.reviewCount) },
   ];
   return (
