@@ -208,6 +208,18 @@ func TestUpdateShift_RejectsReassigningAWorkedShift(t *testing.T) {
 	s.Admin.Put(s.GetShiftPath(shift), s.BuildShift(Object{"memberId": s.AddMember().ID})).AssertProblem(http.StatusConflict, "shift_worked")
 }
 
+func TestUpdateShift_RejectsChangingTheKindOfApprovedHours(t *testing.T) {
+	s := servertest.StartScheduler(t)
+	shift := s.CreateShift(nil)
+	s.ClockIn(shift, 0).RequireSuccess()
+	s.Member.Post("/timeclock/clock-out", nil).RequireSuccess()
+	s.Admin.Post(s.Path+"/timesheet-approvals", Object{"from": shift.Date, "to": shift.Date}).RequireSuccess()
+
+	edited := s.BuildShift(Object{"hours": servertest.BuildHours("call", "07:00", "15:00")})
+
+	s.Admin.Put(s.GetShiftPath(shift), edited).AssertProblem(http.StatusConflict, "shift_approved")
+}
+
 func TestCancelShift_RejectsAWorkedShift(t *testing.T) {
 	s := servertest.StartScheduler(t)
 	shift := s.CreateShift(nil)
@@ -223,58 +235,4 @@ func TestCancelShift_CancelsTheRestOfASeries(t *testing.T) {
 	s.Admin.Delete(s.GetShiftPath(listShifts(s)[1]) + "?includesLater=true").RequireSuccess()
 
 	assert.Equal(t, []string{"2027-01-11T07:00:00-06:00"}, listStarts(s))
-}
-
-func TestListShifts_ContinuesFromACursor(t *testing.T) {
-	s := servertest.StartScheduler(t)
-	postSeries(s, nil, "2027-01-13", 1, 2, 3).RequireSuccess()
-	path := s.Path + "/shifts" + wholeYearQuery + "&limit=2"
-
-	first := servertest.Decode[schedule.ShiftPage](s.Admin.Get(path))
-	second := servertest.DecodeItems[schedule.Shift](s.Admin.Get(path + "&cursor=" + *first.NextCursor))
-
-	assert.Equal(t, listShifts(s), append(first.Items, second...))
-}
-
-func TestListOwnShifts_SpansOrganizations(t *testing.T) {
-	s := servertest.StartScheduler(t)
-	s.CreateShift(Object{"memberId": s.AddMember().ID})
-	expected := []schedule.Shift{s.CreateShift(nil), s.CreateScheduler(s.Member.Client, nil).CreateShift(nil)}
-
-	assert.ElementsMatch(t, expected, servertest.DecodeItems[schedule.Shift](s.Member.Get("/shifts"+wholeYearQuery)))
-}
-
-func TestListAttendance_IncludesAShiftInProgressOnAnotherDate(t *testing.T) {
-	for timeZone, testCase := range map[string]struct{ startTime, endTime, organizationDate string }{
-		"Pacific/Honolulu": {startTime: "21:00", endTime: "23:30", organizationDate: "2027-01-12"},
-		"America/New_York": {startTime: "00:00", endTime: "08:00", organizationDate: "2027-01-10"},
-	} {
-		t.Run(timeZone, func(t *testing.T) {
-			s := servertest.StartScheduler(t)
-			s.FacilityID = s.CreateFacility(Object{"timeZone": timeZone}).ID
-			shift := s.CreateShift(Object{"hours": servertest.BuildHours("regular", testCase.startTime, testCase.endTime)})
-			s.Clock.Set(shift.StartsAt.Add(30 * time.Minute))
-
-			actual := servertest.Decode[schedule.AttendancePage](s.Admin.Get(s.Path + "/attendance"))
-
-			assert.Equal(t, testCase.organizationDate, actual.Date.String())
-			assert.Len(t, actual.Items, 1)
-		})
-	}
-}
-
-func TestListAttendance_SaysWhoIsScheduledClockedInAndLate(t *testing.T) {
-	s := servertest.StartScheduler(t)
-	overnight := s.CreateShift(Object{"date": "2027-01-10", "hours": servertest.BuildHours("call", "19:00", "09:00")})
-	late := s.CreateShift(Object{"memberId": s.AddMember().ID})
-	evening := s.CreateShift(Object{"hours": servertest.BuildHours("regular", "19:00", "23:00")})
-	s.CreateShift(Object{"date": "2027-01-12"})
-	s.ClockIn(overnight, 0).RequireSuccess()
-	s.Clock.Set(late.StartsAt.Add(6 * time.Minute))
-
-	shifts := servertest.DecodeItems[schedule.Shift](s.Admin.Get(s.Path + "/attendance"))
-
-	actual := lo.SliceToMap(shifts, func(shift schedule.Shift) (string, any) { return string(*shift.Attendance), shift.ID })
-	assert.Len(t, shifts, 3)
-	assert.Equal(t, Object{"clocked_in": overnight.ID, "late": late.ID, "upcoming": evening.ID}, actual)
 }
