@@ -31,15 +31,17 @@ export function listPacketWarnings(
   ].flatMap(({ label, names }) => (names.length > 0 ? `${label}: ${names.join(', ')}.` : []));
 }
 
-export function describeViews(viewCount: number): string {
+export function describeViews(viewCount: number, state: ShareLink['state'] = 'active'): string {
+  if (viewCount === 0 && state !== 'active') return 'Never opened';
   return ['Not opened yet', 'Opened once', 'Opened twice'][viewCount] ?? `Opened ${viewCount} times`;
 }
 
 export function describeLink({ state, viewCount, expiresAt, revokedAt }: ShareLink, today: CalendarDate): string {
-  if (revokedAt) return joinDetails(describeViews(viewCount), `Revoked ${formatDate(revokedAt)}`);
-  if (state === 'expired') return joinDetails(describeViews(viewCount), `Ended ${formatDate(expiresAt)}`);
+  const views = describeViews(viewCount, state);
+  if (revokedAt) return joinDetails(views, `Revoked ${formatDate(revokedAt)}`);
+  if (state === 'expired') return joinDetails(views, `Ended ${formatDate(expiresAt)}`);
   const dayCount = countDaysBetween(today, toCalendarDate(new Date(expiresAt)));
-  return joinDetails(describeViews(viewCount), dayCount > 0 ? `${formatCount(dayCount, 'day')} left` : 'Ends today');
+  return joinDetails(views, dayCount > 0 ? `${formatCount(dayCount, 'day')} left` : 'Ends today');
 }
 
 export function formatLinkTitle({ label, createdAt }: ShareLink): string {

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildCredential, buildDocument, buildPacket } from '@test/factories';
 import { fillField, openTab, pressControl, renderApp } from '@test/renderApp';
+import { InMemoryServer } from '@test/server/InMemoryServer';
 
 async function openPacket(document = buildDocument()) {
   const credential = buildCredential({ fileIds: [document.id] });
@@ -18,6 +19,33 @@ it('warns about a file that will become a notice page', async () => {
   await openPacket(buildDocument({ processingState: 'failed' }));
 
   expect(await screen.findByText(/a notice page takes its place: ACLS card.pdf/)).toBeVisible();
+});
+
+it('marks a packet that holds an expired credential', async () => {
+  const expired = buildCredential({ expiresOn: '2026-12-31' });
+  await renderApp({ records: { '/credentials': [expired], '/packets': [buildPacket({ credentialIds: [expired.id] })] } });
+
+  await openTab('Packets');
+
+  expect(await screen.findByText('1 expired')).toBeVisible();
+});
+
+it('includes only the chosen one of two credentials that were left out', async () => {
+  const credentials = [buildCredential({ title: 'PALS' }), buildCredential({ title: 'NRP' })];
+  const packet = buildPacket({ requirementSetId: 'set' });
+  const server = new InMemoryServer();
+  server.setRoute('get', '/packets/{id}/requirements', () => ({
+    memberName: 'Dana Whitfield',
+    source: { id: 'set', name: 'CRNA requirements', setName: 'CRNA requirements' },
+    items: credentials.map(({ id, title }) => ({ itemId: id, credentialId: id, title, category: 'certification', state: 'missing', gap: 'not_included' })),
+  }));
+  await renderApp({ server, records: { '/credentials': credentials, '/packets': [packet] } });
+  await openTab('Packets');
+  await pressControl(packet.name);
+
+  await pressControl(/^Include/);
+
+  await waitFor(() => expect(server.listRecords('/packets')).toMatchObject([{ credentialIds: [credentials[1].id] }]));
 });
 
 it('refuses to save a packet without items', async () => {

@@ -23,7 +23,7 @@ export function AnswerProgress({
         <Column gap="none" isFlexible>
           <Text variant="strong">{`${answeredCount} of ${formatCount(answers.length, 'field')} filled`}</Text>
           <Text variant="caption" color="secondaryText">
-            {isRemembered ? 'From your records and last answers' : 'Check each one, and answer the rest'}
+            {isRemembered ? 'From your records and last answers' : 'Check each answer first'}
           </Text>
         </Column>
       </Row>

@@ -39,8 +39,8 @@ export function ApplicationsScreen({ navigation }: ScreenProps<'Applications'>):
           action={{ label: 'Choose a PDF', icon: 'document', isLoading: picking.isRunning, onPress: picking.run }}
         />
         <UploadList uploader={uploader} />
+        {recent.data?.length !== 0 && <SectionHeader title="Remembered forms" />}
         {!recent.data && <PendingContent query={recent} />}
-        {recent.data?.at(0) && <SectionHeader title="Remembered forms" />}
         <RowGroup>
           {recent.data?.map(({ id, name, updatedAt }) => (
             <ListRow

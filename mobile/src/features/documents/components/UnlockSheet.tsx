@@ -15,7 +15,7 @@ export function UnlockSheet({ documentId, onClose }: { documentId: string; onClo
   return (
     <FormSheet
       title="Unlock this PDF"
-      subtitle="We use the password once and don’t keep it."
+      subtitle="We don’t keep the password."
       form={form}
       submitLabel="Unlock"
       onSubmit={({ password }) => unlockDocument(password).then(onClose)}

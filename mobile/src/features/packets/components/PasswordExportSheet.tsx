@@ -20,7 +20,7 @@ export function PasswordExportSheet({ onExport, onClose }: PasswordExportSheetPr
   return (
     <FormSheet
       title="Export with a password"
-      subtitle="Send the password separately from the file."
+      subtitle="Send the password separately."
       form={form}
       submitLabel="Export PDF"
       onSubmit={({ password }) => onExport(password).then(onClose)}

@@ -15,12 +15,12 @@ import { RequirementRow } from '@/features/requirements/components/RequirementRo
 import { useWalletFix } from '@/features/requirements/hooks/useWalletFix';
 import { joinDetails } from '@/utils/text';
 
-import { useFillPacket, usePacketRequirements } from '../hooks/useFilledPackets';
+import { useIncludeCredential, usePacketRequirements } from '../hooks/useFilledPackets';
 
 /** How much of its requirement set a packet fills, and each gap with its reason. */
 export function RequirementProgress({ packet }: { packet: Packet }): ReactNode {
   const query = usePacketRequirements(packet.id);
-  const fill = useFillPacket(packet.id);
+  const inclusion = useIncludeCredential(packet);
   const getWalletFix = useWalletFix();
   const isOwn = useCurrentUser().id === packet.ownerId;
   // A packet outlives the membership whose requirements filled it.
@@ -32,7 +32,10 @@ export function RequirementProgress({ packet }: { packet: Packet }): ReactNode {
   const filledCount = items.length - gaps.length;
 
   function getFix(item: RequirementStatus): ButtonProps | undefined {
-    if (item.gap === 'not_included') return { label: 'Include', isLoading: fill.isRunning, onPress: fill.run };
+    const { gap, credentialId } = item;
+    if (gap === 'not_included' && credentialId) {
+      return { label: 'Include', isDisabled: inclusion.isRunning, onPress: () => inclusion.run(credentialId) };
+    }
     return isOwn && !packet.organizationName ? getWalletFix(item) : undefined;
   }
 
@@ -58,7 +61,7 @@ export function RequirementProgress({ packet }: { packet: Packet }): ReactNode {
       </RowGroup>
       {gaps.length > 0 && (
         <Text variant="caption" color="secondaryText" align="center">
-          You can still send it. Recipients see what isn’t included.
+          Recipients see which items aren’t included.
         </Text>
       )}
     </>

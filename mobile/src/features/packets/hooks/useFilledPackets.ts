@@ -9,6 +9,8 @@ import { useWorkspace } from '@/features/workspace/hooks/useWorkspace';
 import { type Action, useAction } from '@/hooks/useAction';
 import type { Loadable } from '@/utils/loadable';
 
+import { useSavePacket } from './usePackets';
+
 export function usePacketRequirements(id: string): Loadable<PacketRequirements> {
   const api = useApi();
   return useQuery({
@@ -18,12 +20,20 @@ export function usePacketRequirements(id: string): Loadable<PacketRequirements> 
   });
 }
 
-export function useFillPacket(id: string): Action {
+/** Adds one credential, so that others which the owner left out stay out. */
+export function useIncludeCredential(packet: Packet): Action<[credentialId: string]> {
+  const { id, name, credentialIds, documentIds, sections, updatedAt } = packet;
   const api = useApi();
-  const { mutateAsync } = useMutation({
+  const savePacket = useSavePacket();
+  const { mutateAsync: fillPacket } = useMutation({
     mutationFn: () => api.POST('/packets/{id}/fill', { params: { path: { id } } }),
   });
-  return useAction(() => mutateAsync());
+  return useAction((credentialId: string) => {
+    // An organization's packet cannot be edited, only filled again from what the member shares.
+    if (packet.organizationName) return fillPacket();
+    const values = { name, credentialIds: [...new Set([...credentialIds, credentialId])], documentIds, sections };
+    return savePacket({ id, values, baseUpdatedAt: updatedAt });
+  });
 }
 
 /** Fills a new packet from the user's wallet, and opens it. */

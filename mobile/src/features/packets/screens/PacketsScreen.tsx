@@ -7,23 +7,23 @@ import { Header } from '@/components/layout/Header';
 import { HeaderStats } from '@/components/layout/HeaderStats';
 import { Screen } from '@/components/layout/Screen';
 import { FloatingButton } from '@/components/ui/FloatingButton';
-import { ListRow } from '@/components/ui/ListRow';
-import { StatusPill } from '@/components/ui/StatusPill';
 import type { ScreenProps } from '@/config/routes';
-import { formatCount, joinDetails } from '@/utils/text';
+import { useCredentials } from '@/features/wallet/hooks/useCredentials';
 
+import { PacketRow } from '../components/PacketRow';
 import { useNewPacket } from '../hooks/useNewPacket';
 import { usePackets } from '../hooks/usePackets';
-import { countItems, describeViews } from '../packetRules';
 
 export function PacketsScreen({ navigation }: ScreenProps<'Packets'>): ReactNode {
   const query = usePackets();
   const packets = query.data ?? [];
   const newPacket = useNewPacket();
+  const { data: credentials = [] } = useCredentials();
+  const expiredIds = new Set(credentials.filter(({ status }) => status === 'expired').map(({ id }) => id));
   const stats = [
     { label: 'Packets', value: packets.length },
     { label: 'Active links', value: packets.reduce((total, packet) => total + packet.activeLinkCount, 0) },
-    { label: 'Times opened', value: packets.reduce((total, packet) => total + packet.viewCount, 0) },
+    { label: 'Views', value: packets.reduce((total, packet) => total + packet.viewCount, 0) },
   ];
 
   return (
@@ -41,25 +41,9 @@ export function PacketsScreen({ navigation }: ScreenProps<'Packets'>): ReactNode
             onRefresh={query.refetch}
             groups={[
               { header: { title: 'Shared now' }, items: packets.filter((packet) => packet.activeLinkCount > 0) },
-              { header: { title: 'Ready to send' }, items: packets.filter((packet) => packet.activeLinkCount === 0) },
+              { header: { title: 'No active link' }, items: packets.filter((packet) => packet.activeLinkCount === 0) },
             ]}
-            renderRow={(packet) => (
-              <ListRow
-                icon="folder-open"
-                title={packet.name}
-                subtitle={joinDetails(
-                  packet.organizationName && `By ${packet.organizationName}`,
-                  formatCount(countItems(packet), 'item'),
-                  packet.viewCount > 0 && describeViews(packet.viewCount),
-                )}
-                trailing={
-                  packet.activeLinkCount > 0 ? (
-                    <StatusPill icon="link" tone="primary" label={formatCount(packet.activeLinkCount, 'link')} />
-                  ) : undefined
-                }
-                onPress={() => navigation.navigate('PacketDetail', { packetId: packet.id })}
-              />
-            )}
+            renderRow={(packet) => <PacketRow packet={packet} expiredIds={expiredIds} />}
             emptyState={
               <EmptyState
                 icon="folder-open"

@@ -48,7 +48,7 @@ export function ShareLinkScreen({ route }: ScreenProps<'ShareLink'>): ReactNode 
             <Header>
               <HeaderSummary eyebrow="Share link" title={formatLinkTitle(link)}>
                 <StatusPill {...STATE_PILLS[link.state]} />
-                <Text color="onBrandSecondary">{describeViews(link.viewCount)}</Text>
+                <Text color="onBrandSecondary">{describeViews(link.viewCount, link.state)}</Text>
               </HeaderSummary>
             </Header>
           }
@@ -76,7 +76,7 @@ export function ShareLinkScreen({ route }: ScreenProps<'ShareLink'>): ReactNode 
             )}
             emptyState={
               events.data ? (
-                <EmptyState icon="eye" title="No visits yet" message="Each view and download will appear here." />
+                <NoVisits isActive={link.state === 'active'} />
               ) : (
                 <PendingContent query={events} />
               )
@@ -96,5 +96,13 @@ export function ShareLinkScreen({ route }: ScreenProps<'ShareLink'>): ReactNode 
         </Screen>
       )}
     </LoadedContent>
+  );
+}
+
+function NoVisits({ isActive }: { isActive: boolean }): ReactNode {
+  return isActive ? (
+    <EmptyState icon="eye" title="No visits yet" message="You’ll see each view and download." />
+  ) : (
+    <EmptyState icon="eye-off" tone="neutral" title="No visits" message="Nobody opened this link." />
   );
 }
