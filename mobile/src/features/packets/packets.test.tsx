@@ -23,7 +23,9 @@ it('warns about a file that will become a notice page', async () => {
 
 it('marks a packet that holds an expired credential', async () => {
   const expired = buildCredential({ expiresOn: '2026-12-31' });
-  await renderApp({ records: { '/credentials': [expired], '/packets': [buildPacket({ credentialIds: [expired.id] })] } });
+  await renderApp({
+    records: { '/credentials': [expired], '/packets': [buildPacket({ credentialIds: [expired.id] })] },
+  });
 
   await openTab('Packets');
 
@@ -37,7 +39,14 @@ it('includes only the chosen one of two credentials that were left out', async (
   server.setRoute('get', '/packets/{id}/requirements', () => ({
     memberName: 'Dana Whitfield',
     source: { id: 'set', name: 'CRNA requirements', setName: 'CRNA requirements' },
-    items: credentials.map(({ id, title }) => ({ itemId: id, credentialId: id, title, category: 'certification', state: 'missing', gap: 'not_included' })),
+    items: credentials.map(({ id, title }) => ({
+      itemId: id,
+      credentialId: id,
+      title,
+      category: 'certification',
+      state: 'missing',
+      gap: 'not_included',
+    })),
   }));
   await renderApp({ server, records: { '/credentials': credentials, '/packets': [packet] } });
   await openTab('Packets');

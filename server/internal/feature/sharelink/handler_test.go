@@ -137,6 +137,22 @@ func TestDownloadSharedZIP_HoldsTheOriginalPDFUnderAReadableName(t *testing.T) {
 	assert.Equal(t, map[string][]byte{"01 ACLS.pdf": card}, actual)
 }
 
+func TestDownloadSharedZIP_RefusesALinkRevokedWhileItWaited(t *testing.T) {
+	shared := shareAttachment(t, card, nil)
+	tx := lo.Must(shared.server.Database.Pool.Begin(t.Context()))
+	lo.Must(tx.Exec(t.Context(), "LOCK TABLE documents"))
+	response := lo.Async(func() servertest.Response { return shared.recipient.Get(shared.pagePath + "/packet.zip") })
+	assert.Eventually(t, func() (isBlocked bool) {
+		lo.Must0(tx.QueryRow(t.Context(), "SELECT EXISTS (SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid)))").Scan(&isBlocked))
+		return isBlocked
+	}, time.Minute, 10*time.Millisecond)
+
+	lo.Must(tx.Exec(t.Context(), "UPDATE share_links SET revoked_at = created_at"))
+	require.NoError(t, tx.Commit(t.Context()))
+
+	assert.Equal(t, http.StatusNotFound, (<-response).Status)
+}
+
 func TestDownloads_CarryNoPhotoLocation(t *testing.T) {
 	shared := shareAttachment(t, samplefile.AddEXIF(samplefile.BuildPhoto(64, 48), 1), nil)
 

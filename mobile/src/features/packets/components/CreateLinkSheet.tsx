@@ -74,7 +74,7 @@ export function CreateLinkSheet({ packetId, onCreated, onClose }: CreateLinkShee
   return (
     <FormSheet
       title="Create a link"
-      subtitle="It always shows your current credentials."
+      subtitle="It always shows current credentials."
       form={form}
       submitLabel="Create link"
       onSubmit={createLink}

@@ -29,7 +29,11 @@ export function PacketRow({ packet, expiredIds }: PacketRowProps): ReactNode {
         formatCount(countItems(packet), 'item'),
         viewCount > 0 && describeViews(viewCount),
       )}
-      trailing={activeLinkCount > 0 ? <StatusPill icon="link" tone="primary" label={formatCount(activeLinkCount, 'link')} /> : undefined}
+      trailing={
+        activeLinkCount > 0 ? (
+          <StatusPill icon="link" tone="primary" label={formatCount(activeLinkCount, 'link')} />
+        ) : undefined
+      }
       onPress={() => navigation.navigate('PacketDetail', { packetId: id })}
     >
       {expiredCount > 0 && <SubtitlePill {...STATUS_PILLS.expired} label={`${expiredCount} expired`} />}

@@ -75,11 +75,7 @@ export function ShareLinkScreen({ route }: ScreenProps<'ShareLink'>): ReactNode 
               />
             )}
             emptyState={
-              events.data ? (
-                <NoVisits isActive={link.state === 'active'} />
-              ) : (
-                <PendingContent query={events} />
-              )
+              events.data ? <NoVisits isActive={link.state === 'active'} /> : <PendingContent query={events} />
             }
           />
           {link.state === 'active' && (

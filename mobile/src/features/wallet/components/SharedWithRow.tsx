@@ -53,7 +53,7 @@ export function SharedWithRow({ credentialId }: { credentialId: string }): React
                 key={id}
                 icon="folder-open"
                 title={name}
-                subtitle={formatCount(activeLinkCount, 'active link')}
+                subtitle={activeLinkCount > 0 ? formatCount(activeLinkCount, 'active link') : 'No active link'}
                 onPress={() => {
                   sheet.close();
                   navigation.navigate('PacketDetail', { packetId: id });

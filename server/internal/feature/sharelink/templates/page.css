@@ -24,7 +24,7 @@ header p, .availability { color: #e2efff; }
 .logo { width: 28px; height: 28px; stroke-width: 3.2; }
 main.container { margin-top: -40px; }
 main p, footer { color: var(--secondary); font-size: 13px; line-height: 20px; font-weight: 400; }
-footer { padding: 16px 0 40px; text-align: center; }
+footer { padding: 16px 0 40px; text-align: center; text-wrap: balance; }
 .card { padding: 8px 20px; border-radius: 18px; background: #fff; box-shadow: 0 4px 16px rgb(37 99 168 / 7%); }
 .summary { display: flex; flex-wrap: wrap; gap: 16px 12px; align-items: center; padding: 20px; }
 .summary-text { flex: 1 1 180px; }
@@ -80,8 +80,8 @@ form .button { margin-top: 10px; }
   tbody tr:first-child { border-top: 0; }
   tbody th { flex: 1 0 calc(100% + 52px); margin-left: -52px; padding: 0 0 6px; }
   td { padding: 0; }
-  td[data-label] { flex-basis: 100%; font-size: 14px; }
-  td[data-label]:not(:empty)::before { content: attr(data-label); display: inline-block; width: 68px; color: var(--secondary); }
+  td[data-label] { display: flex; flex-basis: 100%; font-size: 14px; }
+  td[data-label]:not(:empty)::before { content: attr(data-label); flex: 0 0 68px; color: var(--secondary); }
   .status { flex: 1; }
   tbody .gap { flex-wrap: nowrap; gap: 12px; padding: 14px 0; }
   .gap th { flex: 1; margin: 0; padding: 0; }
