@@ -1,7 +1,7 @@
 import { type Page, test } from '@playwright/test';
 
 import { type Account, createAccount, logIn } from '../support/api';
-import { confirmDialog, expectText, fillField, findRow, openApp, openTab, pressButton } from '../support/app';
+import { confirmDialog, expectText, findRow, openApp, openTab, pressButton } from '../support/app';
 import { createLinkUrl, createPacketWithGaps } from '../support/packets';
 import { saveRequestStates, saveScreenshot } from '../support/screenshots';
 

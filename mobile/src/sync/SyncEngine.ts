@@ -20,8 +20,8 @@ import { ImageCache } from './storage/ImageCache';
 import { RecordCache } from './storage/RecordCache';
 import { UserStorage } from './storage/UserStorage';
 
-/** The only stored collection that is not the user's own. */
-const CATALOG_NAME = 'catalog';
+/** The stored collections that the user does not edit. */
+const READ_ONLY_NAMES = ['catalog', 'missingItems'];
 
 /** The caches and the write queue of one session. Once stopped, it sends nothing and leaves the query cache alone. */
 export class SyncEngine {
@@ -41,7 +41,7 @@ export class SyncEngine {
   ) {
     const { services, queryClient } = runtime;
     const sessionSignal = this.sessionController.signal;
-    const cachedNames = [CATALOG_NAME, ...resources.map(({ name }) => name)];
+    const cachedNames = [...READ_ONLY_NAMES, ...resources.map(({ name }) => name)];
     this.api = runtime.api.restrictToUser(userId);
     this.storage = new UserStorage(services, userId);
     this.queue = new WriteQueue(this.storage);

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCredential, buildDocument, buildLocalFile } from '@test/factories';
-import { fillField, pickDate, pressControl, renderApp } from '@test/renderApp';
+import { fillField, pickDate, pressControl, renderApp, restartApp, setConnection } from '@test/renderApp';
 import { buildProblem, InMemoryServer } from '@test/server/InMemoryServer';
 
 const credentials = [
@@ -51,6 +51,18 @@ describe('the wallet', () => {
     await renderApp({ records: { '/credentials': Array.from({ length: 5000 }, () => buildCredential()) } });
 
     expect((await screen.findAllByText('ACLS')).length).toBeLessThan(40);
+  });
+
+  it('shows a missing item after a cold start without a connection', async () => {
+    const checklist = { items: [{ category: 'certification', title: 'BLS', gap: 'absent' }] };
+    const requirements = { id: 'member', organizationName: 'Lakeside', checklists: [checklist], sources: [] };
+    const app = await renderApp({ records: { '/credentials': credentials, '/requirements': [requirements] } });
+    await screen.findByText('Asked for by Lakeside');
+    await setConnection(app, false);
+
+    await restartApp(app.services);
+
+    expect(await screen.findByText('Asked for by Lakeside')).toBeVisible();
   });
 
   it('loads on Retry after an error', async () => {
