@@ -90,6 +90,11 @@ func (h *handler) ResendInvitation(ctx context.Context, request ResendInvitation
 	})
 }
 
+// buildInvitationPath returns the app's deep link to an invitation.
+func buildInvitationPath(memberID uuid.UUID) string {
+	return "/memberships/" + memberID.String()
+}
+
 func findMembersByEmail(ctx context.Context, queries *db.Queries, organizationID uuid.UUID, emails []string) (map[string]db.MemberRecord, error) {
 	members, err := queries.ListMembersByEmail(ctx, db.ListMembersByEmailParams{OrganizationID: organizationID, Emails: emails})
 	return lo.KeyBy(members, func(member db.MemberRecord) string { return member.Email }), err
@@ -107,7 +112,7 @@ func enqueueInvitations(ctx context.Context, tx *db.Tx, organizationID uuid.UUID
 	err = notification.Create(ctx, tx, lo.Map(invitees, func(invitee db.ListRegisteredInviteesRow, _ int) notification.Entry {
 		return notification.Entry{
 			UserID: invitee.UserID, Kind: "invitation", Title: invitee.OrganizationName + " invited you",
-			Body: "Nothing is shared until you accept and choose what it sees.", Path: "/memberships/" + invitee.ID.String(), SkipEmail: true,
+			Body: "Nothing is shared until you accept and choose what it sees.", Path: buildInvitationPath(invitee.ID), SkipEmail: true,
 		}
 	})...)
 	if err != nil {

@@ -10,6 +10,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"capnora.app/server/internal/feature/notification"
 	"capnora.app/server/internal/feature/organization"
 	"capnora.app/server/internal/servertest"
 )
@@ -55,6 +56,15 @@ func TestAcceptInvitation_LeavesConsentOff(t *testing.T) {
 	member.AcceptInvitation()
 
 	assert.False(t, listMemberships(member.Client)[0].ShareConsent)
+}
+
+func TestAcceptInvitation_MarksItsNotificationAsRead(t *testing.T) {
+	server := servertest.Start(t)
+	member := server.CreateOrganization(nil).InviteUser(server.CreateUser(), "member")
+
+	member.AcceptInvitation()
+
+	assert.NotNil(t, servertest.DecodeItems[notification.Notification](member.Get("/notifications"))[0].ReadAt)
 }
 
 func TestAcceptInvitation_RefusesACanceledInvitation(t *testing.T) {

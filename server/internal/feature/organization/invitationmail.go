@@ -36,7 +36,7 @@ func (h *handler) sendInvitation(ctx context.Context, args sendInvitationArgs) e
 			member.OrganizationName + " uses Capnora to keep credentials current. " + invitationPurposes[MemberRole(member.Role)],
 			"To accept, open the Capnora app and sign in or create an account with " + member.Email + ".",
 		},
-		Action:   notification.BuildEmailAction(h.Config, "/memberships/"+member.ID.String()),
+		Action:   notification.BuildEmailAction(h.Config, buildInvitationPath(member.ID)),
 		Footnote: "If you weren’t expecting this, ignore it. Nothing is shared unless you accept.",
 	})
 }

@@ -88,7 +88,7 @@ func buildDepartureNotification(member db.MemberRecord) notification.Entry {
 	}
 }
 
-// changeOwnMembership runs change on one of the caller's memberships or invitations.
+// changeOwnMembership runs change on one of the caller's memberships or invitations, and marks the invitation as read.
 func (h *handler) changeOwnMembership(ctx context.Context, memberID uuid.UUID, change func(tx *db.Tx, member db.MemberRecord) error) error {
 	return h.Database.Transact(ctx, func(tx *db.Tx) error {
 		row, err := findOwnMembership(ctx, tx.Queries, memberID)
@@ -102,7 +102,10 @@ func (h *handler) changeOwnMembership(ctx context.Context, memberID uuid.UUID, c
 		if MembershipStatus(member.Status) == MembershipStatusRemoved {
 			return problem.ErrNotFound
 		}
-		return change(tx, member)
+		if err := change(tx, member); err != nil {
+			return err
+		}
+		return notification.MarkPathRead(ctx, tx, buildInvitationPath(memberID))
 	})
 }
 
