@@ -1,4 +1,4 @@
-import type { CatalogEntry, CredentialCategory, Profession, RequirementItem } from '@/api/schema.gen';
+import type { CatalogEntry, CredentialCategory, OrganizationType, Profession, RequirementItem } from '@/api/schema.gen';
 import { STATE_NAMES } from '@/config/states';
 import { PROFESSION_LABELS } from '@/features/account/professions';
 import { formatCount, joinDetails } from '@/utils/text';
@@ -13,10 +13,13 @@ export interface RequirementSetDraft {
 const HEALTH_TITLES = ['TB screening', 'Influenza', 'Hepatitis B', 'MMR'];
 const PRACTICE_TITLES = ['BLS', 'ACLS', 'PALS', 'Malpractice insurance', ...HEALTH_TITLES];
 
-const STARTER_TITLES: Partial<Record<Profession, string[]>> = {
+const PROVIDER_TITLES: Partial<Record<Profession, string[]>> = {
   crna: ['APRN license', 'RN license', 'NBCRNA certification', ...PRACTICE_TITLES],
   anesthesiologist: ['Medical license', 'DEA registration', 'ABA certification', ...PRACTICE_TITLES],
   caa: ['Anesthesiologist assistant license', 'NCCAA certification', ...PRACTICE_TITLES],
+};
+
+const TRAINEE_TITLES: Partial<Record<Profession, string[]>> = {
   srna: ['RN license', 'BLS', 'ACLS', 'PALS', ...HEALTH_TITLES],
   resident: ['Training license', 'BLS', 'ACLS', ...HEALTH_TITLES],
 };
@@ -24,8 +27,13 @@ const STARTER_TITLES: Partial<Record<Profession, string[]>> = {
 /** The Nurse Licensure Compact lets one RN license cover many states. */
 const MULTISTATE_TITLE = 'RN license';
 
-export function listStarterSets(catalog: CatalogEntry[]): RequirementSetDraft[] {
-  return Object.entries(STARTER_TITLES)
+/** A program gets the trainees' sets first. */
+export function listStarterSets(catalog: CatalogEntry[], organizationType: OrganizationType): RequirementSetDraft[] {
+  const titlesByProfession =
+    organizationType === 'program'
+      ? { ...TRAINEE_TITLES, ...PROVIDER_TITLES }
+      : { ...PROVIDER_TITLES, ...TRAINEE_TITLES };
+  return Object.entries(titlesByProfession)
     .map(([profession, titles]) => ({
       name: `${PROFESSION_LABELS[profession as Profession]} requirements`,
       items: catalog

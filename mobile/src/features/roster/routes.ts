@@ -20,7 +20,7 @@ declare global {
     MemberDetail: { memberId: string; organizationId?: string };
     SharedCredential: { memberId: string; credentialId: string };
     ReviewQueue: undefined;
-    InviteMembers: { role: MemberRole } | undefined;
+    InviteMembers: { role?: MemberRole; planId?: string } | undefined;
     /** `sourceId` preselects a facility or a requirement set. */
     AssignChecklist: { memberId: string; sourceId?: string } | undefined;
   }

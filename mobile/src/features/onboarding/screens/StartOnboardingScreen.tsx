@@ -81,7 +81,10 @@ function OnboardingForm({ plans, planId = '', memberIds = [] }: OnboardingFormPr
           tone="primary"
           icon="person-add"
           message="Someone new? Attach the plan to their invitation."
-          action={{ label: 'Invite', onPress: () => navigation.navigate('InviteMembers') }}
+          action={{
+            label: 'Invite',
+            onPress: () => navigation.navigate('InviteMembers', { planId: form.getValues('planId') }),
+          }}
         />
       </MemberSelectionList>
     </FormScreen>

@@ -12,6 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { ScreenProps } from '@/config/routes';
 import { useCatalog } from '@/features/wallet/hooks/useCatalog';
+import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
 import { combineLoadables } from '@/utils/loadable';
 import { formatCount, joinDetails } from '@/utils/text';
 
@@ -21,7 +22,7 @@ import { listStarterSets } from '../requirementSetRules';
 
 export function RequirementSetsScreen({ navigation }: ScreenProps<'RequirementSets'>): ReactNode {
   const query = combineLoadables(useRequirementSets(), useFacilities());
-  const starterSets = listStarterSets(useCatalog());
+  const starterSets = listStarterSets(useCatalog(), useOrganization().type);
   return (
     <Screen header={<Header title="Requirement sets" />}>
       <LoadedContent query={query}>

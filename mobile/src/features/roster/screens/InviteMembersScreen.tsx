@@ -50,7 +50,7 @@ export function InviteMembersScreen({ navigation, route }: ScreenProps<'InviteMe
     emails: '',
     role: route.params?.role ?? 'member',
     sourceId: '',
-    planId: '',
+    planId: route.params?.planId ?? '',
     dueOn: '',
   });
   const [emailText, role, planId] = useWatch({ control: form.control, name: ['emails', 'role', 'planId'] });
