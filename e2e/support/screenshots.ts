@@ -7,6 +7,7 @@ import { expectText, findText, pressButton } from './app';
 
 export const SMALL_VIEWPORT = { width: 360, height: 780 };
 const LARGE_VIEWPORT = { width: 430, height: 900 };
+const RETRY_CLICK_TIMEOUT_MS = 5000;
 
 /** The last variant is the one in which a test runs. */
 const VARIANTS = [
@@ -57,7 +58,11 @@ export async function saveRequestStates(
   await saveScreenshot(page, `${name}-error`);
 
   await page.unroute(urlPattern);
-  await findText(page, 'Retry').first().click();
+  // A live event can refetch the query, and so remove the button, before it is pressed.
+  const retryButton = findText(page, 'Retry').first();
+  await expect(async () => {
+    if (await retryButton.isVisible()) await retryButton.click({ timeout: RETRY_CLICK_TIMEOUT_MS });
+  }).toPass();
 }
 
 function failRequest(route: Route) {
