@@ -110,7 +110,13 @@ function PlanForm({ plan }: { plan: OnboardingPlan | undefined }): ReactNode {
           <GroupedList
             header={
               <>
-                <TextField form={form} name="name" label="Plan name" maxLength={200} />
+                <TextField
+                  form={form}
+                  name="name"
+                  label="Plan name"
+                  placeholder="Such as New hire or First rotation"
+                  maxLength={200}
+                />
                 <SectionHeader title="Credentials" action={{ label: 'New set', onPress: openSetForm }} />
                 <SelectField
                   form={form}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { Banner } from '@/components/feedback/Banner';
 import { LoadedContent } from '@/components/feedback/LoadedContent';
 import { GroupedList } from '@/components/layout/GroupedList';
 import { Header } from '@/components/layout/Header';
@@ -40,6 +41,15 @@ export function PlansScreen({ navigation }: ScreenProps<'OnboardingPlans'>): Rea
               />
             )}
             emptyState={<NoPlans />}
+            footer={
+              plans.length > 0 && (
+                <Banner
+                  tone="primary"
+                  icon="information-circle"
+                  message="Send a plan to members, or attach it to an invitation. Edits apply to those who start it later."
+                />
+              )
+            }
           />
         )}
       </LoadedContent>

@@ -13,11 +13,19 @@ import { spacing } from '@/theme/metrics';
 
 import { describeRequestDate, getRequestPill } from '../requestRules';
 
+/** A longer title may not fit in the screen's header, so the card repeats it. */
+const MAX_HEADER_TITLE_LENGTH = 40;
+
 /** The other side of a request, with its date, state and note. */
 export function RequestCard({ request, isRecipient }: Pick<MemberRequestDetail, 'request' | 'isRecipient'>): ReactNode {
   const navigation = useNavigation();
   return (
     <RowGroup>
+      {request.title.length > MAX_HEADER_TITLE_LENGTH && (
+        <Text variant="strong" style={{ paddingVertical: spacing.md }}>
+          {request.title}
+        </Text>
+      )}
       <ListRow
         leading={isRecipient ? <IconTile icon="business" /> : <Avatar name={request.memberName} />}
         title={isRecipient ? request.organizationName : request.memberName}

@@ -32,10 +32,11 @@ export function RequestSummary({ detail, isModal, onRefresh }: RequestSummaryPro
   const { title, createdAt, dueOn, followUpAt, closedAt } = request;
   const pill = getRequestPill(request, useToday());
   const { cancelRequest } = useRequestOperations(request.id);
+  const onboardingNotice = submission ? ' If it’s part of their onboarding, that step goes on hold.' : '';
   const cancellation = useConfirmedAction(
     {
       title: 'Cancel this request?',
-      message: `${request.memberName} will no longer be asked for ${title}.`,
+      message: `${request.memberName} will no longer be asked for ${title}.${onboardingNotice}`,
       confirmLabel: 'Cancel request',
       cancelLabel: 'Keep it',
       successMessage: 'Request canceled',

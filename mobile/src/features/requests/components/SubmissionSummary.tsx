@@ -25,7 +25,7 @@ export function SubmissionSummary({ submission }: { submission: FormSubmission }
             <Text variant="caption" color="secondaryText">
               {field.label}
             </Text>
-            <Text variant="strong">{formatAnswer(field.type, values[field.key])}</Text>
+            <Text variant={field.multiline ? 'body' : 'strong'}>{formatAnswer(field.type, values[field.key])}</Text>
           </Column>
         ))}
       </RowGroup>

@@ -44,10 +44,10 @@ export function useOpenRequests(): Loadable<MemberRequest[]> {
   });
 }
 
-export function useOwnRequests(state: MemberRequestState): PagedQuery<MemberRequest> {
+export function useCompletedRequests(): PagedQuery<MemberRequest> {
   const api = useApi();
-  return usePagedQuery(['requests', 'list', state], (page) =>
-    api.GET('/requests', { params: { query: { ...page, state } } }),
+  return usePagedQuery(['requests', 'completed'], (page) =>
+    api.GET('/requests', { params: { query: { ...page, state: 'completed' } } }),
   );
 }
 

@@ -7,7 +7,6 @@ import { PendingContent } from '@/components/feedback/LoadedContent';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { ChipField } from '@/components/form/ChipField';
 import { DateField } from '@/components/form/DateField';
-import { FieldRow } from '@/components/form/Field';
 import { FormScreen } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
@@ -103,7 +102,7 @@ function TemplateField({ form }: { form: UseFormReturn<RequestFormValues> }): Re
 function UploadFields({ form }: { form: UseFormReturn<RequestFormValues> }): ReactNode {
   const catalog = useCatalog();
   return (
-    <FieldRow>
+    <>
       <SelectField
         form={form}
         name="title"
@@ -115,6 +114,6 @@ function UploadFields({ form }: { form: UseFormReturn<RequestFormValues> }): Rea
         }
       />
       <SelectField form={form} name="category" label="Category" options={CATEGORY_OPTIONS} />
-    </FieldRow>
+    </>
   );
 }
