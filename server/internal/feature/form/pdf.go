@@ -15,7 +15,8 @@ import (
 const (
 	sectionGap           = 18
 	signatureLineGap     = 6
-	labelWidth           = 340
+	leftColumnWidth      = 340
+	rightColumnWidth     = pdf.ContentWidth - leftColumnWidth
 	signatureImageWidth  = 260
 	signatureImageHeight = 56
 	signatureBlockHeight = 110
@@ -59,7 +60,7 @@ func drawAnswer(canvas *pdf.Canvas, field FormField, value any) {
 		canvas.AddCaptionedBlock(label, pdf.BodyStyle.Apply(answer.Value))
 		return
 	}
-	canvas.AddRow(pdf.NewCell(labelWidth, label), pdf.NewCell(pdf.ContentWidth-labelWidth, answer))
+	canvas.AddRow(pdf.NewCell(leftColumnWidth, label), pdf.NewCell(rightColumnWidth, answer))
 }
 
 func formatAnswer(field FormField, value any) pdf.Text {
@@ -99,9 +100,14 @@ func drawSigningRecord(canvas *pdf.Canvas, record SigningRecord, signed SignedFo
 	timestamps := lo.Uniq([]string{record.SignedAt.Format(timestampLayout), record.SignedAt.UTC().Format(timestampLayout)})
 	canvas.KeepTogether(signingRecordHeight)
 	canvas.AddHeading("Signing record")
-	const halfWidth = pdf.ContentWidth / 2
-	canvas.AddRow(newCaptionedCell(halfWidth, "Signer", record.Name+"\n"+record.Email), newCaptionedCell(halfWidth, "Time", strings.Join(timestamps, "\n")))
-	canvas.AddRow(newCaptionedCell(halfWidth, "Method", method+"\nIP address "+record.IPAddress), newCaptionedCell(halfWidth, "Consent", record.ConsentSentence))
+	canvas.AddRow(
+		newCaptionedCell(leftColumnWidth, "Signer", record.Name+"\n"+record.Email),
+		newCaptionedCell(rightColumnWidth, "Time", strings.Join(timestamps, "\n")),
+	)
+	canvas.AddRow(
+		newCaptionedCell(leftColumnWidth, "Consent", record.ConsentSentence+"\nGiven from IP address "+record.IPAddress),
+		newCaptionedCell(rightColumnWidth, "Method", method),
+	)
 	canvas.AddRow(newCaptionedCell(pdf.ContentWidth, "SHA-256 of submission "+record.SubmissionID.String(), signed.SHA256))
 }
 
