@@ -32,6 +32,7 @@ async function openLinkAsRecipient(page: Page, browser: Browser) {
   await pressButton(page, 'Close sheet');
 
   const recipient = await browser.newPage({ javaScriptEnabled: false });
+  page.on('close', () => void recipient.close());
   await recipient.goto(url);
   await recipient.getByLabel('Passcode').fill(PASSCODE);
   await pressButton(recipient, 'Open packet');

@@ -35,7 +35,9 @@ test('acceptance check 2: pins a license that expires in 45 days as expiring, wi
   await findRow(page, 'APRN license · TX').click();
   const dayFormat = new Intl.DateTimeFormat('en-US', { month: 'short', day: 'numeric', timeZone: 'UTC' });
   const expectedDays = [30, 7, 0].map((daysBefore) => dayFormat.format(new Date(getDateFromToday(45 - daysBefore))));
-  await expectText(page, new RegExp(`^${expectedDays.map((day) => `${day}(, \\d{4})?`).join(' · ')}$`));
+  const pattern = expectedDays.map((day) => `${day}(, \\d{4})?`).join(' · ');
+  // A row prints dates with no-break spaces.
+  await expectText(page, new RegExp(`^${pattern.replaceAll(' ', '\\s')}$`));
 });
 
 test('acceptance check 3: shows a red chip on a credential that expired yesterday', async ({ page }) => {
