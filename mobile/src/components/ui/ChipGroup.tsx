@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
@@ -7,8 +7,8 @@ import { createThemedStyles } from '@/theme/useTheme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** How much of the preceding chips stays visible when the line scrolls to the selected one. */
-const LEADING_MARGIN = 120;
+/** The fraction of the window that precedes the selected chip after the line scrolls to it. */
+const LEADING_FRACTION = 1 / 3;
 
 export interface ChipGroupProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -27,6 +27,7 @@ export function ChipGroup<Value>({
   isScrollable,
 }: ChipGroupProps<Value>): ReactNode {
   const styles = useStyles();
+  const windowWidth = useWindowDimensions().width;
   const scrollerRef = useRef<ScrollView>(null);
   const [offsetsByIndex, setOffsetsByIndex] = useState<Record<number, number>>({});
   const followsSelection = isScrollable === true && role === 'radio';
@@ -34,8 +35,8 @@ export function ChipGroup<Value>({
 
   useEffect(() => {
     if (selectedOffset !== undefined)
-      scrollerRef.current?.scrollTo({ x: Math.max(selectedOffset - LEADING_MARGIN, 0) });
-  }, [selectedOffset]);
+      scrollerRef.current?.scrollTo({ x: Math.max(selectedOffset - windowWidth * LEADING_FRACTION, 0) });
+  }, [selectedOffset, windowWidth]);
 
   function storeOffset(index: number, offset: number): void {
     setOffsetsByIndex((offsets) => ({ ...offsets, [index]: offset }));
