@@ -88,7 +88,9 @@ export function formatDuration(minuteCount: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
-/** Returns text such as "41.9 h", for a total that has little room. */
+/** Returns text such as "41.9 h" or "412 h", for a total that has little room. */
 export function formatDecimalHours(minuteCount: number): string {
-  return `${formatNumber(Math.round((10 * minuteCount) / MINUTES_PER_HOUR) / 10)} h`;
+  const hours = minuteCount / MINUTES_PER_HOUR;
+  const fractionDigits = hours < 100 ? 1 : 0;
+  return `${formatNumber(Number(hours.toFixed(fractionDigits)))} h`;
 }

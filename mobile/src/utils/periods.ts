@@ -32,7 +32,7 @@ export function getMonth(date: CalendarDate): Period {
 }
 
 /** Returns the 1st to the 15th, or the 16th to the last day, of the month of `date`. */
-export function getHalfMonth(date: CalendarDate): Period {
+function getHalfMonth(date: CalendarDate): Period {
   const { from, to } = getMonth(date);
   const secondHalfStart = addCalendarDays(from, DAYS_IN_FIRST_HALF_MONTH);
   return date < secondHalfStart ? { from, to: addCalendarDays(secondHalfStart, -1) } : { from: secondHalfStart, to };

@@ -39,8 +39,11 @@ it.each([
   expect(describeClockChange(shift)).toBe(expected);
 });
 
-it('keeps a half hour in a total', () => {
-  expect(describeShiftTotal([buildShift({ minuteCount: 450 })])).toBe('1 shift · 7.5 h');
+it.each([
+  [1, '1 shift · 7.5 h'],
+  [15, '15 shifts · 113 h'],
+])('totals %d shifts of 450 minutes as %s', (length, expected) => {
+  expect(describeShiftTotal(Array.from({ length }, () => buildShift({ minuteCount: 450 })))).toBe(expected);
 });
 
 it.each([

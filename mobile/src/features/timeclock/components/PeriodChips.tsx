@@ -9,7 +9,7 @@ import { ChipGroup } from '@/components/ui/ChipGroup';
 import { useDisclosure } from '@/hooks/useDisclosure';
 import { useToday } from '@/hooks/useToday';
 import { type CalendarDate, countDaysBetween } from '@/utils/dates';
-import { getAdjacentPeriod, getHalfMonth, getMonth, getWeek, isSamePeriod, type Period } from '@/utils/periods';
+import { getAdjacentPeriod, getMonth, getWeek, isSamePeriod, type Period } from '@/utils/periods';
 
 const CUSTOM_LABEL = 'Custom';
 const MAX_DAYS_BETWEEN = 365;
@@ -23,7 +23,6 @@ const PRESETS = [
       to: getWeek(date).to,
     }),
   },
-  { label: 'Half month', getPeriod: getHalfMonth },
   { label: 'Month', getPeriod: getMonth },
 ];
 const OPTIONS = [...PRESETS, { label: CUSTOM_LABEL }].map(({ label }) => ({ value: label, label }));
@@ -54,7 +53,12 @@ export function PeriodChips({ period, onChange }: PeriodChipsProps): ReactNode {
 
   return (
     <>
-      <ChipGroup options={OPTIONS} selectedValues={[selected?.label ?? CUSTOM_LABEL]} onPress={selectPreset} />
+      <ChipGroup
+        isScrollable
+        options={OPTIONS}
+        selectedValues={[selected?.label ?? CUSTOM_LABEL]}
+        onPress={selectPreset}
+      />
       {sheet.isOpen && <CustomPeriodSheet period={period} onChange={onChange} onClose={sheet.close} />}
     </>
   );
