@@ -75,7 +75,7 @@ test('emails from an organization', async ({ page }) => {
   await saveEmail(page, 'email-invitation', /invited you/, email);
   await invitee.sendRequest('POST', `/memberships/${memberIds[0]}/accept`);
   await organization.sendRequest('PUT', '/owner', { memberId: memberIds[0] });
-  await saveEmail(page, 'email-admin-update', /^You now own/, email);
+  await saveEmail(page, 'email-ownership', /^You now own/, email);
   await page.goto(`${API_URL}/open?path=/inbox`);
   await saveScreenshot(page, 'email-link-page');
 });

@@ -29,7 +29,7 @@ export function CodeRequestScreen({ navigation, route }: ScreenProps<'CodeReques
       <StepIntroduction
         icon="mail"
         title="What’s your email?"
-        message="We’ll send a 6-digit code to confirm it’s you."
+        message="We’ll send you a 6-digit code."
       />
       <TextField form={form} name="email" kind="email" label="Email" submitsForm />
     </FormScreen>
