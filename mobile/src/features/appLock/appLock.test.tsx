@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { enableAppLock, setLockSwitch } from '@test/accounts';
 import { NOW } from '@test/factories';
