@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 import { browserBlobStore } from './browserBlobStore';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserFiles, browserSharing } from './browserFiles';
+import { browserNetwork } from './browserNetwork';
 import { browserNotifications } from './browserNotifications';
 import { createBrowserPrinting } from './browserPrinting';
 
@@ -31,6 +32,7 @@ export function createBrowserServices(nativeServices: Services): Services {
     deviceName: 'Web browser',
     files: browserFiles,
     haptics: { playTap: () => undefined },
+    network: browserNetwork,
     notifications: browserNotifications,
     printing: createBrowserPrinting(nativeServices.apiUrl),
     secureStore: {
