@@ -38,7 +38,10 @@ export default defineConfig({
     permissions: ['clipboard-read', 'clipboard-write'],
     storageState: { cookies: [], origins: [{ origin: APP_URL, localStorage: [{ name: 'apiUrl', value: API_URL }] }] },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+    },
   },
   projects: [
     { name: 'tests', testDir: 'tests' },

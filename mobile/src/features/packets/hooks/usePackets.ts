@@ -5,8 +5,8 @@ import { fetchAllPages } from '@/api/paging';
 import type { Packet, PacketContents, PacketInput } from '@/api/schema.gen';
 import { useApi, useServices } from '@/contexts/RuntimeContext';
 import type { LocalFile } from '@/services/files';
-import type { ValuesOf } from '@/sync/resource';
 import { computeEditTime } from '@/sync/editTime';
+import type { ValuesOf } from '@/sync/resource';
 import type { RecordWrite } from '@/sync/useSaveRecord';
 import type { Loadable } from '@/utils/loadable';
 

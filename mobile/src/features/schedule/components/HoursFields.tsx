@@ -4,7 +4,6 @@ import { useWatch } from 'react-hook-form';
 import { ChipField } from '@/components/form/ChipField';
 import { FieldRow } from '@/components/form/Field';
 import { TimeField } from '@/components/form/TimeField';
-import { ChipGroup } from '@/components/ui/ChipGroup';
 import { formatTimeZone } from '@/config/timeZones';
 import { toOptions } from '@/utils/collections';
 
