@@ -127,7 +127,7 @@ test('a program assigns a milestone and sees it checked', async ({ page }) => {
 
   await openMemberRecord(page, program.admin, 'Dana Whitfield');
   await findRow(page, 'Milestones').click();
-  await expectText(page, /^Done \w+ \d+/);
+  await expectText(page, /^Done \w+\s\d+/);
 });
 
 test('a trainee shares the portfolio with the program', async ({ page }) => {
