@@ -38,21 +38,21 @@ func NewStore(pool *pgxpool.Pool, clock clock.Clock) (*Store, error) {
 	if err != nil {
 		return nil, fmt.Errorf("create job inserter: %w", err)
 	}
-	return &Store{Queries: New(pool), Pool: pool, clock: clock, jobs: jobs}, nil
+	return &Store{Queries: newQueries(pool), Pool: pool, clock: clock, jobs: jobs}, nil
 }
 
 // Transact commits when operation returns nil and rolls back otherwise.
 // operation must not query through the Store: waiting for a second connection can exhaust the pool.
 func (s *Store) Transact(ctx context.Context, operation func(tx *Tx) error) error {
 	return pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
-		return operation(&Tx{Queries: s.WithTx(tx), Now: s.clock.Now(), tx: tx, jobs: s.jobs})
+		return operation(&Tx{Queries: newQueries(tx), Now: s.clock.Now(), tx: tx, jobs: s.jobs})
 	})
 }
 
 // ReadSnapshot runs read-only queries that all see the database at one instant.
 func (s *Store) ReadSnapshot(ctx context.Context, operation func(queries *Queries) error) error {
 	options := pgx.TxOptions{IsoLevel: pgx.RepeatableRead, AccessMode: pgx.ReadOnly}
-	return pgx.BeginTxFunc(ctx, s.Pool, options, func(tx pgx.Tx) error { return operation(s.WithTx(tx)) })
+	return pgx.BeginTxFunc(ctx, s.Pool, options, func(tx pgx.Tx) error { return operation(newQueries(tx)) })
 }
 
 // EnqueueJobs inserts jobs that become visible at commit. Arguments are stored as plain JSON, so they hold ids only.
