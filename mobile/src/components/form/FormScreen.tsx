@@ -46,6 +46,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
       return props.onSubmit(values).finally(() => (isSaving.current = false));
     },
   });
+  const noticeMessage = submission.errorMessage ?? submission.validationMessage;
   useDiscardGuard(!isStep && form.formState.isDirty, () => isSaving.current || props.canDiscardRef?.current === true);
 
   return (
@@ -64,7 +65,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
         )}
       </SubmitContext>
       <KeyboardStickyView offset={{ opened: bottomInset }}>
-        <Footer notice={submission.errorMessage && <Banner tone="danger" message={submission.errorMessage} />}>
+        <Footer notice={noticeMessage && <Banner tone="danger" message={noticeMessage} />}>
           <SubmitContext value={submission.submit}>{props.secondaryAction}</SubmitContext>
           <Button
             isFlexible

@@ -19,7 +19,10 @@ interface Submission {
   isSubmitting: boolean;
   /** submitLabel, or "Retry" after a failure that a retry could fix. */
   buttonLabel: string;
+  /** Explains a failure that belongs to no field. */
   errorMessage: string | undefined;
+  /** Points to invalid fields, for a form that is long enough to scroll them out of view. */
+  validationMessage: string | undefined;
 }
 
 export function useSubmission<Values extends FieldValues>({
@@ -52,11 +55,11 @@ export function useSubmission<Values extends FieldValues>({
     isLocked.current = false;
   }
 
-  const validationMessage = Object.keys(errors).length > 0 ? INVALID_FIELDS_MESSAGE : undefined;
   return {
     submit,
     isSubmitting,
     buttonLabel: isRetryable(failure) ? 'Retry' : submitLabel,
-    errorMessage: failure ? getUserMessage(failure) : validationMessage,
+    errorMessage: failure ? getUserMessage(failure) : undefined,
+    validationMessage: Object.keys(errors).length > 0 ? INVALID_FIELDS_MESSAGE : undefined,
   };
 }

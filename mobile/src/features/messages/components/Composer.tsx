@@ -24,7 +24,7 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
   const attachmentPanel = useDisclosure();
   const { uploader, sendMessage } = useMessageSender();
   const form = useZodForm(messageSchema, { body: '', fileIds: [] });
-  const { field } = useController({ control: form.control, name: 'body' });
+  const { field, fieldState } = useController({ control: form.control, name: 'body' });
   const hasAttachment = useWatch({ control: form.control, name: 'fileIds' }).length > 0;
   const hasContent = hasAttachment || field.value.trim() !== '';
   const { submit, isSubmitting, buttonLabel, errorMessage } = useSubmission({
@@ -39,9 +39,10 @@ export function Composer({ conversationId }: { conversationId: string }): ReactN
   });
   useDiscardGuard(hasContent, () => false);
 
+  const noticeMessage = errorMessage ?? fieldState.error?.message;
   const notice = (
     <>
-      {errorMessage ? <Banner tone="danger" message={errorMessage} /> : null}
+      {noticeMessage ? <Banner tone="danger" message={noticeMessage} /> : null}
       {(attachmentPanel.isOpen || hasAttachment) && (
         <AttachmentsField form={form} name="fileIds" label="Attachment" uploader={uploader} />
       )}
