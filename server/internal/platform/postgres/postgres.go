@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"io/fs"
+	"strings"
 	"time"
 
 	"github.com/golang-migrate/migrate/v4"
@@ -22,11 +23,17 @@ import (
 	"capnora.app/server/migrations"
 )
 
+// minDefaultPoolSize replaces pgx's 4, with which a small machine's cores idle while requests wait for a connection.
+const minDefaultPoolSize = 8
+
 // Connect opens a pool and checks that the database answers.
 func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		config.MaxConns = max(config.MaxConns, minDefaultPoolSize)
 	}
 	config.ConnConfig.RuntimeParams["application_name"] = "capnora-" + rand.Text()
 	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {

@@ -14,6 +14,7 @@ import (
 	"strings"
 
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/samber/lo"
 
 	"capnora.app/server/internal/platform/postgres"
@@ -76,7 +77,12 @@ func useServer(ctx context.Context, operation func(server databaseServer) error)
 		return errors.New("DATABASE_URL is not a postgres:// URL")
 	}
 	server := databaseServer{address: *address}
-	if server.connection, err = pgx.Connect(ctx, server.getURL("postgres")); err != nil {
+	// Unlike pgx's own parser, the pool's accepts parameters such as pool_max_conns.
+	config, err := pgxpool.ParseConfig(server.getURL("postgres"))
+	if err != nil {
+		return fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	if server.connection, err = pgx.ConnectConfig(ctx, config.ConnConfig); err != nil {
 		return fmt.Errorf("PostgreSQL is not reachable; start it or set DATABASE_URL (%s)", strings.Join(strings.Fields(err.Error()), " "))
 	}
 	return errors.Join(operation(server), server.connection.Close(ctx))
