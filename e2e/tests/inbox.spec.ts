@@ -6,7 +6,7 @@ import { createOrganization } from '../support/organizations';
 
 test('marking the Inbox read clears its badge', async ({ page }) => {
   const [account, organization] = await Promise.all([createAccount(), createOrganization()]);
-  await organization.addMember(account);
+  await organization.inviteAccount(account);
   await openApp(page, account);
   await openTab(page, 'Inbox tab, 1 unread');
   await expectText(page, /invited you$/);
