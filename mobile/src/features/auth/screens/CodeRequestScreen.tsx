@@ -26,11 +26,7 @@ export function CodeRequestScreen({ navigation, route }: ScreenProps<'CodeReques
 
   return (
     <FormScreen isStep title={TITLES[purpose]} form={form} submitLabel="Send code" onSubmit={sendCode}>
-      <StepIntroduction
-        icon="mail"
-        title="What’s your email?"
-        message="We’ll send you a 6-digit code."
-      />
+      <StepIntroduction icon="mail" title="What’s your email?" message="We’ll send you a 6-digit code." />
       <TextField form={form} name="email" kind="email" label="Email" submitsForm />
     </FormScreen>
   );
