@@ -27,9 +27,9 @@ export function compareCodeUnits(first: string, second: string): number {
 /** Returns the latest date first, and within a date the latest edit first. */
 export function sortNewestFirst<Item extends { date?: string; updatedAt: string }>(records: readonly Item[]): Item[] {
   // Sorting days, and then the few records of each, takes far fewer comparisons than one sort of every record.
-  return groupBy(records, ({ date = '' }) => date)
+  const entries = records.map((record) => ({ record, editTime: Date.parse(record.updatedAt) }));
+  return groupBy(entries, ({ record }) => record.date ?? '')
     .sort((first, second) => compareCodeUnits(second[0], first[0]))
-    .flatMap(([, dayRecords]) =>
-      dayRecords.sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt)),
-    );
+    .flatMap(([, dayEntries]) => dayEntries.sort((first, second) => second.editTime - first.editTime))
+    .map(({ record }) => record);
 }

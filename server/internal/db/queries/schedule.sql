@@ -32,15 +32,19 @@ UPDATE shifts SET is_cancelled = true, updated_at = @now WHERE id = ANY (@ids::u
 SELECT * FROM shift_records WHERE id = $1;
 
 -- name: ListShifts :many
--- Paging by member keeps the number of members whose credentials a page needs low.
+-- Paging by member keeps the number of members whose credentials a page needs low. The lateral subquery's ORDER BY keeps
+-- it from becoming a join, so that the scan stops at the member who fills the page.
 SELECT * FROM shift_records
 WHERE shift_records.id IN (
-    SELECT s.id FROM shifts s
-    WHERE s.organization_id = @organization_id AND s.starts_on BETWEEN @from_date::date AND @to_date::date AND NOT s.is_cancelled
-      AND (sqlc.narg(facility_id)::uuid IS NULL OR s.facility_id = sqlc.narg(facility_id))
-      AND (sqlc.narg(member_id)::uuid IS NULL OR s.member_id = sqlc.narg(member_id))
-      AND (s.member_id, s.starts_at) > (@after_member_id::uuid, @after_starts_at::timestamptz)
-    ORDER BY s.member_id, s.starts_at LIMIT @row_limit::integer)
+    SELECT s.id FROM memberships m
+    CROSS JOIN LATERAL (
+        SELECT shifts.id, shifts.starts_at FROM shifts
+        WHERE shifts.member_id = m.id AND shifts.starts_on BETWEEN @from_date::date AND @to_date::date AND NOT shifts.is_cancelled
+          AND (sqlc.narg(facility_id)::uuid IS NULL OR shifts.facility_id = sqlc.narg(facility_id))
+          AND (m.id, shifts.starts_at) > (@after_member_id::uuid, @after_starts_at::timestamptz)
+        ORDER BY shifts.starts_at) s
+    WHERE m.organization_id = @organization_id AND m.id >= @after_member_id::uuid AND coalesce(m.id = sqlc.narg(member_id), true)
+    ORDER BY m.id, s.starts_at LIMIT @row_limit::integer)
 ORDER BY shift_records.member_id, shift_records.starts_at;
 
 -- name: ListAttendance :many

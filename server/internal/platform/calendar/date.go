@@ -50,13 +50,19 @@ func (d Date) After(other Date) bool { return other.Before(d) }
 func (d Date) Time() time.Time { return time.Unix(int64(d.daysSinceEpoch)*secondsPerDay, 0).UTC() }
 
 // String returns YYYY-MM-DD.
-func (d Date) String() string { return d.Time().Format(time.DateOnly) }
+func (d Date) String() string { return string(d.formatISO()) }
 
 // FormatForDisplay returns the date as users read it, such as "Jan 9, 2027".
 func (d Date) FormatForDisplay() string { return d.Time().Format("Jan 2, 2006") }
 
 // MarshalText implements encoding.TextMarshaler.
-func (d Date) MarshalText() ([]byte, error) { return d.Time().AppendFormat(nil, time.DateOnly), nil }
+func (d Date) MarshalText() ([]byte, error) { return d.formatISO(), nil }
+
+// formatISO cuts the time off RFC 3339, the one layout that package time formats without interpreting it.
+func (d Date) formatISO() []byte {
+	instant := d.Time().AppendFormat(make([]byte, 0, len(time.RFC3339)), time.RFC3339)
+	return instant[:len(instant)-len("T00:00:00Z")]
+}
 
 // UnmarshalText implements encoding.TextUnmarshaler.
 func (d *Date) UnmarshalText(text []byte) (err error) {

@@ -36,14 +36,16 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		config.MaxConns = max(config.MaxConns, minDefaultPoolSize)
 	}
 	config.ConnConfig.RuntimeParams["application_name"] = "capnora-" + rand.Text()
-	config.AfterConnect = func(_ context.Context, connection *pgx.Conn) error {
+	config.AfterConnect = func(ctx context.Context, connection *pgx.Conn) error {
 		uuidType := &pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}}
 		connection.TypeMap().RegisterType(uuidType)
 		connection.TypeMap().RegisterType(&pgtype.Type{Name: "_uuid", OID: pgtype.UUIDArrayOID, Codec: &pgtype.ArrayCodec{ElementType: uuidType}})
 		connection.TypeMap().RegisterType(&pgtype.Type{
 			Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 		})
-		return nil
+		// A query over a large organization passes PostgreSQL's cost threshold for JIT, whose compilation takes longer than it saves.
+		_, err := connection.Exec(ctx, "SET jit = off")
+		return err
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, config)
 	if err != nil {
