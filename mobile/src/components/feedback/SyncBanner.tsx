@@ -57,5 +57,5 @@ function QueueBanner({ isOnline }: { isOnline: boolean }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { ...readableWidth, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
+  frame: { ...readableWidth, paddingTop: spacing.md, paddingBottom: spacing.xs, paddingHorizontal: spacing.lg },
 });

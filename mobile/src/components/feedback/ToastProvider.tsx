@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useRequiredContext } from '@/contexts/useRequiredContext';
-import { radii, spacing } from '@/theme/metrics';
+import { radii, readableWidth, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
 type ToastTone = 'success' | 'danger';
@@ -36,7 +36,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   return (
     <ToastContext value={showToast}>
       {children}
-      <View style={[styles.region, { top: top + spacing.md }]}>
+      <View style={[styles.region, { top: Math.max(top + spacing.xs, spacing.lg) }]}>
         {toast && (
           <Animated.View role="status" entering={FadeInUp} exiting={FadeOut} style={styles.toast}>
             <Icon name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'} color={toast.tone} />
@@ -49,9 +49,11 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
 }
 
 const useStyles = createThemedStyles(({ colors, shadows }) => ({
-  region: { position: 'absolute', left: spacing.lg, right: spacing.lg, alignItems: 'center', pointerEvents: 'none' },
+  region: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'none' },
   toast: {
-    maxWidth: '100%',
+    ...readableWidth,
+    // Covers the header's title and buttons whole.
+    minHeight: 60,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -6,8 +6,10 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useTheme';
 
-interface HeaderStat {
+export interface HeaderStat {
   label: string;
+  /** Replaces a plural `label` when `value` is 1. */
+  singularLabel?: string;
   value: string | number;
   isSelected?: boolean;
   onPress?: () => void;
@@ -24,8 +26,9 @@ export function HeaderStats({ stats }: { stats: HeaderStat[] }): ReactNode {
   );
 }
 
-function StatTile({ label, value, isSelected, onPress }: HeaderStat): ReactNode {
+function StatTile({ value, isSelected, onPress, ...stat }: HeaderStat): ReactNode {
   const styles = useStyles();
+  const label = value === 1 ? (stat.singularLabel ?? stat.label) : stat.label;
   const textProps = { numberOfLines: 1, adjustsFontSizeToFit: true, maxFontSizeMultiplier: 1.3 };
   const content = (
     <>

@@ -69,7 +69,7 @@ it('shows a bad row with its number and cause', async () => {
     '/import-entries/invalid': [{ id: 1, rowNumber: 7, title: 'BLS', detail: 'Expires is missing.' }],
   });
 
-  await pressControl('1 Problems', 'checkbox');
+  await pressControl('1 Problem', 'checkbox');
 
   expect(await screen.findByText('Row 7 · Expires is missing.')).toBeVisible();
 });

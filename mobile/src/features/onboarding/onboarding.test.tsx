@@ -126,5 +126,5 @@ it('opens the member’s checklist from the Inbox', async () => {
 it('counts the forms that are out on the dashboard', async () => {
   await renderAdminApp({ '/requests': [buildRequest(), buildRequest({ kind: 'upload' })] });
 
-  expect(await screen.findByRole('button', { name: '1 Forms out' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: '1 Form out' })).toBeOnTheScreen();
 });

@@ -34,7 +34,7 @@ export function CaseTotalsView({
             <Header title={title}>
               <HeaderStats
                 stats={[
-                  { label: 'Cases', value: totals.caseCount },
+                  { label: 'Cases', singularLabel: 'Case', value: totals.caseCount },
                   { label: 'Hours', value: formatTotalHours(totals.hours) },
                   { label: 'Emergency', value: totals.emergencyCount },
                 ]}

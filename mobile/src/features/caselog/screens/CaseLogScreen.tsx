@@ -49,7 +49,7 @@ export function CaseLogScreen({ navigation }: ScreenProps<'CaseLog'>): ReactNode
     }));
   }, [cases, today, navigation]);
   const stats = [
-    { label: 'Cases', value: cases.length },
+    { label: 'Cases', singularLabel: 'Case', value: cases.length },
     { label: 'Hours', value: formatTotalHours(sumDecimalsBy(cases, ({ hours }) => hours)) },
     { label: 'This week', value: countCasesThisWeek(cases, today) },
   ];

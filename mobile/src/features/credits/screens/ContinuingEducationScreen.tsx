@@ -59,8 +59,8 @@ function CreditList({
   const stats = [
     { label: 'Hours this cycle', value: sumCreditHours(countedCredits) },
     cycle.isEstimated
-      ? { label: 'Activities', value: countedCredits.length }
-      : { label: 'Days left', value: countDaysBetween(today, cycle.endsOn) },
+      ? { label: 'Activities', singularLabel: 'Activity', value: countedCredits.length }
+      : { label: 'Days left', singularLabel: 'Day left', value: countDaysBetween(today, cycle.endsOn) },
   ];
   const period = cycle.isEstimated
     ? `The last ${board.cycleYears} years`

@@ -14,7 +14,12 @@ export function DashboardStats({ dashboard }: { dashboard: Dashboard }): ReactNo
     <HeaderStats
       stats={[
         { label: 'To review', value: dashboard.pendingReviewCount, onPress: () => navigation.navigate('ReviewQueue') },
-        { label: 'Forms out', value: openFormCount, onPress: () => navigation.navigate('OrganizationRequests') },
+        {
+          label: 'Forms out',
+          singularLabel: 'Form out',
+          value: openFormCount,
+          onPress: () => navigation.navigate('OrganizationRequests'),
+        },
         timesheetStat ?? {
           label: 'Invited',
           value: dashboard.invitedCount,

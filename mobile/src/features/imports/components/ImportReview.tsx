@@ -61,6 +61,7 @@ export function ImportReview({ current }: { current: SpreadsheetImport }): React
   const { heading, emptyTitle, icon, tone } = OUTCOMES[outcome];
   const stats = outcomes.map((name) => ({
     label: OUTCOMES[name].label,
+    singularLabel: name === 'invalid' ? 'Problem' : undefined,
     value: preview[OUTCOMES[name].count],
     isSelected: name === outcome,
     onPress: () => setOutcome(name),

@@ -21,9 +21,13 @@ export function PacketsScreen({ navigation }: ScreenProps<'Packets'>): ReactNode
   const { data: credentials = [] } = useCredentials();
   const expiredIds = new Set(credentials.filter(({ status }) => status === 'expired').map(({ id }) => id));
   const stats = [
-    { label: 'Packets', value: packets.length },
-    { label: 'Active links', value: packets.reduce((total, packet) => total + packet.activeLinkCount, 0) },
-    { label: 'Views', value: packets.reduce((total, packet) => total + packet.viewCount, 0) },
+    { label: 'Packets', singularLabel: 'Packet', value: packets.length },
+    {
+      label: 'Active links',
+      singularLabel: 'Active link',
+      value: packets.reduce((total, packet) => total + packet.activeLinkCount, 0),
+    },
+    { label: 'Views', singularLabel: 'View', value: packets.reduce((total, packet) => total + packet.viewCount, 0) },
   ];
 
   return (
