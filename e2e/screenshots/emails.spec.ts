@@ -1,14 +1,22 @@
-import path from 'node:path';
+import { randomUUID } from 'node:crypto';
 
 import { expect, type Page, test } from '@playwright/test';
 
 import { API_URL } from '../support/addresses';
-import { type Account, createAccount, generateEmail, logIn, PASSWORD, waitForCode } from '../support/api';
-import { createOrganization } from '../support/organizations';
-import { saveScreenshot } from '../support/screenshots';
+import {
+  type Account,
+  createAccount,
+  generateEmail,
+  getDateFromToday,
+  logIn,
+  PASSWORD,
+  waitForCode,
+} from '../support/api';
+import { createOrganization, Organization } from '../support/organizations';
+import { createShift } from '../support/schedules';
+import { saveDesktopScreenshot, saveScreenshot } from '../support/screenshots';
 import { enableTwoStep } from '../support/twoStep';
 
-const DESKTOP_VIEWPORT = { width: 1024, height: 768 };
 const LONG_ORGANIZATION_NAME = 'Greater Southwestern Regional Anesthesia and Perioperative Medicine Associates, PLLC';
 
 interface Email {
@@ -30,8 +38,7 @@ async function openEmail(page: Page, subjectPattern: RegExp, recipient?: string)
 /** Saves the phone variants and screenshots/desktop/<name>.png. */
 async function saveEmail(page: Page, name: string, subjectPattern: RegExp, recipient?: string) {
   await openEmail(page, subjectPattern, recipient);
-  await page.setViewportSize(DESKTOP_VIEWPORT);
-  await page.screenshot({ path: path.join(__dirname, '../../screenshots/desktop', `${name}.png`), fullPage: true });
+  await saveDesktopScreenshot(page, name);
   await saveScreenshot(page, name);
 }
 
@@ -83,4 +90,22 @@ test('emails from an organization', async ({ page }) => {
 test('emails about expirations', async ({ page }) => {
   await saveEmail(page, 'email-reminder', /expires/);
   await saveEmail(page, 'email-digest', /^Expirations at/);
+});
+
+// Several reminders on one morning use this layout too, but no request starts the reminder job.
+test('an email with several entries', async ({ page }) => {
+  const [admin, account] = await Promise.all([createAccount({ accountType: 'admin' }), createAccount()]);
+  const hours = { kind: 'regular', startTime: '07:00', endTime: '15:00' };
+  for (const { name, date } of [
+    { name: 'Lakeside Anesthesia', date: getDateFromToday(-2) },
+    { name: LONG_ORGANIZATION_NAME, date: getDateFromToday(-1) },
+  ]) {
+    const punch = { inDate: date, inTime: '07:00', outDate: date, outTime: '15:00', reason: 'From the paper log' };
+    const organization = new Organization(randomUUID(), admin);
+    await organization.sendRequest('PUT', '', { name, type: 'group', timeZone: 'America/Chicago' });
+    const shiftId = await createShift(organization, await organization.addMember(account), 0, { date, hours });
+    await organization.sendRequest('POST', `/shifts/${shiftId}/corrections`, punch);
+  }
+  await account.sendRequest('DELETE', '/me', { password: PASSWORD });
+  await saveEmail(page, 'email-several-entries', /^2 updates/, admin.session.user.email);
 });

@@ -4,7 +4,7 @@ import { API_URL } from '../support/addresses';
 import { createAccount, getDateFromToday, logIn } from '../support/api';
 import { pressButton } from '../support/app';
 import { createLinkUrl, createPacketWithGaps } from '../support/packets';
-import { saveScreenshot } from '../support/screenshots';
+import { saveDesktopScreenshot, saveScreenshot } from '../support/screenshots';
 
 const PASSCODE = 'K7M2QX';
 const MAX_ATTEMPT_COUNT = 5;
@@ -23,8 +23,7 @@ async function openProtectedLink(page: Page) {
 /** Also saves the whole page in screenshots/desktop, since most recipients are at a desk. */
 async function savePage(page: Page, name: string) {
   await saveScreenshot(page, name);
-  await page.setViewportSize({ width: 1024, height: 720 });
-  await page.screenshot({ path: `${__dirname}/../../screenshots/desktop/${name}.png`, fullPage: true });
+  await saveDesktopScreenshot(page, name);
 }
 
 test('a link with a passcode', async ({ page }) => {

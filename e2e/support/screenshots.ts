@@ -3,10 +3,13 @@ import path from 'node:path';
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page, type Route, test } from '@playwright/test';
 
-import { expectText, findText, pressButton } from './app';
+import type { Account } from './api';
+import { expectText, findRow, findText, openApp, openTab, pressButton } from './app';
 
 export const SMALL_VIEWPORT = { width: 360, height: 780 };
 const LARGE_VIEWPORT = { width: 430, height: 900 };
+const DESKTOP_VIEWPORT = { width: 1024, height: 768 };
+const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const RETRY_CLICK_TIMEOUT_MS = 5000;
 
 /** The last variant is the one in which a test runs. */
@@ -25,19 +28,32 @@ export async function saveScreenshot(page: Page, name: string, { isLoading = fal
   for (const { colorScheme, viewport } of process.env.SINGLE_VARIANT ? VARIANTS.slice(-1) : VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize(viewport);
-    const outputDirectory = path.join(__dirname, '../../screenshots', `${colorScheme}-${viewport.width}`);
-    await captureWhenStable(page, path.join(outputDirectory, `${name}.png`));
-    if (viewport === SMALL_VIEWPORT) {
-      expect.soft(await listSeriousViolations(page), `accessibility violations in ${colorScheme} ${name}`).toEqual([]);
-    }
+    await captureWhenStable(page, path.join(OUTPUT_DIRECTORY, `${colorScheme}-${viewport.width}`, `${name}.png`));
+    if (viewport === SMALL_VIEWPORT) await expectNoSeriousViolations(page, `${colorScheme} ${name}`);
   }
-  // React Navigation sets the document title to the name of the focused screen.
-  test.info().annotations.push({ type: 'screen', description: await page.title() });
+  await annotateScreen(page, 'screen');
+}
+
+/** Audits a web page at desktop width in both themes, and saves all of it as screenshots/desktop/<name>.png. */
+export async function saveDesktopScreenshot(page: Page, name: string) {
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expectNoSeriousViolations(page, `desktop ${colorScheme} ${name}`);
+  }
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, 'desktop', `${name}.png`), fullPage: true });
 }
 
 export async function pressAndCapture(page: Page, buttonName: string | RegExp, name: string) {
   await pressButton(page, buttonName);
   await saveScreenshot(page, name);
+}
+
+/** Starts the app as `account`, opens the tab, and presses each row in turn. */
+export async function openScreenPath(page: Page, account: Account, [tabLabel, ...rowTexts]: string[]) {
+  await openApp(page, account);
+  await openTab(page, tabLabel);
+  for (const rowText of rowTexts) await findRow(page, rowText).click();
 }
 
 /** Opens a screen and saves its skeleton and its error, by stalling and then failing the requests to `urlPattern`. */
@@ -56,6 +72,7 @@ export async function saveRequestStates(
   await Promise.all(stalledRoutes.map(failRequest));
   await expectText(page, 'Retry');
   await saveScreenshot(page, `${name}-error`);
+  await annotateScreen(page, 'requestStates');
 
   await page.unroute(urlPattern);
   // A live event can refetch the query, and so remove the button, before it is pressed.
@@ -63,6 +80,11 @@ export async function saveRequestStates(
   await expect(async () => {
     if (await retryButton.isVisible()) await retryButton.click({ timeout: RETRY_CLICK_TIMEOUT_MS });
   }).toPass();
+}
+
+/** Tells the coverage reporter which screen was captured. React Navigation sets the document title to its name. */
+async function annotateScreen(page: Page, type: 'screen' | 'requestStates') {
+  test.info().annotations.push({ type, description: await page.title() });
 }
 
 function failRequest(route: Route) {
@@ -77,6 +99,10 @@ async function captureWhenStable(page: Page, outputPath: string) {
     previous = current;
     expect(isStable).toBe(true);
   }).toPass({ intervals: [100] });
+}
+
+async function expectNoSeriousViolations(page: Page, label: string) {
+  expect.soft(await listSeriousViolations(page), `accessibility violations in ${label}`).toEqual([]);
 }
 
 async function listSeriousViolations(page: Page) {
