@@ -42,6 +42,14 @@ test('roster import', async ({ page }) => {
   await openApp(page, member);
   await pressButton(page, 'Review');
   await saveScreenshot(page, 'imports-offers');
+  const declinedIds = (await member.listItems('/credential-offers')).map(({ id }: { id: string }) => id);
+  await member.sendRequest('POST', '/credential-offers', { acceptedIds: [], declinedIds });
+  // An answer from another device sends no live event, so a reconnection refetches the offers.
+  await page.context().setOffline(true);
+  await expectText(page, 'You’re offline.');
+  await page.context().setOffline(false);
+  await expectText(page, 'Nothing left to review');
+  await saveScreenshot(page, 'imports-offers-empty');
 });
 
 test('case import', async ({ page }) => {
@@ -60,6 +68,18 @@ test('case import', async ({ page }) => {
   await pickCases('31/1/26,CABG,GA,4,71');
   await expectText(page, 'Help us read this file');
   await saveScreenshot(page, 'imports-date-order');
+});
+
+test('a file that is being read', async ({ page }) => {
+  await openImport(page, await createAccount(), 'Import cases');
+  await page.route(/\/imports\/[\w-]+$/, async (route) => {
+    const current = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...current, state: 'reading' } });
+  });
+  await pickFile(page, 'Choose a file', buildCsv('Case export.csv', ['Date,Case,Type,ASA,Age', '1/4/26,CABG,GA,4,71']));
+  await expectText(page, /^Reading your file/);
+  await saveScreenshot(page, 'imports-reading', { isLoading: true });
+  await page.unrouteAll({ behavior: 'wait' });
 });
 
 test('reading certificates', async ({ page }) => {
