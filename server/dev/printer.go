@@ -73,7 +73,7 @@ func printHTML(ctx context.Context, page []byte) (content []byte, err error) {
 }
 
 func findChromium() (string, error) {
-	for _, name := range []string{os.Getenv("CHROMIUM_PATH"), "chromium", "chromium-browser", "google-chrome"} {
+	for _, name := range []string{os.Getenv("CHROMIUM_PATH"), "chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"} {
 		if path, err := exec.LookPath(name); err == nil {
 			return path, nil
 		}
