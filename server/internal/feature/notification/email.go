@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"strings"
 
 	"github.com/google/uuid"
 	"github.com/riverqueue/river"
@@ -54,7 +55,7 @@ func (h *handler) buildEmail(rows []db.ListNotificationsForEmailRow) mail.Messag
 	return mail.Message{
 		To: first.Email, Subject: subject, Heading: subject, Action: BuildEmailAction(h.Config, inboxPath), Footnote: emailFootnote,
 		Rows: lo.Map(rows, func(row db.ListNotificationsForEmailRow, _ int) mail.Row {
-			return mail.Row{Title: row.Title, Detail: row.Body}
+			return mail.Row{Title: strings.Join(lo.Compact([]string{row.OrganizationName, row.Title}), " · "), Detail: row.Body}
 		}),
 	}
 }

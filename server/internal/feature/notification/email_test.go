@@ -56,6 +56,17 @@ func TestEmail_NamesTheOrganizationOfAnAdminEntry(t *testing.T) {
 	assert.Equal(t, "Summit Locums", server.Mailbox.ListMessages()[0].Eyebrow)
 }
 
+func TestEmail_NamesTheOrganizationOfEachCombinedEntry(t *testing.T) {
+	server := servertest.Start(t)
+	organization := server.CreateOrganization(servertest.Object{"name": "Summit Locums"})
+	adminEntry := buildEntry(organization.Admin, "Export payroll now")
+	adminEntry.OrganizationID = &organization.ID
+
+	createEntries(t, server, adminEntry, buildEntry(organization.Admin, "A personal update"))
+
+	assert.Regexp(t, `(?s)- Summit Locums · Export payroll now.*- A personal update`, server.Mailbox.ListMessages()[0].RenderText())
+}
+
 func TestEmail_LeadsToTheEntrysScreen(t *testing.T) {
 	server := servertest.Start(t)
 	createEntries(t, server, buildEntry(server.CreateUser(), "ACLS expires today"))
