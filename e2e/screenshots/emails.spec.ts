@@ -89,10 +89,10 @@ test('emails from an organization', async ({ page }) => {
 
 test('emails about expirations', async ({ page }) => {
   await saveEmail(page, 'email-reminder', /expires/);
+  await saveEmail(page, 'email-several-reminders', /need renewing/);
   await saveEmail(page, 'email-digest', /^Expirations at/);
 });
 
-// Several reminders on one morning use this layout too, but no request starts the reminder job.
 test('an email with several entries', async ({ page }) => {
   const [admin, account] = await Promise.all([createAccount({ accountType: 'admin' }), createAccount()]);
   const hours = { kind: 'regular', startTime: '07:00', endTime: '15:00' };

@@ -24,7 +24,7 @@ test('roster import', async ({ page }) => {
   );
   await expectText(page, 'Will be added');
   await saveScreenshot(page, 'imports-preview');
-  await page.getByRole('checkbox', { name: 'Problems' }).click();
+  await page.getByRole('checkbox', { name: 'Problem' }).click();
   await saveScreenshot(page, 'imports-problems');
   await findRow(page, 'columns matched').click();
   await saveScreenshot(page, 'imports-columns');

@@ -82,7 +82,9 @@ test('an upload, from an empty wallet to the admin', async ({ page }) => {
 
 test('an admin’s requests', async ({ page }) => {
   await openApp(page, await logIn('admin@example.com'));
-  await saveRequestStates(page, 'requests-admin', /organizations.*\/requests\?/, () => pressButton(page, /Forms out$/));
+  await saveRequestStates(page, 'requests-admin', /organizations.*\/requests\?/, () =>
+    pressButton(page, /Forms? out$/),
+  );
   await findRow(page, 'Malpractice insurance').waitFor();
   await saveScreenshot(page, 'requests-admin');
   await pressAndCapture(page, /^Malpractice insurance/, 'requests-admin-open');

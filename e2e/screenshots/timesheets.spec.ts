@@ -15,7 +15,7 @@ function getFallBackEve() {
 
 test('timesheets', async ({ page }) => {
   await openApp(page, await logIn('admin@example.com'));
-  await saveRequestStates(page, 'timesheets', /\/timesheets\?/, () => pressButton(page, /^\d+ Timesheets$/));
+  await saveRequestStates(page, 'timesheets', /\/timesheets\?/, () => pressButton(page, /^\d+ Timesheets?$/));
   await expectText(page, 'Needs review');
   await saveScreenshot(page, 'timesheets');
   for (const index of [0, 1]) {

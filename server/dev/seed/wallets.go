@@ -42,6 +42,7 @@ var traineeCredentials = []sampleCredential{
 	{"RN license", "TX", "RN912655", 300},
 	{"BLS", "", "255990341172", 21},
 	{"ACLS", "", "255990377015", 410},
+	{"Influenza", "", "", 21},
 	{"Official transcript", "", "", 0},
 	{"Clinical evaluation", "", "", 0},
 }

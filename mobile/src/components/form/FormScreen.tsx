@@ -29,6 +29,8 @@ interface FormScreenProps<Values extends FieldValues> extends SubmissionOptions<
   /** A secondary Button before the submit button. */
   secondaryAction?: ReactNode;
   submitVariant?: 'primary' | 'danger';
+  /** True while a skeleton or an error stands in for the fields. */
+  isSubmitDisabled?: boolean;
   children: ReactNode;
 }
 
@@ -71,6 +73,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
             isFlexible
             label={submission.buttonLabel}
             variant={props.submitVariant}
+            isDisabled={props.isSubmitDisabled}
             isLoading={submission.isSubmitting}
             onPress={submission.submit}
           />

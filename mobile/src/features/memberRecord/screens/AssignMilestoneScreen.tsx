@@ -3,11 +3,10 @@ import { z } from 'zod';
 
 import { useToast } from '@/components/feedback/ToastProvider';
 import { DateField } from '@/components/form/DateField';
-import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import type { ScreenProps } from '@/config/routes';
-import { MemberSelectionList } from '@/features/organization/components/MemberSelectionList';
+import { MemberSelectionForm } from '@/features/organization/components/MemberSelectionForm';
 import { milestoneSchema } from '@/features/progress/milestoneRules';
 import { useRecordId } from '@/hooks/useRecordId';
 import { formatCount } from '@/utils/text';
@@ -29,17 +28,21 @@ export function AssignMilestoneScreen({ navigation, route }: ScreenProps<'Assign
   }
 
   return (
-    <FormScreen hasOwnScrolling title="Assign a milestone" form={form} submitLabel="Assign" onSubmit={submitAssignment}>
-      <MemberSelectionList form={form} name="memberIds">
-        <TextField
-          form={form}
-          name="title"
-          label="Milestone"
-          placeholder="An exam, rotation or deadline"
-          maxLength={200}
-        />
-        <DateField form={form} name="dueOn" label="Due" isOptional />
-      </MemberSelectionList>
-    </FormScreen>
+    <MemberSelectionForm
+      title="Assign a milestone"
+      form={form}
+      submitLabel="Assign"
+      onSubmit={submitAssignment}
+      name="memberIds"
+    >
+      <TextField
+        form={form}
+        name="title"
+        label="Milestone"
+        placeholder="An exam, rotation or deadline"
+        maxLength={200}
+      />
+      <DateField form={form} name="dueOn" label="Due" isOptional />
+    </MemberSelectionForm>
   );
 }

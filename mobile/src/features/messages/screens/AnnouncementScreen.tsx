@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { z } from 'zod';
 
 import { useToast } from '@/components/feedback/ToastProvider';
-import { FormScreen } from '@/components/form/FormScreen';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
 import type { ScreenProps } from '@/config/routes';
 import { AttachmentsField } from '@/features/documents/components/AttachmentsField';
-import { MemberSelectionList } from '@/features/organization/components/MemberSelectionList';
+import { MemberSelectionForm } from '@/features/organization/components/MemberSelectionForm';
 import { useOrganization } from '@/features/workspace/hooks/useWorkspace';
 import { formatCount } from '@/utils/text';
 
@@ -35,25 +34,23 @@ export function AnnouncementScreen({ navigation, route }: ScreenProps<'Announcem
   }
 
   return (
-    <FormScreen
-      hasOwnScrolling
+    <MemberSelectionForm
       title="New announcement"
       form={form}
       submitLabel="Send announcement"
       onSubmit={sendAnnouncement}
+      name="memberIds"
     >
-      <MemberSelectionList form={form} name="memberIds">
-        <TextField
-          form={form}
-          name="body"
-          label="Message"
-          placeholder="What should everyone know?"
-          hint="Replies go only to your admins."
-          kind="paragraph"
-          maxLength={MAX_BODY_LENGTH}
-        />
-        <AttachmentsField form={form} name="fileIds" label="Attachment" uploader={uploader} />
-      </MemberSelectionList>
-    </FormScreen>
+      <TextField
+        form={form}
+        name="body"
+        label="Message"
+        placeholder="What should everyone know?"
+        hint="Replies go only to your admins."
+        kind="paragraph"
+        maxLength={MAX_BODY_LENGTH}
+      />
+      <AttachmentsField form={form} name="fileIds" label="Attachment" uploader={uploader} />
+    </MemberSelectionForm>
   );
 }

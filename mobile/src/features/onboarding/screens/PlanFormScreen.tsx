@@ -101,6 +101,7 @@ function PlanForm({ plan }: { plan: OnboardingPlan | undefined }): ReactNode {
       title={plan ? 'Edit plan' : 'New plan'}
       form={form}
       submitLabel="Save plan"
+      isSubmitDisabled={!query.data}
       onSubmit={submitPlan}
       canDiscardRef={isDeletedRef}
       headerActions={plan && <HeaderButton icon="trash-outline" label="Delete plan" onPress={deletion.run} />}

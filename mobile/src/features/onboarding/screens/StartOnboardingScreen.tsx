@@ -7,7 +7,6 @@ import { Banner } from '@/components/feedback/Banner';
 import { LoadedContent } from '@/components/feedback/LoadedContent';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { DateField } from '@/components/form/DateField';
-import { FormScreen } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { useZodForm } from '@/components/form/useZodForm';
 import { Header } from '@/components/layout/Header';
@@ -15,7 +14,7 @@ import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import type { ScreenProps } from '@/config/routes';
 import { memberIdsSchema } from '@/features/messages/messageRules';
-import { MemberSelectionList } from '@/features/organization/components/MemberSelectionList';
+import { MemberSelectionForm } from '@/features/organization/components/MemberSelectionForm';
 import { describeDelivery } from '@/features/requests/requestRules';
 
 import { NoPlans } from '../components/NoPlans';
@@ -73,20 +72,25 @@ function OnboardingForm({ plans, planId = '', memberIds = [] }: OnboardingFormPr
   }
 
   return (
-    <FormScreen hasOwnScrolling title={TITLE} form={form} submitLabel="Send plan" onSubmit={submitOnboarding}>
-      <MemberSelectionList form={form} name="memberIds" includesInvited>
-        <SelectField form={form} name="planId" label="Plan" options={plans.map(toPlanOption)} />
-        <DateField form={form} name="dueOn" label="Due date" isOptional />
-        <Banner
-          tone="primary"
-          icon="person-add"
-          message="Someone new? Attach the plan to their invitation."
-          action={{
-            label: 'Invite',
-            onPress: () => navigation.navigate('InviteMembers', { planId: form.getValues('planId') }),
-          }}
-        />
-      </MemberSelectionList>
-    </FormScreen>
+    <MemberSelectionForm
+      title={TITLE}
+      form={form}
+      submitLabel="Send plan"
+      onSubmit={submitOnboarding}
+      name="memberIds"
+      includesInvited
+    >
+      <SelectField form={form} name="planId" label="Plan" options={plans.map(toPlanOption)} />
+      <DateField form={form} name="dueOn" label="Due date" isOptional />
+      <Banner
+        tone="primary"
+        icon="person-add"
+        message="Someone new? Attach the plan to their invitation."
+        action={{
+          label: 'Invite',
+          onPress: () => navigation.navigate('InviteMembers', { planId: form.getValues('planId') }),
+        }}
+      />
+    </MemberSelectionForm>
   );
 }

@@ -84,7 +84,14 @@ export function PacketForm({ title, initialValues = {}, onSubmit }: PacketFormPr
   }
 
   return (
-    <FormScreen hasOwnScrolling title={title} form={form} submitLabel="Save packet" onSubmit={onSubmit}>
+    <FormScreen
+      hasOwnScrolling
+      title={title}
+      form={form}
+      submitLabel="Save packet"
+      isSubmitDisabled={!query.data}
+      onSubmit={onSubmit}
+    >
       <LoadedContent query={query}>
         {() => (
           <GroupedList

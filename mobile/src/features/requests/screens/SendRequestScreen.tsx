@@ -7,7 +7,6 @@ import { PendingContent } from '@/components/feedback/LoadedContent';
 import { useToast } from '@/components/feedback/ToastProvider';
 import { ChipField } from '@/components/form/ChipField';
 import { DateField } from '@/components/form/DateField';
-import { FormScreen } from '@/components/form/FormScreen';
 import { SelectField } from '@/components/form/SelectField';
 import { TextField } from '@/components/form/TextField';
 import { useZodForm } from '@/components/form/useZodForm';
@@ -15,7 +14,7 @@ import type { ScreenProps } from '@/config/routes';
 import { useFormTemplates } from '@/features/forms/hooks/useFormTemplates';
 import { useNewRecordListener } from '@/features/forms/hooks/useNewRecordListener';
 import { describeTemplate } from '@/features/forms/templateRules';
-import { MemberSelectionList } from '@/features/organization/components/MemberSelectionList';
+import { MemberSelectionForm } from '@/features/organization/components/MemberSelectionForm';
 import { findCatalogEntry } from '@/features/wallet/catalogRules';
 import { useCatalog } from '@/features/wallet/hooks/useCatalog';
 import { CATEGORY_OPTIONS } from '@/features/wallet/presentation';
@@ -49,20 +48,25 @@ export function SendRequestScreen({ navigation, route }: ScreenProps<'SendReques
   }
 
   return (
-    <FormScreen hasOwnScrolling title="New request" form={form} submitLabel="Send request" onSubmit={submitRequest}>
-      <MemberSelectionList form={form} name="memberIds" includesInvited>
-        <ChipField form={form} name="kind" label="Ask for" options={KIND_OPTIONS} />
-        {selectedKind === 'form' ? <TemplateField form={form} /> : <UploadFields form={form} />}
-        <DateField
-          form={form}
-          name="dueOn"
-          label="Due date"
-          isOptional
-          hint="We remind them before it’s due, and again if it’s late."
-        />
-        <TextField form={form} name="note" label="Note (optional)" maxLength={500} />
-      </MemberSelectionList>
-    </FormScreen>
+    <MemberSelectionForm
+      title="New request"
+      form={form}
+      submitLabel="Send request"
+      onSubmit={submitRequest}
+      name="memberIds"
+      includesInvited
+    >
+      <ChipField form={form} name="kind" label="Ask for" options={KIND_OPTIONS} />
+      {selectedKind === 'form' ? <TemplateField form={form} /> : <UploadFields form={form} />}
+      <DateField
+        form={form}
+        name="dueOn"
+        label="Due date"
+        isOptional
+        hint="We remind them before it’s due, and again if it’s late."
+      />
+      <TextField form={form} name="note" label="Note (optional)" maxLength={500} />
+    </MemberSelectionForm>
   );
 }
 

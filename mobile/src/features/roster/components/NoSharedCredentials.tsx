@@ -37,10 +37,12 @@ export function NoSharedCredentials({ compliance }: { compliance: MemberComplian
       <EmptyState tone="neutral" icon="lock-closed" title="Not sharing" message={message} action={messageAction} />
     );
   }
-  const message = hasChecklist
-    ? 'Their checklist tells them what to share.'
-    : 'Assign a checklist to tell them what you need.';
-  return (
-    <EmptyState tone="neutral" icon="wallet" title="Nothing shared yet" message={message} action={messageAction} />
-  );
+  const message = hasChecklist ? 'Their checklist tells them what to share.' : 'A checklist tells them what you need.';
+  const checklistAction: ButtonProps = {
+    label: 'Assign a checklist',
+    variant: 'secondary',
+    onPress: () => navigation.navigate('AssignChecklist', { memberId }),
+  };
+  const action = hasChecklist ? messageAction : checklistAction;
+  return <EmptyState tone="neutral" icon="wallet" title="Nothing shared yet" message={message} action={action} />;
 }

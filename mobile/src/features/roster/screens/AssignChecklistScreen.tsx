@@ -12,7 +12,7 @@ import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
 import { ScrollBody } from '@/components/layout/ScrollBody';
 import type { ScreenProps } from '@/config/routes';
-import { MemberSelectionList } from '@/features/organization/components/MemberSelectionList';
+import { MemberSelectionForm } from '@/features/organization/components/MemberSelectionForm';
 import { type SourceOption, useRequirementSources } from '@/features/organization/hooks/useRequirementSources';
 
 import { NoRequirementSets } from '../components/NoRequirementSets';
@@ -80,15 +80,11 @@ function ChecklistForm({ sources, memberId, sourceId: preselectedId }: Checklist
     </>
   );
 
+  const screenProps = { title: TITLE, form, submitLabel: 'Assign', onSubmit: submitChecklist };
+  if (memberId) return <FormScreen {...screenProps}>{fields}</FormScreen>;
   return (
-    <FormScreen hasOwnScrolling={!memberId} title={TITLE} form={form} submitLabel="Assign" onSubmit={submitChecklist}>
-      {memberId ? (
-        fields
-      ) : (
-        <MemberSelectionList includesInvited form={form} name="memberIds">
-          {fields}
-        </MemberSelectionList>
-      )}
-    </FormScreen>
+    <MemberSelectionForm includesInvited name="memberIds" {...screenProps}>
+      {fields}
+    </MemberSelectionForm>
   );
 }
