@@ -76,7 +76,7 @@ test('expirations after the last one is withdrawn', async ({ page }) => {
   const { organization, member } = await createOrganizationWithMember();
   await member.shareCredential({ expiresOn: getDateFromToday(45) });
   await openScreenPath(page, organization.admin, ['Dashboard', 'See all expirations']);
-  await expectText(page, /^ACLS · /);
+  await expectText(page, /^ACLS\s· /);
   await member.updateSharing({ shareConsent: false });
   await expectText(page, 'Nothing is expiring');
   await saveScreenshot(page, 'admin-expirations-empty');

@@ -14,7 +14,7 @@ test('packets', async ({ page }) => {
   await openPackets(page, await logIn('dana@example.com'));
   await saveScreenshot(page, 'packets');
   await findRow(page, 'Mercy Regional packet').click();
-  await expectText(page, /3 items · \d+ pages/);
+  await expectText(page, /3 items\s· \d+ pages/);
   await saveScreenshot(page, 'packets-detail');
   await pressButton(page, 'Add or remove');
   await saveScreenshot(page, 'packets-builder');

@@ -124,7 +124,7 @@ test('a rejection and a waiver appear in the compliance report', async ({ page }
   await pressButton(page, 'Reject');
   await pressButton(page, 'Assign');
   await findRow(page, 'A checklist').click();
-  await selectOption(page, 'Requirements', 'CRNA requirements');
+  await selectOption(page, 'Checklist', 'CRNA requirements');
   await pressButton(page, 'Assign');
   await page.getByRole('radio', { name: 'Checklists' }).click();
   await findRow(page, 'PALS').click();

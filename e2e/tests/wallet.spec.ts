@@ -31,7 +31,7 @@ test('acceptance check 2: pins a license that expires in 45 days as expiring, wi
   await pressButton(page, 'Save');
 
   await expectText(page, 'Needs attention');
-  await expect(findRow(page, 'APRN license · TX')).toContainText(/In 45 days.*Expiring/);
+  await expect(findRow(page, 'APRN license · TX')).toContainText(/In 45\sdays.*Expiring/);
   await findRow(page, 'APRN license · TX').click();
   const dayFormat = new Intl.DateTimeFormat('en-US', { month: 'short', day: 'numeric', timeZone: 'UTC' });
   const expectedDays = [30, 7, 0].map((daysBefore) => dayFormat.format(new Date(getDateFromToday(45 - daysBefore))));

@@ -41,7 +41,12 @@ export function TabNavigator(): ReactNode {
         tabBarInactiveTintColor: colors.secondaryText,
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontFamily: fonts.semibold, fontWeight: 'normal', fontSize: 11 },
-        tabBarBadgeStyle: { fontFamily: fonts.semibold, fontWeight: 'normal', fontSize: 11 },
+        tabBarBadgeStyle: {
+          fontFamily: fonts.semibold,
+          fontWeight: 'normal',
+          fontSize: 11,
+          boxShadow: `0 0 0 2px ${colors.surface}`,
+        },
         tabBarStyle: { height: TAB_BAR_HEIGHT + bottom, paddingTop: spacing.xs / 2 },
       }}
     >

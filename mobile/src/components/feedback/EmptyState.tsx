@@ -43,7 +43,7 @@ export function NoResults({ onClear }: { onClear: () => void }): ReactNode {
     <EmptyState
       icon="search"
       title="No matches"
-      message="Try another word, or clear the search and filters."
+      message="Change or clear your search or filters."
       action={{ label: 'Show everything', variant: 'secondary', onPress: onClear }}
     />
   );

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Tone } from '@/theme/colors';
 import { spacing } from '@/theme/metrics';
-import { preventDateWrapping } from '@/utils/lineBreaks';
+import { preventPhraseWrapping } from '@/utils/lineBreaks';
 
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -59,7 +59,7 @@ export function ListRow({
           </Text>
           {subtitle ? (
             <Text variant="caption" color="secondaryText" numberOfLines={4}>
-              {preventDateWrapping(subtitle)}
+              {preventPhraseWrapping(subtitle)}
             </Text>
           ) : null}
           {slots.children}

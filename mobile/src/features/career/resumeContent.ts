@@ -54,7 +54,7 @@ export function buildResumeContent({ person, career, credentials, today }: Resum
   return {
     name: formatProfessionalName(person),
     headline,
-    contactLine: joinDetails(location, phone, person.email, person.npi && `NPI ${person.npi}`),
+    contactLine: joinDetails(location, phone, person.email, person.npi && `NPI\u00A0${person.npi}`),
     summary,
     skills: splitLines(skills),
     sections: [

@@ -25,7 +25,7 @@ export function listPacketWarnings(
   const expiredTitles = credentials.filter(({ status }) => status === 'expired').map(formatCredentialTitle);
   const unattachedTitles = credentials.filter(({ fileIds }) => fileIds.length === 0).map(formatCredentialTitle);
   return [
-    { label: 'Can’t be opened, so a notice page takes its place', names: unusableNames },
+    { label: 'A notice page replaces files that can’t be opened', names: unusableNames },
     { label: 'Expired', names: expiredTitles },
     { label: 'Listed without a file', names: unattachedTitles },
   ].flatMap(({ label, names }) => (names.length > 0 ? `${label}: ${names.join(', ')}.` : []));

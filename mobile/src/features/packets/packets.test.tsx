@@ -18,7 +18,7 @@ async function openPacket(document = buildDocument()) {
 it('warns about a file that will become a notice page', async () => {
   await openPacket(buildDocument({ processingState: 'failed' }));
 
-  expect(await screen.findByText(/a notice page takes its place: ACLS card.pdf/)).toBeVisible();
+  expect(await screen.findByText(/files that can’t be opened: ACLS card.pdf/)).toBeVisible();
 });
 
 it('marks a packet that holds an expired credential', async () => {
@@ -29,7 +29,7 @@ it('marks a packet that holds an expired credential', async () => {
 
   await openTab('Packets');
 
-  expect(await screen.findByText('1 expired')).toBeVisible();
+  expect(await screen.findByText('1 expired item')).toBeVisible();
 });
 
 it('includes only the chosen one of two credentials that were left out', async () => {

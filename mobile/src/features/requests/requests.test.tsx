@@ -190,7 +190,7 @@ describe('an admin', () => {
     await pressControl(/Health attestation/);
     await pressControl('Assign');
 
-    await pickDate(services, 'Due date', '2027-01-15');
+    await pickDate(services, 'Due date (optional)', '2027-01-15');
     await pressControl('Select all');
     await pressControl('Send request');
 

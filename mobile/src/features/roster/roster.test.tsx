@@ -50,5 +50,5 @@ it('offers a facility’s checklist from its gaps', async () => {
 
   await pressControl(/1 gap/);
 
-  expect(await screen.findByLabelText('Requirements: Mercy Regional')).toBeVisible();
+  expect(await screen.findByLabelText('Checklist: Mercy Regional')).toBeVisible();
 });

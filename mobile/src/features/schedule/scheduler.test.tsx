@@ -88,7 +88,7 @@ it('lists who is late today', async () => {
 
   await pressControl(/1 late/);
 
-  expect(await screen.findByRole('heading', { name: 'Not in yet' })).toBeVisible();
+  expect(await screen.findByRole('heading', { name: 'Late' })).toBeVisible();
 });
 
 it('shows where and how late someone clocked in today', async () => {

@@ -9,7 +9,7 @@ import { joinDetails } from '@/utils/text';
 /** The most whole weeks that fit the server's limit on a period. */
 const MAX_PERIOD_DAYS = 52 * DAYS_PER_WEEK;
 
-const GROUP_TITLES = ['Needs review', 'Ready to approve', 'On the clock', 'Approved'] as const;
+const GROUP_TITLES = ['Needs review', 'Ready to approve', 'Clocked in', 'Approved'] as const;
 
 export function groupTimesheets(timesheets: TimesheetSummary[]): ListGroup<TimesheetSummary>[] {
   return GROUP_TITLES.map((title) => {
@@ -20,7 +20,7 @@ export function groupTimesheets(timesheets: TimesheetSummary[]): ListGroup<Times
 
 export function describeHours({ regularMinuteCount, callMinuteCount }: TimesheetSummary): string {
   const details = joinDetails(
-    regularMinuteCount > 0 && formatDuration(regularMinuteCount),
+    regularMinuteCount > 0 && `${formatDuration(regularMinuteCount)}${callMinuteCount > 0 ? ' regular' : ''}`,
     callMinuteCount > 0 && `${formatDuration(callMinuteCount)} call`,
   );
   return details || 'No hours yet';
@@ -41,5 +41,5 @@ export function getBacklogPeriod(earliestDate: CalendarDate, today: CalendarDate
 function getGroupTitle({ reviewCount, approvableCount, openCount }: TimesheetSummary): (typeof GROUP_TITLES)[number] {
   if (reviewCount > 0) return 'Needs review';
   if (approvableCount > 0) return 'Ready to approve';
-  return openCount > 0 ? 'On the clock' : 'Approved';
+  return openCount > 0 ? 'Clocked in' : 'Approved';
 }

@@ -84,7 +84,7 @@ func buildAddressInUseMessage(email string) mail.Message {
 func buildNoAccountMessage(email string) mail.Message {
 	return mail.Message{
 		To: email, Subject: "Signing in to Capnora", Heading: "We couldn’t find your account",
-		Paragraphs: []string{"No Capnora account uses this address. Try another address, or choose Create an account in the app."},
+		Paragraphs: []string{"No Capnora account uses this address. Try another address, or choose “Create an account” in the app."},
 		Footnote:   unrequestedFootnote,
 	}
 }

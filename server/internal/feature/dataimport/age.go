@@ -41,7 +41,7 @@ func readAgeBand(reader *cellReader) caselog.AgeBand {
 	first, isFirstValid := parseAgeSpan(bounds[0], last.unitsPerYear)
 	switch {
 	case !isFirstValid || !isLastValid:
-		reader.rejectField("ageBand", "isn’t an age, such as 54 or 6 months.")
+		reader.rejectField("ageBand", "isn’t an age. Write it as 54 or 6 months, for example.")
 	case last.oldest > maxAgeYears || findAgeBand(first.youngest) != findAgeBand(last.oldest):
 		reader.rejectField("ageBand", "doesn’t fit one age band. Write the age, such as 54 or 6 months.")
 	}

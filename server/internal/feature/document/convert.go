@@ -40,7 +40,7 @@ var rejectionOutcomes = map[converter.Rejection]struct {
 		ProcessingStateFailed, "This file is too complex to prepare. Print it to PDF and upload that copy.",
 	},
 	converter.RejectionDamaged: {
-		ProcessingStateFailed, "This file is damaged and can’t be opened. Download or scan it again, then upload the new copy.",
+		ProcessingStateFailed, "This file is damaged and can’t be opened. Get a new copy from the issuer or scan it again, then upload that.",
 	},
 }
 

@@ -25,7 +25,7 @@ func BuildEmailAction(settings config.Config, path string) *mail.Action {
 func showAppLinkPage(w http.ResponseWriter, r *http.Request) error {
 	page, err := mail.Message{
 		Subject: "Open Capnora", Heading: "Continue in the app",
-		Paragraphs: []string{"Capnora runs on your phone. If you’re at a computer, open this email there instead."},
+		Paragraphs: []string{"Capnora runs on your phone. If you’re at a computer, open the email on your phone instead."},
 		Action:     &mail.Action{Label: "Open the app", URL: template.URL("capnora:/" + r.URL.Query().Get("path"))},
 		Footnote:   "Nothing happened? Install Capnora, then sign in with the address that got the email.",
 	}.RenderHTML()

@@ -77,7 +77,7 @@ func mergeRareProcedures(counts caselog.CaseCounts) caselog.CaseCounts {
 
 func formatCounts(counts caselog.CaseCounts) string {
 	return strings.Join(lo.Map(counts, func(count caselog.CaseCount, _ int) string {
-		return numberPrinter.Sprintf("%s (%d)", count.Key, count.Count)
+		return numberPrinter.Sprintf("%s\u00a0(%d)", count.Key, count.Count)
 	}), " · ")
 }
 

@@ -34,7 +34,7 @@ func renderSections(t *testing.T, owner *wallet, sections ...string) (page, pdfT
 func TestRecordSections_AgreeOnThePageAndInThePDF(t *testing.T) {
 	page, pdfText := renderSections(t, createProfessionalRecord(t), "summary", "work_history", "education", "case_totals")
 
-	for _, expected := range []string{"Cardiac <b>CRNA</b>", "Lakeside Anesthesia", "Sep 2023 to present", "Expected May 2027", "Hours: 1.25", "General (1)"} {
+	for _, expected := range []string{"Cardiac <b>CRNA</b>", "Lakeside Anesthesia", "Sep 2023 to present", "Expected May 2027", "Hours: 1.25", "General\u00a0(1)"} {
 		assert.Contains(t, page, html.EscapeString(expected))
 		assert.Contains(t, pdfText, expected)
 	}

@@ -79,7 +79,7 @@ func createDigest(ctx context.Context, tx *db.Tx, organization db.Organization, 
 	}
 	err = notification.Create(ctx, tx, lo.Map(adminIDs, func(userID uuid.UUID, _ int) notification.Entry {
 		return notification.Entry{
-			UserID: userID, OrganizationID: &organization.ID, Kind: "reminder_digest", Title: "This week’s expirations",
+			UserID: userID, OrganizationID: &organization.ID, Kind: "reminder_digest", Title: "Your weekly expiration report",
 			Body: summarizeExpirations(organization, expirations), Path: formatExpirationsPath(organization), SkipEmail: true,
 		}
 	})...)
@@ -104,7 +104,7 @@ func (h *handler) sendDigest(ctx context.Context, args sendDigestArgs) error {
 		return err
 	}
 	return h.Mailer.Send(ctx, mail.Message{
-		To: recipient.Email, Subject: "Expirations at " + recipient.Organization.Name, Heading: "This week’s expirations",
+		To: recipient.Email, Subject: "Expirations at " + recipient.Organization.Name, Heading: "Your weekly expiration report",
 		Paragraphs: []string{summarizeExpirations(recipient.Organization, expirations)},
 		Rows: lo.Map(lo.Slice(expirations, 0, maxDigestRowCount), func(item Expiration, _ int) mail.Row {
 			verb := lo.Ternary(item.Status == apitypes.CredentialStatusExpired, " expired ", " expires ")

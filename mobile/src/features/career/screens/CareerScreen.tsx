@@ -67,7 +67,7 @@ export function CareerScreen({ navigation }: ScreenProps<'Career'>): ReactNode {
                   <Banner
                     tone="warning"
                     title={`${formatCount(gapCount, 'gap')} over 30 days.`}
-                    message="Credentialing offices often ask about these."
+                    message="Credentialing offices often ask about gaps."
                   />
                 )}
               </>

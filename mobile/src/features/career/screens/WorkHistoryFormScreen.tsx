@@ -60,7 +60,7 @@ function WorkHistoryForm({ record, gap }: { record?: WorkHistory; gap?: Period }
           <Banner
             tone="primary"
             icon="information-circle"
-            message="Packets with your work history show this reason, and so does a resume you share with an organization. Your resume PDF doesn’t."
+            message="This reason appears in packets with your work history, and to organizations that can see your resume in Capnora. It’s left off your resume PDF."
           />
           <TextField
             form={form}

@@ -20,18 +20,20 @@ const MAX_BAR_COUNT = 30;
 /** The screen of case totals as charts, for the owner and for an organization. */
 export function CaseTotalsView({
   query,
+  ownerName,
   notice,
 }: {
   query: Loadable<CaseTotals | null>;
+  ownerName?: string;
   notice?: ReactNode;
 }): ReactNode {
   const title = 'Case totals';
   return (
-    <LoadedContent query={query} fallbackHeader={<Header title={title} />}>
+    <LoadedContent query={query} fallbackHeader={<Header eyebrow={ownerName} title={title} />}>
       {(totals) => (
         <Screen
           header={
-            <Header title={title}>
+            <Header eyebrow={ownerName} title={title}>
               <HeaderStats
                 stats={[
                   { label: 'Cases', singularLabel: 'Case', value: totals.caseCount },

@@ -73,7 +73,7 @@ export function CaseLogScreen({ navigation }: ScreenProps<'CaseLog'>): ReactNode
     </Header>
   );
 
-  const listHeader = cases.length > 0 && (
+  const listHeader = latestCase && (
     <>
       {filterDescription === '' ? (
         isTrainee && <CaseTargetsCard />
@@ -85,14 +85,16 @@ export function CaseLogScreen({ navigation }: ScreenProps<'CaseLog'>): ReactNode
           action={{ label: 'Clear', onPress: clearFilter }}
         />
       )}
-      <RowGroup>
-        <ListRow
-          icon="stats-chart"
-          title="Totals"
-          subtitle="By type, procedure, ASA and age"
-          onPress={() => navigation.navigate('CaseTotals', { filter })}
-        />
-      </RowGroup>
+      {cases.length > 0 && (
+        <RowGroup>
+          <ListRow
+            icon="stats-chart"
+            title="Totals"
+            subtitle="By type, procedure, ASA and age"
+            onPress={() => navigation.navigate('CaseTotals', { filter })}
+          />
+        </RowGroup>
+      )}
     </>
   );
 

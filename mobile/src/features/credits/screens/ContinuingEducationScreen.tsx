@@ -48,7 +48,7 @@ function CreditList({
   const groups = [
     { header: { title: 'This cycle' }, items: countedCredits },
     {
-      header: { title: 'Not counted', summary: 'Check type and date' },
+      header: { title: 'Not counted: check type and date' },
       items: credits.filter((credit) => !isCountable(credit)),
     },
     {
@@ -85,7 +85,7 @@ function CreditList({
             )}
             <MeterCard
               title={`${board.label} cycle`}
-              action={{ label: 'Edit', accessibilityLabel: 'Edit targets', onPress: editTargets }}
+              action={{ label: 'Edit targets', onPress: editTargets }}
               meters={measureCreditTargets(board, countedCredits)}
               footnote={`${period}. ${board.note ?? ''}`}
             />

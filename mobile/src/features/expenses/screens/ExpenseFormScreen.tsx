@@ -86,7 +86,9 @@ function ExpenseForm({ record, lastRate }: { record?: ExpenseEntry; lastRate?: n
         options={TAX_CATEGORY_OPTIONS}
       />
       <SwitchField form={form} name="reimbursable" label="Reimbursable" hint="An employer or agency pays this back." />
-      {isReimbursable && <SwitchField form={form} name="reimbursed" label="Reimbursed" hint="You have been repaid." />}
+      {isReimbursable && (
+        <SwitchField form={form} name="reimbursed" label="Repaid" hint="You have received the money." />
+      )}
       <AttachmentsField form={form} name="receiptFileIds" label="Receipt" uploader={uploader} />
     </RecordFormScreen>
   );

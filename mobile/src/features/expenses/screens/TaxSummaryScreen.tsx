@@ -83,7 +83,7 @@ function SummaryCards({ summary }: { summary: TaxSummary }): ReactNode {
     <>
       <RowGroup>
         <DetailRow label="Total logged" value={formatCents(summary.totalCents)} />
-        <DetailRow label="Reimbursed" value={formatCents(summary.reimbursedCents)} />
+        <DetailRow label="Repaid" value={formatCents(summary.reimbursedCents)} />
         <DetailRow label="Still owed to you" value={formatCents(summary.owedCents)} />
         <DetailRow label="Business miles" value={formatNumber(summary.miles)} />
       </RowGroup>
@@ -94,7 +94,7 @@ function SummaryCards({ summary }: { summary: TaxSummary }): ReactNode {
           value: formatCents(amountCents),
           fraction: amountCents / Math.max(summary.outOfPocketCents, 1),
         }))}
-        footnote="Reimbursed amounts aren’t deductible, so they are left out. Amounts still owed count until you are repaid. Ask a tax professional what you can deduct."
+        footnote="Repaid amounts aren’t deductible, so they are left out. Amounts still owed count until you are repaid. Ask a tax professional what you can deduct."
       />
     </>
   );

@@ -15,7 +15,7 @@ export function StarterForms({ templates, onOpen }: { templates: FormTemplate[];
   if (starterForms.length === 0) return null;
   return (
     <>
-      <SectionHeader title="Start from a template" />
+      <SectionHeader title="Start a form from a template" />
       <RowGroup>
         {starterForms.map((draft) => (
           <TemplateRow

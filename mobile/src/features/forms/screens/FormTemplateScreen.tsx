@@ -34,7 +34,7 @@ function TemplateDetail({ template }: { template: FormTemplate }): ReactNode {
   const deletion = useConfirmedAction(
     {
       title: `Delete ${title}?`,
-      message: 'It also leaves your onboarding plans. Forms that were already sent or signed stay as they are.',
+      message: 'It’s also removed from your onboarding plans. Forms that were already sent or signed stay as they are.',
       confirmLabel: 'Delete',
       successMessage: 'Form deleted',
     },

@@ -72,7 +72,7 @@ export function ImportStatus({ current, onFinish }: { current: SpreadsheetImport
           {invalidCount > 0 && (
             <Banner
               tone="warning"
-              title={`${formatCount(invalidCount, 'problem')} left out.`}
+              title={`${formatCount(invalidCount, 'item was', 'items were')} left out.`}
               message="Fix the file and import it again. Nothing is added twice."
             />
           )}

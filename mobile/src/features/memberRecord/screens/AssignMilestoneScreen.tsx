@@ -42,7 +42,7 @@ export function AssignMilestoneScreen({ navigation, route }: ScreenProps<'Assign
         placeholder="An exam, rotation or deadline"
         maxLength={200}
       />
-      <DateField form={form} name="dueOn" label="Due" isOptional />
+      <DateField form={form} name="dueOn" label="Due date (optional)" isOptional />
     </MemberSelectionForm>
   );
 }

@@ -11,6 +11,7 @@ export function MemberCaseTotalsScreen({ route }: ScreenProps<'MemberCaseTotals'
   return (
     <CaseTotalsView
       query={useMemberCaseTotals(member)}
+      ownerName={member.name}
       notice={<Banner tone="primary" icon="person" message={`Self-reported by ${member.name}.`} />}
     />
   );

@@ -14,6 +14,7 @@ import { ResumeCard } from '@/features/career/components/ResumeCard';
 import { TIMELINE_MARKERS } from '@/features/career/components/TimelineRow';
 import { buildResumeContent } from '@/features/career/resumeContent';
 import { buildTimeline, formatPeriod } from '@/features/career/timeline';
+import { MessageButton } from '@/features/messages/components/MessageButton';
 import { useToday } from '@/hooks/useToday';
 
 import { useMemberCareer } from '../hooks/useMemberRecord';
@@ -22,7 +23,7 @@ export function MemberResumeScreen({ route }: ScreenProps<'MemberResume'>): Reac
   const { member } = route.params;
   const query = useMemberCareer(member);
   return (
-    <Screen header={<Header eyebrow={member.name} title="Resume" />}>
+    <Screen header={<Header eyebrow={member.name} title="Resume" actions={<MessageButton memberId={member.id} />} />}>
       <LoadedContent query={query}>
         {(career) => (
           <ScrollBody onRefresh={query.refetch}>
@@ -43,7 +44,7 @@ function MemberResume({ member, career }: { member: Member; career: Career }): R
       <EmptyState
         icon="briefcase"
         title="Nothing here yet"
-        message={`Ask ${member.name} to fill in Career in their app.`}
+        message={`Ask ${member.name} to add their work history and education.`}
       />
     );
   }

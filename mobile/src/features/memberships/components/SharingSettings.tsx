@@ -19,14 +19,14 @@ import { useAction } from '@/hooks/useAction';
 import { useConfirmedAction } from '@/hooks/useConfirmedAction';
 
 const SEPARATE_GRANTS = [
-  { name: 'sharesResume', icon: 'briefcase', title: 'Resume', subtitle: 'Work history and education' },
+  { name: 'sharesResume', icon: 'briefcase', title: 'Resume', subtitle: 'Contact details, work, education and gaps' },
   { name: 'sharesCaseTotals', icon: 'pulse', title: 'Case totals', subtitle: 'Never individual cases' },
-  { name: 'sharesMilestones', icon: 'flag', title: 'Milestones', subtitle: 'What you’ve completed' },
+  { name: 'sharesMilestones', icon: 'flag', title: 'Milestones', subtitle: 'What’s due and what’s done' },
   {
     name: 'allowsPackets',
     icon: 'paper-plane',
     title: 'May send packets on my behalf',
-    subtitle: 'You’re told about each link, and can revoke it',
+    subtitle: 'You see each link and can revoke it',
   },
 ] as const;
 

@@ -67,7 +67,7 @@ function PlanForm({ plan }: { plan: OnboardingPlan | undefined }): ReactNode {
   const isDeletedRef = useRef(false);
   const deletion = useConfirmedAction(
     {
-      title: `Delete ${name}?`,
+      title: `Delete the plan “${name}”?`,
       message: 'People who already started it keep their checklist and forms.',
       confirmLabel: 'Delete',
       successMessage: 'Plan deleted',

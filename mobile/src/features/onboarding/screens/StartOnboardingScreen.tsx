@@ -81,7 +81,7 @@ function OnboardingForm({ plans, planId = '', memberIds = [] }: OnboardingFormPr
       includesInvited
     >
       <SelectField form={form} name="planId" label="Plan" options={plans.map(toPlanOption)} />
-      <DateField form={form} name="dueOn" label="Due date" isOptional />
+      <DateField form={form} name="dueOn" label="Due date (optional)" isOptional />
       <Banner
         tone="primary"
         icon="person-add"

@@ -84,7 +84,14 @@ function FacilityForm({ title, facility, sets }: FacilityFormProps): ReactNode {
       headerActions={facility && <HeaderButton icon="trash-outline" label="Delete facility" onPress={deletion.run} />}
       onSubmit={submitFacility}
     >
-      <TextField form={form} name="name" kind="name" label="Name" placeholder="Mercy Regional" maxLength={200} />
+      <TextField
+        form={form}
+        name="name"
+        kind="name"
+        label="Name"
+        placeholder="Such as Mercy Regional"
+        maxLength={200}
+      />
       <SelectField
         form={form}
         name="state"

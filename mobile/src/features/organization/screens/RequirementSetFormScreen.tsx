@@ -59,7 +59,7 @@ export function RequirementSetFormScreen({ navigation, route }: ScreenProps<'Req
 
   return (
     <FormScreen
-      title={setId ? 'Edit requirements' : 'New requirement set'}
+      title={setId ? 'Edit requirement set' : 'New requirement set'}
       form={form}
       submitLabel="Save set"
       canDiscardRef={isDeletedRef}
@@ -68,7 +68,7 @@ export function RequirementSetFormScreen({ navigation, route }: ScreenProps<'Req
       }
       onSubmit={submitSet}
     >
-      <TextField form={form} name="name" label="Name" placeholder="CRNA requirements" maxLength={200} />
+      <TextField form={form} name="name" label="Name" placeholder="Such as CRNA requirements" maxLength={200} />
       <RequirementItemList items={field.value} onChange={field.onChange} />
       <FieldMessage error={fieldState.error?.message} />
     </FormScreen>

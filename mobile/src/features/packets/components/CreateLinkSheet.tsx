@@ -84,7 +84,7 @@ export function CreateLinkSheet({ packetId, onCreated, onClose }: CreateLinkShee
         form={form}
         name="label"
         label="Who is it for? (optional)"
-        placeholder="Medical staff office"
+        placeholder="Such as Medical staff office"
         maxLength={100}
       />
       <ChipField form={form} name="duration" label="Works for" options={DURATION_OPTIONS} />

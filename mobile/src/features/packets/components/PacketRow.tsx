@@ -36,7 +36,7 @@ export function PacketRow({ packet, expiredIds }: PacketRowProps): ReactNode {
       }
       onPress={() => navigation.navigate('PacketDetail', { packetId: id })}
     >
-      {expiredCount > 0 && <SubtitlePill {...STATUS_PILLS.expired} label={`${expiredCount} expired`} />}
+      {expiredCount > 0 && <SubtitlePill {...STATUS_PILLS.expired} label={formatCount(expiredCount, 'expired item')} />}
     </ListRow>
   );
 }

@@ -35,7 +35,7 @@ export function ReminderSettingsScreen(): ReactNode {
             <ChannelSettings channels={channels} onChange={channelPreference.save} />
             <DayCountSection
               title="Extra reminders"
-              description="You always get one 90, 60, 30 and 7 days before a credential expires, and on the day."
+              description="You always get a reminder 90, 60, 30 and 7 days before a credential expires, and on the day."
               role="checkbox"
               dayCounts={EXTRA_THRESHOLDS}
               selectedValues={extraDaysBefore}

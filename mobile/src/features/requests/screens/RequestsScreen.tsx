@@ -19,7 +19,7 @@ export function RequestsScreen(): ReactNode {
     <HeaderTabs options={toOptions({ open: 'To do', completed: 'Done' })} selectedValue={state} onSelect={setState} />
   );
   return (
-    <Screen header={<Header title="Requests and forms">{tabs}</Header>}>
+    <Screen header={<Header title="Requests">{tabs}</Header>}>
       {state === 'open' ? <OpenRequests onShowCompleted={() => setState('completed')} /> : <CompletedRequests />}
     </Screen>
   );

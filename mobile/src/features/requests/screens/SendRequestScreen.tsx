@@ -61,7 +61,7 @@ export function SendRequestScreen({ navigation, route }: ScreenProps<'SendReques
       <DateField
         form={form}
         name="dueOn"
-        label="Due date"
+        label="Due date (optional)"
         isOptional
         hint="We remind them before it’s due, and again if it’s late."
       />

@@ -72,11 +72,11 @@ function ChecklistForm({ sources, memberId, sourceId: preselectedId }: Checklist
       <SelectField
         form={form}
         name="sourceId"
-        label="Requirements"
+        label="Checklist"
         hint="A facility’s checklist asks for licenses from its state."
         options={sources}
       />
-      <DateField form={form} name="dueOn" label="Due (optional)" isOptional />
+      <DateField form={form} name="dueOn" label="Due date (optional)" isOptional />
     </>
   );
 

@@ -108,7 +108,7 @@ export function InviteMembersScreen({ navigation, route }: ScreenProps<'InviteMe
           options={[{ value: '', label: 'None' }, ...plans.map(toPlanOption)]}
         />
       )}
-      {hasPlan && <DateField form={form} name="dueOn" label="Due date" isOptional />}
+      {hasPlan && <DateField form={form} name="dueOn" label="Due date (optional)" isOptional />}
       {offersChecklist && (
         <SelectField
           form={form}

@@ -43,7 +43,7 @@ export function AssignmentShifts({ assignment }: { assignment: FacilityAssignmen
     <RowSection
       title={describeShiftTotal(query.data)}
       action={{
-        label: 'By week',
+        label: 'See all',
         onPress: () =>
           navigation.navigate('WeekShifts', { title: memberName, memberId, facilityId, date: firstShown.date }),
       }}

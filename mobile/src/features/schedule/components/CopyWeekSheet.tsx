@@ -75,8 +75,9 @@ export function CopyWeekSheet({ week, facility, onCopied, onClose }: CopyWeekShe
             <TextField
               form={form}
               name="overrideReason"
+              kind="paragraph"
               label="Reason to schedule anyway"
-              hint="Optional. Copies the shifts of people who aren’t ready, and goes in the activity log."
+              hint="Add a reason to copy the shifts of people who aren’t ready. It goes in the activity log."
               maxLength={500}
             />
           )}

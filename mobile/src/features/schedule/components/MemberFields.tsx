@@ -70,7 +70,11 @@ export function MemberFields({
         <Banner tone="danger" message={getUserMessage(error)} action={{ label: 'Retry', onPress: refetch }} />
       ) : null}
       {facilityId !== undefined && selected?.isEligible && (
-        <Banner tone="success" icon="shield-checkmark" message={`Ready for this facility on ${formatDate(through)}.`} />
+        <Banner
+          tone="success"
+          icon="shield-checkmark"
+          message={`Ready for this facility through ${formatDate(through)}.`}
+        />
       )}
       {selected && !selected.isEligible && (
         <>
@@ -82,6 +86,7 @@ export function MemberFields({
           <TextField
             form={form}
             name="overrideReason"
+            kind="paragraph"
             label="Reason to schedule anyway"
             hint="The member sees this, and it goes in the activity log."
             maxLength={500}

@@ -59,7 +59,7 @@ export function OwnWeek({
           title="No shifts this week"
           message={
             nextShift
-              ? 'We let you know if that changes.'
+              ? 'We’ll let you know if that changes.'
               : 'When an organization you belong to schedules you, the shift shows up here and we let you know.'
           }
           action={todayAction && { ...todayAction, variant: 'secondary' }}

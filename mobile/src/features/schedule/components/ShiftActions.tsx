@@ -24,7 +24,7 @@ export function ShiftActions({ shift, hasRecordedTime }: { shift: Shift; hasReco
   const cancellation = useAction(async (includesLater: boolean) => {
     const isConfirmed = await confirm({
       title: includesLater ? 'Cancel this and later shifts?' : 'Cancel this shift?',
-      message: `${shift.memberName} comes off ${formatDay(shift.date)}${includesLater ? ' and the rest of the series' : ''}, and is told.`,
+      message: `This removes the shift on ${formatDay(shift.date)}${includesLater ? ' and the rest of the series' : ''}. We’ll notify ${shift.memberName}.`,
       confirmLabel: includesLater ? 'Cancel shifts' : 'Cancel shift',
       cancelLabel: 'Keep',
       isDestructive: true,

@@ -18,8 +18,8 @@ import { useAttendance } from '../hooks/useShifts';
 import { describeLateness, describeShiftWork, selectByAttendance } from '../shiftRules';
 
 const GROUP_TITLES: Record<Attendance, string> = {
-  late: 'Not in yet',
-  clocked_in: 'On the clock',
+  late: 'Late',
+  clocked_in: 'Clocked in',
   upcoming: 'Later today',
   missed: 'Ended without a punch',
   clocked_out: 'Clocked out',

@@ -36,10 +36,10 @@ export function CalendarFeedScreen(): ReactNode {
               <ListRow
                 icon="logo-apple"
                 title="Apple Calendar"
-                subtitle="Calendars, Add Calendar, Add Subscription Calendar"
+                subtitle="Calendars › Add Calendar › Add Subscription Calendar"
               />
-              <ListRow icon="logo-google" title="Google Calendar" subtitle="On the web: Other calendars, From URL" />
-              <ListRow icon="logo-microsoft" title="Outlook" subtitle="Add calendar, Subscribe from web" />
+              <ListRow icon="logo-google" title="Google Calendar" subtitle="On the web: Other calendars › From URL" />
+              <ListRow icon="logo-microsoft" title="Outlook" subtitle="Add calendar › Subscribe from web" />
             </RowSection>
             <Banner
               tone="neutral"

@@ -83,7 +83,7 @@ function ShiftForm({
       {shift && hasRecordedTime ? (
         <>
           <FixedMemberRow name={shift.memberName} details={joinDetails(formatDay(shift.date), shift.facilityName)} />
-          <FieldMessage hint="This shift has recorded time, so its person, facility and day stay." />
+          <FieldMessage hint="This shift has recorded time, so its person, facility and date can’t be changed." />
         </>
       ) : (
         <FacilityField form={form} facilities={facilities} isOptional />

@@ -30,7 +30,11 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
       submitLabel="Continue"
       onSubmit={async (values) => setNewEmail(values.newEmail)}
     >
-      <StepIntroduction icon="mail" title="Change your address" message={`Codes and reminders now go to ${email}.`} />
+      <StepIntroduction
+        icon="mail"
+        title="Change your address"
+        message={`Codes and reminders currently go to ${email}.`}
+      />
       <TextField
         form={form}
         name="newEmail"

@@ -58,7 +58,7 @@ export function CorrectPunchScreen({ route: { params } }: ScreenProps<'CorrectPu
 function describeEffect({ initialValues, isPunchOpen }: CorrectionDraft): string {
   if (!initialValues.punchId) return 'The new punch needs approval like any other.';
   if (isPunchOpen) return 'This person is still on the clock, and saving clocks them out.';
-  return 'The original times are kept, and the punch needs approval again. To void it, make both times the same.';
+  return 'The original times stay on record, and the punch needs approval again. To void it, make both dates and times the same.';
 }
 
 function CorrectionForm({

@@ -58,7 +58,7 @@ export function CredentialDetailScreen({ navigation, route }: ScreenProps<'Crede
                 <ListRow
                   icon="time"
                   title="Earlier versions"
-                  subtitle={`${formatCount(credential.versionNumber - 1, 'term')} before this one`}
+                  subtitle={`${formatCount(credential.versionNumber - 1, 'version')} before this one`}
                   onPressIn={prefetchEarlierVersions}
                   onPress={() => navigation.navigate('EarlierVersions', { credentialId })}
                 />
