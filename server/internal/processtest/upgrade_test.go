@@ -88,6 +88,37 @@ func TestUpgrade_ServesTheEarlierRecords(t *testing.T) {
 	server.createClient(localapp.Account{}).assertPacketIsComplete("/share/AAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAAA/packet.pdf")
 }
 
+func TestUpgrade_LinksInvitationsToAccountsThatChangedAddress(t *testing.T) {
+	for name, test := range map[string]struct {
+		inviteEmail, status, invitedAt string
+		isAccountDeleted               bool
+		expectedLinkCount              int
+	}{
+		"sent before the change": {inviteEmail: "previous@example.com", status: "invited", invitedAt: "2026-11-30Z", expectedLinkCount: 1},
+		"sent after the change":  {inviteEmail: "previous@example.com", status: "invited", invitedAt: "2026-12-02Z"},
+		"sent to someone else":   {inviteEmail: "other@example.com", status: "invited", invitedAt: "2026-11-30Z"},
+		"withdrawn":              {inviteEmail: "previous@example.com", status: "removed", invitedAt: "2026-11-30Z"},
+		"of a deleted account":   {inviteEmail: "previous@example.com", status: "invited", invitedAt: "2026-11-30Z", isAccountDeleted: true},
+	} {
+		t.Run(name, func(t *testing.T) {
+			d, userID := createOutdatedDeployment(t), uuid.New()
+			d.execSQL(`
+				INSERT INTO users (id, email, account_type, created_at, deleted_at)
+				VALUES ($1, 'current@example.com', 'provider', now(), CASE WHEN $2 THEN now() END)`, userID, test.isAccountDeleted)
+			d.execSQL(`
+				INSERT INTO email_changes (id, user_id, previous_email, new_email, changed_at)
+				VALUES (gen_random_uuid(), $1, 'previous@example.com', 'current@example.com', '2026-12-01Z')`, userID)
+			d.execSQL(`
+				INSERT INTO memberships (id, organization_id, invite_email, role, status, is_clinical, invited_at)
+				SELECT gen_random_uuid(), id, $1, 'member', $2, true, $3 FROM organizations`, test.inviteEmail, test.status, test.invitedAt)
+
+			d.runSuccessfulCommand("migrate")
+
+			assert.Equal(t, test.expectedLinkCount, d.countRows("memberships WHERE invitee_id = $1", userID))
+		})
+	}
+}
+
 func (d *deployment) signIn(email string) localapp.Account {
 	user := lo.Must(d.localApp.Database.GetUserByEmail(d.t.Context(), email))
 	return localapp.Account{User: user, Client: lo.Must(d.localApp.SignIn(d.t.Context(), user))}
