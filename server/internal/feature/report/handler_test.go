@@ -7,7 +7,10 @@ import (
 
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
+	"capnora.app/server/internal/db"
+	"capnora.app/server/internal/feature"
 	"capnora.app/server/internal/feature/report"
 	"capnora.app/server/internal/platform/mail"
 	"capnora.app/server/internal/servertest"
@@ -76,4 +79,20 @@ func TestDigest_IsSentOnceAWeekFromMondayMorning(t *testing.T) {
 	}
 
 	assert.Equal(t, []int{1, 1, 2, 2}, actual)
+}
+
+func TestDigest_ContinuesAfterAnotherOrganizationFails(t *testing.T) {
+	server := servertest.Start(t)
+	// The job reads organizations in storage order, so the failing row is written first.
+	failingGroup := server.CreateOrganization(nil)
+	server.ExecSQL("UPDATE organizations SET time_zone = 'Invalid/Zone' WHERE id = $1", failingGroup.ID)
+	group := server.CreateOrganization(nil)
+	group.AddMember().ShareCredential(servertest.Object{"expiresOn": "2027-02-23"})
+	job, _ := lo.Find(server.Registry.PeriodicJobs, func(job feature.PeriodicJob) bool { return job.Args.Kind() == "create_digests" })
+	require.NoError(t, server.Database.Transact(t.Context(), func(tx *db.Tx) error { return tx.EnqueueJobs(t.Context(), job.Args) }))
+
+	err := server.Instance.RunJobs(t.Context())
+
+	require.ErrorContains(t, err, failingGroup.ID.String())
+	assert.Contains(t, string(group.Admin.Get("/notifications?organizationId="+group.ID.String()).RequireSuccess()), "reminder_digest")
 }

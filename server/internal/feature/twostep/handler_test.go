@@ -55,6 +55,15 @@ func TestEnable_EndsTheOtherSessions(t *testing.T) {
 	otherDevice.Get("/me").AssertProblem(http.StatusUnauthorized, "unauthenticated")
 }
 
+func TestEnable_AcceptsOneOfTwoConcurrentRequests(t *testing.T) {
+	_, user := startWithUser(t)
+	body := servertest.Object{"code": user.StartTwoStepSetup(password).GetCode()}
+
+	actual := servertest.CountStatuses(2, func() servertest.Response { return user.Post("/me/two-step/enable", body) })
+
+	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 1}, actual)
+}
+
 func TestEnable_StoresNoSecretInPlaintext(t *testing.T) {
 	server, user := startWithUser(t)
 
