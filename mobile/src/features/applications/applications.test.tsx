@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import type { Document } from '@/api/schema.gen';
 import { buildDocument } from '@test/factories';
 import { fillField, openTab, pressControl, renderApp } from '@test/renderApp';
 import { buildProblem, InMemoryServer } from '@test/server/InMemoryServer';
@@ -29,6 +30,30 @@ async function openApplication(server = new InMemoryServer()) {
   await pressControl('Mercy.pdf');
   return server;
 }
+
+async function openDocumentMenu(document: Document) {
+  await renderApp({ records: { '/files': [document], '/application-forms': [APPLICATION] } });
+  await openTab('More');
+  await pressControl('Documents');
+  await pressControl(document.name);
+  await pressControl('More actions');
+}
+
+it('opens a PDF from Documents as an application', async () => {
+  await openDocumentMenu(buildDocument({ name: 'Mercy.pdf' }));
+
+  await pressControl('Fill in as an application');
+
+  expect(await screen.findByRole('button', { name: 'Identifier' })).toBeVisible();
+});
+
+it('does not offer to fill in a photo', async () => {
+  await openDocumentMenu(buildDocument({ name: 'Mercy.jpg', mimeType: 'image/jpeg' }));
+
+  await screen.findByText('Rename or tag');
+
+  expect(screen.queryByText('Fill in as an application')).toBeNull();
+});
 
 it('sends a corrected mapping', async () => {
   const server = await openApplication();

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildLocalFile } from '@test/factories';
 import { fillField, pressControl, renderApp } from '@test/renderApp';
+import { publishLiveEvent } from '@test/server/routes/live';
 
 const SUGGESTIONS = {
   '/suggestions': [{ id: 'card', category: 'certification', title: 'ACLS', number: '2554', expiresOn: '2028-02-29' }],
@@ -34,6 +35,20 @@ async function pickSpreadsheet(records = {}, files?) {
   await pressControl('Start from your files');
   await pressControl('Import credentials');
   await pressControl('Choose a file');
+  return server;
+}
+
+async function openOffers() {
+  const offers = ['ACLS', 'NRP'].map((title) => ({
+    id: title,
+    title,
+    memberId: 'member',
+    organizationName: 'Lakeside',
+    category: 'certification',
+    detail: '',
+  }));
+  const { server } = await renderApp({ records: { '/credential-offers': offers } });
+  await pressControl('Review');
   return server;
 }
 
@@ -99,6 +114,26 @@ it('says why a file cannot be read', async () => {
   expect(await screen.findByText('This file is empty.')).toBeVisible();
 });
 
+it('sends another sheet without the mappings of the sheet that failed', async () => {
+  const server = await pickSpreadsheet({
+    '/imports': [
+      {
+        ...READY_IMPORT,
+        state: 'failed',
+        settings: { sheetName: 'Notes', mappings: [{ field: 'title' }] },
+        preview: { message: 'This sheet is empty.', sheetNames: ['Notes', 'Licenses'] },
+      },
+    ],
+  });
+  await pressControl('Choose another sheet');
+  await pressControl(/^Sheet: /);
+  await pressControl('Licenses', 'radio');
+
+  await pressControl('Update preview');
+
+  expect(server.listRequestBodies('PUT /imports/{id}/settings')).toEqual([{ sheetName: 'Licenses' }]);
+});
+
 it('refuses a file over 20 MB before uploading it', async () => {
   const server = await pickSpreadsheet({}, [buildLocalFile({ sizeBytes: 21 * 1024 ** 2 })]);
 
@@ -107,16 +142,7 @@ it('refuses a file over 20 MB before uploading it', async () => {
 });
 
 it('declines the offers that were unchecked', async () => {
-  const offers = ['ACLS', 'NRP'].map((title) => ({
-    id: title,
-    title,
-    memberId: 'member',
-    organizationName: 'Lakeside',
-    category: 'certification',
-    detail: '',
-  }));
-  const { server } = await renderApp({ records: { '/credential-offers': offers } });
-  await pressControl('Review');
+  const server = await openOffers();
   await pressControl('NRP', 'checkbox');
 
   await pressControl('Add 1 to my wallet');
@@ -124,4 +150,16 @@ it('declines the offers that were unchecked', async () => {
   expect(server.listRequestBodies('POST /credential-offers')).toEqual([
     { acceptedIds: ['ACLS'], declinedIds: ['NRP'] },
   ]);
+});
+
+it('omits an unchecked offer that was withdrawn during the review', async () => {
+  const server = await openOffers();
+  await pressControl('NRP', 'checkbox');
+  server.getCollection('/credential-offers').delete('NRP');
+  await act(async () => publishLiveEvent(server, 'all'));
+  await waitFor(() => expect(screen.queryByRole('checkbox', { name: 'NRP' })).toBeNull());
+
+  await pressControl('Add 1 to my wallet');
+
+  expect(server.listRequestBodies('POST /credential-offers')).toEqual([{ acceptedIds: ['ACLS'], declinedIds: [] }]);
 });

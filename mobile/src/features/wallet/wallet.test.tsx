@@ -90,6 +90,21 @@ describe('a credential', () => {
     expect(listTitles()).toEqual(['PALS', 'RN license · TX', 'NRP']);
   });
 
+  it('gets a newer version although it does not expire', async () => {
+    const transcript = buildCredential({ title: 'DNP transcript', category: 'transcript' });
+    const { server } = await renderApp({ records: { '/credentials': [transcript] } });
+    await pressControl('DNP transcript');
+    await pressControl('More actions');
+
+    await pressControl('Add a newer version');
+    await pressControl('Save');
+
+    await screen.findByText('Credential renewed');
+    expect(server.listRecords('/credentials')).toMatchObject([
+      { id: transcript.id, versionId: expect.not.stringMatching(transcript.versionId) },
+    ]);
+  });
+
   it('keeps its values when archived', async () => {
     const { server } = await renderWallet();
     await pressControl('PALS');
