@@ -94,15 +94,18 @@ describe('replay', () => {
 
   it('leaves exactly one record after a restart in mid-save', async () => {
     device.connection = 'online';
-    await new Promise((resolve) => {
+    const rejectRequest = await new Promise<(error: Error) => void>((resolve) => {
       // The server applies the write, and the process ends before the reply.
-      device.services.fetch.mockImplementationOnce(
-        (url, options) => new Promise(() => resolve(server.fetch(url, options))),
-      );
+      device.services.fetch.mockImplementationOnce(async (url, options) => {
+        await server.fetch(url, options);
+        return new Promise((_resolveRequest, reject) => resolve(reject));
+      });
       void device.saveCredential();
     });
 
     await device.restart();
+    // A request that never settles would leave its timeout timer running after the test.
+    rejectRequest(new TypeError('Network request failed'));
 
     expect(server.listCredentials()).toHaveLength(1);
     expect(device.listCredentials()).toEqual(server.listCredentials());
