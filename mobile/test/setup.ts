@@ -1,15 +1,10 @@
-import { timeoutManager } from '@tanstack/react-query';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// Cache timers outlive a test and would keep Jest's worker from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
-  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
-  clearTimeout,
-  clearInterval,
-});
+// The library's own cleanup first yields to the event loop, where timers would update the mounted app outside act().
+// This hook runs before it, because the `pure` entry point registers none.
+afterEach(cleanupAsync);
 
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...jest.requireActual('@gorhom/bottom-sheet/mock') }));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
