@@ -1,5 +1,3 @@
-const { availableParallelism } = require('node:os');
-
 const ADAPTER_TESTS = '<rootDir>/test/adapters';
 
 const commonConfig = {
@@ -24,7 +22,7 @@ module.exports = {
     { ...commonConfig, preset: 'jest-expo/ios', roots: [ADAPTER_TESTS] },
     { ...commonConfig, preset: 'jest-expo/android', roots: [ADAPTER_TESTS] },
   ],
-  // With one worker Jest runs tests in its own process, where a leftover timer would keep it from exiting.
-  maxWorkers: Math.max(2, availableParallelism() - 1),
   testTimeout: 120_000,
+  // Jest kills a worker that takes over 500 ms to exit, and releasing the heap of many app renders can take that long.
+  workerIdleMemoryLimit: '512MB',
 };
