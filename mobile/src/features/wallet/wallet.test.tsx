@@ -168,6 +168,23 @@ describe('the credential form', () => {
     expect(screen.getByText('Discard your changes?')).toBeVisible();
   });
 
+  it('keeps typed text when the credential is deleted on another device', async () => {
+    const { server } = await renderWallet();
+    await pressControl(/^ACLS/);
+    await pressControl('Edit');
+    await fillField('Number', 'TYPED-1');
+    server.getCollection('/credentials').clear();
+    server.failOnce(
+      'PUT /credentials/{id}',
+      buildProblem(410, 'record_deleted', 'This was deleted on another device.'),
+    );
+
+    await pressControl('Save');
+
+    await screen.findByText('Your wallet is empty', { includeHiddenElements: true });
+    expect(screen.getByDisplayValue('TYPED-1')).toBeVisible();
+  });
+
   it('offers the file picker when camera access is denied', async () => {
     const { services } = await startAclsForm();
     services.filePicker.requestCameraPermission.mockResolvedValue(false);

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/feedback/Banner';
-import { LoadedContent } from '@/components/feedback/LoadedContent';
-import { Header } from '@/components/layout/Header';
+import { RecordLoader } from '@/components/form/RecordLoader';
 import type { ScreenProps } from '@/config/routes';
 import { useCurrentUser } from '@/contexts/UserContext';
 import { useRecordId } from '@/hooks/useRecordId';
-import { findLoadedRecord } from '@/utils/loadable';
 
 import { CredentialForm } from '../components/CredentialForm';
 import { applyCatalog, toFormValues } from '../credentialForm';
@@ -41,19 +39,18 @@ export function AddCredentialScreen({ route }: ScreenProps<'AddCredential'>): Re
 export function EditCredentialScreen({ route }: ScreenProps<'EditCredential'>): ReactNode {
   const title = 'Edit credential';
   return (
-    <LoadedContent
-      query={findLoadedRecord(useCredentials(), route.params.credentialId)}
-      fallbackHeader={<Header isModal title={title} />}
-    >
-      {(credential) => (
-        <CredentialForm
-          title={title}
-          successMessage="Credential saved"
-          target={credential}
-          initialValues={toFormValues(credential)}
-        />
-      )}
-    </LoadedContent>
+    <RecordLoader title={title} query={useCredentials()} recordId={route.params.credentialId}>
+      {(credential) =>
+        credential && (
+          <CredentialForm
+            title={title}
+            successMessage="Credential saved"
+            target={credential}
+            initialValues={toFormValues(credential)}
+          />
+        )
+      }
+    </RecordLoader>
   );
 }
 
@@ -61,25 +58,24 @@ export function RenewCredentialScreen({ route }: ScreenProps<'RenewCredential'>)
   const title = 'Renew credential';
   const versionId = useRecordId();
   return (
-    <LoadedContent
-      query={findLoadedRecord(useCredentials(), route.params.credentialId)}
-      fallbackHeader={<Header isModal title={title} />}
-    >
-      {(credential) => (
-        <CredentialForm
-          title={title}
-          successMessage="Credential renewed"
-          target={{ id: credential.id, updatedAt: credential.updatedAt, versionId }}
-          initialValues={{ ...toFormValues(credential), issuedOn: '', expiresOn: '', fileIds: [] }}
-          notice={
-            <Banner
-              tone="primary"
-              icon="time"
-              message="Your current dates and files are kept as an earlier version. Your packets update by themselves."
-            />
-          }
-        />
-      )}
-    </LoadedContent>
+    <RecordLoader title={title} query={useCredentials()} recordId={route.params.credentialId}>
+      {(credential) =>
+        credential && (
+          <CredentialForm
+            title={title}
+            successMessage="Credential renewed"
+            target={{ id: credential.id, updatedAt: credential.updatedAt, versionId }}
+            initialValues={{ ...toFormValues(credential), issuedOn: '', expiresOn: '', fileIds: [] }}
+            notice={
+              <Banner
+                tone="primary"
+                icon="time"
+                message="Your current dates and files are kept as an earlier version. Your packets update by themselves."
+              />
+            }
+          />
+        )
+      }
+    </RecordLoader>
   );
 }
