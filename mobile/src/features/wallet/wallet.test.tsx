@@ -90,6 +90,21 @@ describe('a credential', () => {
     expect(listTitles()).toEqual(['PALS', 'RN license · TX', 'NRP']);
   });
 
+  it('gets a newer version although it does not expire', async () => {
+    const transcript = buildCredential({ title: 'DNP transcript', category: 'transcript' });
+    const { server } = await renderApp({ records: { '/credentials': [transcript] } });
+    await pressControl('DNP transcript');
+    await pressControl('More actions');
+
+    await pressControl('Add a newer version');
+    await pressControl('Save');
+
+    await screen.findByText('Credential renewed');
+    expect(server.listRecords('/credentials')).toMatchObject([
+      { id: transcript.id, versionId: expect.not.stringMatching(transcript.versionId) },
+    ]);
+  });
+
   it('keeps its values when archived', async () => {
     const { server } = await renderWallet();
     await pressControl('PALS');
@@ -151,6 +166,23 @@ describe('the credential form', () => {
     await pressControl('Close');
 
     expect(screen.getByText('Discard your changes?')).toBeVisible();
+  });
+
+  it('keeps typed text when the credential is deleted on another device', async () => {
+    const { server } = await renderWallet();
+    await pressControl(/^ACLS/);
+    await pressControl('Edit');
+    await fillField('Number', 'TYPED-1');
+    server.getCollection('/credentials').clear();
+    server.failOnce(
+      'PUT /credentials/{id}',
+      buildProblem(410, 'record_deleted', 'This was deleted on another device.'),
+    );
+
+    await pressControl('Save');
+
+    await screen.findByText('Your wallet is empty', { includeHiddenElements: true });
+    expect(screen.getByDisplayValue('TYPED-1')).toBeVisible();
   });
 
   it('offers the file picker when camera access is denied', async () => {
