@@ -7,7 +7,7 @@ import (
 
 const (
 	gcPercent       = 400
-	softMemoryLimit = 384 << 20
+	softMemoryLimit = 320 << 20
 )
 
 // configureGarbageCollector collects less often while the heap is small, as it is between packet builds.
