@@ -39,6 +39,8 @@ type fixture struct {
 	// recordIDs and values replace the $names in a case.
 	recordIDs map[string]uuid.UUID
 	values    map[string]string
+	// durations holds the time of each case that runAsAuthorizedCallers has sent.
+	durations []time.Duration
 }
 
 func createFixture(server *servertest.Server) *fixture {

@@ -151,6 +151,13 @@ func (a audience) needsSession() bool {
 	return a != anyone && a != linkHolder
 }
 
+// findRoute returns the method and the route pattern of request, such as "GET /files/{id}".
+func findRoute(router chi.Routes, request requestCase) string {
+	method, target, _ := strings.Cut(strings.Replace(request.requestLine, http.MethodHead, http.MethodGet, 1), " ")
+	path, _, _ := strings.Cut(target, "?")
+	return method + " " + cmp.Or(router.Find(chi.NewRouteContext(), method, path), path)
+}
+
 func TestAuthorization_Matrix(t *testing.T) {
 	t.Parallel()
 	for name, caller := range callers {
@@ -168,11 +175,7 @@ func TestAuthorization_Matrix(t *testing.T) {
 
 func TestAuthorization_HasACaseForEveryOperation(t *testing.T) {
 	router, contract := servertest.Start(t).Router, lo.Must(api.LoadContract())
-	coveredRoutes := lo.Map(listCases(), func(request requestCase, _ int) string {
-		method, target, _ := strings.Cut(strings.Replace(request.requestLine, http.MethodHead, http.MethodGet, 1), " ")
-		path, _, _ := strings.Cut(target, "?")
-		return method + " " + cmp.Or(router.Find(chi.NewRouteContext(), method, path), path)
-	})
+	coveredRoutes := lo.Map(listCases(), func(request requestCase, _ int) string { return findRoute(router, request) })
 
 	for pattern, pathItem := range contract.Paths.Map() {
 		for method := range pathItem.Operations() {

@@ -24,11 +24,12 @@ type issuedSecrets struct {
 }
 
 // runAsAuthorizedCallers requires every case to succeed for a caller of its audience, and returns every secret that was exchanged.
-func (f *fixture) runAsAuthorizedCallers(t *testing.T) []string {
+func (f *fixture) runAsAuthorizedCallers(t testing.TB) []string {
 	secrets := []string{password, passcode, f.values["feedToken"], f.values["passcodeToken"], f.values["orgToken"]}
 	for _, request := range listCases() {
 		response := f.sendRequest(f.startSession(t, f.getAuthorizedClient(request.audience)), request.requestLine, request.body)
 		require.NoError(t, response.CheckSuccess(), request.requestLine)
+		f.durations = append(f.durations, response.Duration)
 		if request.requestLine == ownershipTransfer.requestLine {
 			f.Admin = f.secondAdmin.Client
 		}
@@ -40,7 +41,7 @@ func (f *fixture) runAsAuthorizedCallers(t *testing.T) []string {
 }
 
 // followReply does what a user would before the next request: it waits for accepted work and reads their email and authenticator.
-func (f *fixture) followReply(t *testing.T, response servertest.Response) (secrets []string) {
+func (f *fixture) followReply(t testing.TB, response servertest.Response) (secrets []string) {
 	var issued issuedSecrets
 	if response.Header.Get("Content-Type") == "application/json" {
 		require.NoError(t, json.Unmarshal(response.Body, &issued))
@@ -73,7 +74,7 @@ func (f *fixture) getAuthorizedClient(audience audience) *servertest.Client {
 }
 
 // startSession signs client's user in again, because some cases end sessions.
-func (f *fixture) startSession(t *testing.T, client *servertest.Client) *servertest.Client {
+func (f *fixture) startSession(t testing.TB, client *servertest.Client) *servertest.Client {
 	if client.User.ID == uuid.Nil {
 		return client
 	}

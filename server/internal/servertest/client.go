@@ -49,7 +49,9 @@ type Client struct {
 // Response is a reply that can check itself.
 type Response struct {
 	apiclient.Response
-	t *testing.T
+	// Duration runs from sending the request to reading the whole body.
+	Duration time.Duration
+	t        testing.TB
 }
 
 // NewClient returns a caller that sends accessToken. An empty token makes it anonymous.
@@ -96,10 +98,12 @@ func (c *Client) Send(method, path string, body any) Response {
 	t := c.server.t
 	t.Helper()
 	client := apiclient.Client{HTTP: c.http, BaseURL: c.server.URL, AccessToken: c.getAccessToken(), Header: c.Header}
+	startedAt := time.Now()
 	response, err := client.Send(t.Context(), method, path, body)
+	duration := time.Since(startedAt)
 	require.NoError(t, err)
 	require.NoError(t, c.server.validateResponse(response), "%s %s violates the contract", method, path)
-	return Response{Response: response, t: t}
+	return Response{Response: response, Duration: duration, t: t}
 }
 
 func (c *Client) getAccessToken() string {

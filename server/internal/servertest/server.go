@@ -43,7 +43,7 @@ func (c *FakeClock) Advance(duration time.Duration) { c.unixMilliseconds.Add(dur
 type Server struct {
 	*localapp.Instance
 	Clock *FakeClock
-	t     *testing.T
+	t     testing.TB
 }
 
 // Start marks the test as parallel and returns a Server that is removed when the test ends.
@@ -62,6 +62,17 @@ func StartWithEnvironment(t *testing.T, environment map[string]string) *Server {
 func StartWithLogger(t *testing.T, logger *slog.Logger, environment map[string]string) *Server {
 	t.Helper()
 	t.Parallel()
+	return startServer(t, logger, environment)
+}
+
+// StartForBenchmark is StartWithEnvironment for a benchmark, which cannot be marked as parallel.
+func StartForBenchmark(b *testing.B, environment map[string]string) *Server {
+	b.Helper()
+	return startServer(b, slog.New(slog.DiscardHandler), environment)
+}
+
+func startServer(t testing.TB, logger *slog.Logger, environment map[string]string) *Server {
+	t.Helper()
 	fakeClock := &FakeClock{}
 	fakeClock.Set(StartTime)
 	instance, err := localapp.Start(t.Context(), localapp.Options{Logger: logger, Clock: fakeClock, Environment: environment})
