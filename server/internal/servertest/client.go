@@ -56,9 +56,7 @@ type Response struct {
 
 // NewClient returns a caller that sends accessToken. An empty token makes it anonymous.
 func (s *Server) NewClient(accessToken string) *Client {
-	transport := &http.Transport{}
-	s.t.Cleanup(transport.CloseIdleConnections)
-	httpClient := &http.Client{Jar: lo.Must(cookiejar.New(nil)), Transport: transport}
+	httpClient := &http.Client{Jar: lo.Must(cookiejar.New(nil)), Transport: s.transport}
 	return &Client{Header: http.Header{}, server: s, http: httpClient, accessToken: accessToken}
 }
 

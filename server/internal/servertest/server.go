@@ -4,6 +4,7 @@ package servertest
 import (
 	"io/fs"
 	"log/slog"
+	"net/http"
 	"path/filepath"
 	"sync/atomic"
 	"testing"
@@ -43,7 +44,9 @@ func (c *FakeClock) Advance(duration time.Duration) { c.unixMilliseconds.Add(dur
 type Server struct {
 	*localapp.Instance
 	Clock *FakeClock
-	t     testing.TB
+	// transport is shared by all clients, since a connection for each would exhaust the file descriptors in a long run.
+	transport *http.Transport
+	t         testing.TB
 }
 
 // Start marks the test as parallel and returns a Server that is removed when the test ends.
@@ -78,7 +81,9 @@ func startServer(t testing.TB, logger *slog.Logger, environment map[string]strin
 	instance, err := localapp.Start(t.Context(), localapp.Options{Logger: logger, Clock: fakeClock, Environment: environment})
 	require.NoError(t, err)
 	t.Cleanup(func() { require.NoError(t, instance.Close()) })
-	return &Server{Instance: instance, Clock: fakeClock, t: t}
+	transport := &http.Transport{}
+	t.Cleanup(transport.CloseIdleConnections)
+	return &Server{Instance: instance, Clock: fakeClock, transport: transport, t: t}
 }
 
 // RunJobs works until no job is left. A job that fails fails the test.
