@@ -44,6 +44,7 @@ test('a new packet: loading, failed, empty and without search results', async ({
   );
   await findRow(page, 'Add a credential').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'packets-new-empty');
+  await account.createCredential();
   await page.getByRole('searchbox').fill('Passport');
   await findRow(page, 'Show everything').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'packets-new-no-results');

@@ -42,7 +42,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingLeft: spacing.md,
     borderRadius: radii.input,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
 }));

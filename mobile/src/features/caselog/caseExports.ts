@@ -50,7 +50,7 @@ export function buildCaseLogHtml(
       ${filterDescription && markup`<p class="secondary">Filtered: ${filterDescription}</p>`}
     </header>
     <div class="figures">
-      <div class="figure"><b>${formatNumber(totals.caseCount)}</b>Cases</div>
+      <div class="figure"><b>${formatNumber(totals.caseCount)}</b>${totals.caseCount === 1 ? 'Case' : 'Cases'}</div>
       <div class="figure"><b>${formatNumber(totals.hours)}</b>Case hours</div>
       <div class="figure"><b>${formatNumber(totals.emergencyCount)}</b>Emergency</div>
     </div>

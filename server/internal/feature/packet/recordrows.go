@@ -13,6 +13,9 @@ import (
 	"capnora.app/server/internal/platform/calendar"
 )
 
+// maxUnbrokenLength is the length in bytes of the longest count, with its label, that fits one line on a phone.
+const maxUnbrokenLength = 32
+
 // maxProcedureCount keeps the row of procedures, whose names are free text, within one page.
 const maxProcedureCount = 15
 
@@ -77,8 +80,12 @@ func mergeRareProcedures(counts caselog.CaseCounts) caselog.CaseCounts {
 
 func formatCounts(counts caselog.CaseCounts) string {
 	return strings.Join(lo.Map(counts, func(count caselog.CaseCount, _ int) string {
-		return numberPrinter.Sprintf("%s\u00a0(%d)", count.Key, count.Count)
-	}), " · ")
+		entry := numberPrinter.Sprintf("%s (%d)", count.Key, count.Count)
+		if len(entry) > maxUnbrokenLength {
+			return entry
+		}
+		return strings.ReplaceAll(entry, " ", "\u00a0")
+	}), "\u00a0· ")
 }
 
 func formatPeriod(start calendar.Date, end *calendar.Date, today calendar.Date) string {

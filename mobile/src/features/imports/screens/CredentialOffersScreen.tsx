@@ -56,7 +56,12 @@ export function CredentialOffersScreen({ navigation, route }: ScreenProps<'Crede
               />
             )}
             emptyState={
-              <EmptyState icon="checkmark-done" title="Nothing left to review" message="Your wallet is up to date." />
+              <EmptyState
+                icon="checkmark-done"
+                title="Nothing left to review"
+                message="Anything you accepted is in your wallet."
+                action={{ label: 'Go back', variant: 'secondary', onPress: () => navigation.goBack() }}
+              />
             }
           />
         )}

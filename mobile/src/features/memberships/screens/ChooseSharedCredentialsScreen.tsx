@@ -90,7 +90,7 @@ function SharingForm({ membership, credentials, requiredIds, suggestedIds }: Sha
           <Banner
             tone="primary"
             icon="shield-checkmark"
-            message={`Admins of ${membership.organization.name} will see these, their files and their renewals.`}
+            message={`Admins of ${membership.organization.name} will see the credentials you choose, with their files and renewals.`}
           />
         }
         groups={[
@@ -110,7 +110,11 @@ function SharingForm({ membership, credentials, requiredIds, suggestedIds }: Sha
           <EmptyState
             icon="wallet"
             title="Nothing to share yet"
-            message="You can turn sharing on now, and choose credentials as you add them."
+            message={
+              membership.shareConsent
+                ? 'Add a credential, then choose it here.'
+                : 'You can turn sharing on now, and choose credentials as you add them.'
+            }
             action={{
               label: 'Add a credential',
               variant: 'secondary',

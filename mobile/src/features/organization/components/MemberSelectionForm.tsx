@@ -57,12 +57,10 @@ export function MemberSelectionForm<Values extends FieldValues>({
             header={
               <>
                 {children}
-                {members.length > 0 && (
-                  <SectionHeader
-                    title={`${selectedIds.length} selected`}
-                    action={matches.length > 0 ? bulkAction : undefined}
-                  />
-                )}
+                <SectionHeader
+                  title={selectedIds.length > 0 ? `People · ${selectedIds.length} selected` : 'People'}
+                  action={matches.length > 0 ? bulkAction : undefined}
+                />
                 <FieldMessage error={fieldState.error?.message} />
                 {members.length > 0 && <SearchBar label="Search people" value={searchText} onChange={setSearchText} />}
               </>
@@ -85,7 +83,9 @@ export function MemberSelectionForm<Values extends FieldValues>({
                 <EmptyState
                   icon="people"
                   title="No members yet"
-                  message="The people you invite will appear here."
+                  message={
+                    includesInvited ? 'The people you invite will appear here.' : 'People appear here once they join.'
+                  }
                   action={{
                     label: 'Invite people',
                     variant: 'secondary',

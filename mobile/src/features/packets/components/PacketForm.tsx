@@ -108,12 +108,18 @@ export function PacketForm({ title, initialValues = {}, onSubmit }: PacketFormPr
                 <SectionsField value={sectionSelection.field.value} onChange={sectionSelection.field.onChange} />
                 <SectionHeader
                   title={`${selectedCount} selected`}
-                  action={{ label: 'Select all current', onPress: selectCurrentCredentials }}
+                  action={
+                    credentials.length > 0
+                      ? { label: 'Select all current', onPress: selectCurrentCredentials }
+                      : undefined
+                  }
                 />
                 <FieldMessage
                   error={(credentialSelection.fieldState.error ?? documentSelection.fieldState.error)?.message}
                 />
-                <SearchBar label="Search credentials and documents" value={searchText} onChange={setSearchText} />
+                {credentials.length + documents.length > 0 && (
+                  <SearchBar label="Search credentials and documents" value={searchText} onChange={setSearchText} />
+                )}
               </>
             }
             groups={groups}

@@ -12,6 +12,7 @@ import { RowGroup } from '@/components/ui/Card';
 import { DetailRow } from '@/components/ui/DetailRow';
 import type { IconName } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { StatusPill, type StatusPillProps } from '@/components/ui/StatusPill';
 import { Text } from '@/components/ui/Text';
 import type { ScreenProps } from '@/config/routes';
@@ -75,7 +76,10 @@ export function ShareLinkScreen({ route }: ScreenProps<'ShareLink'>): ReactNode 
               />
             )}
             emptyState={
-              events.data ? <NoVisits isActive={link.state === 'active'} /> : <PendingContent query={events} />
+              <>
+                <SectionHeader title="History" />
+                {events.data ? <NoVisits isActive={link.state === 'active'} /> : <PendingContent query={events} />}
+              </>
             }
           />
           {link.state === 'active' && (

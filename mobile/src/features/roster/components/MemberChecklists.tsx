@@ -22,6 +22,9 @@ export function MemberChecklists({
   compliance: { member, checklists, canReview },
   onRefresh,
 }: MemberTabProps): ReactNode {
+  const navigation = useNavigation();
+  const canAssign = member.status !== 'removed' && member.isClinical;
+  const openAssignment = (): void => navigation.navigate('AssignChecklist', { memberId: member.id });
   return (
     <ScrollBody onRefresh={onRefresh}>
       {checklists.length > 0 && !member.shareConsent && (
@@ -34,7 +37,14 @@ export function MemberChecklists({
         <EmptyState
           icon="checkbox"
           title="No checklist yet"
-          message="Until you assign one, they’re judged on everything they share."
+          message={
+            canAssign
+              ? 'Until you assign one, everything they share counts toward compliance.'
+              : 'Checklists are for current clinical members.'
+          }
+          action={
+            canAssign ? { label: 'Assign a checklist', variant: 'secondary', onPress: openAssignment } : undefined
+          }
         />
       )}
     </ScrollBody>
