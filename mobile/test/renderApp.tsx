@@ -69,5 +69,5 @@ export async function fillField(label: string, value: string) {
 
 export async function pickDate(services: FakeServices, label: string, date: string) {
   services.datePicker.openDialog.mockImplementationOnce((_options, onSelect) => onSelect(parseCalendarDate(date)));
-  await pressControl(new RegExp(`^${label}: `));
+  await pressControl(new RegExp(`^${label.replace(/[()]/g, '\\$&')}: `));
 }

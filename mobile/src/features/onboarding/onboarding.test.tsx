@@ -73,6 +73,7 @@ it('addresses a reminder to those who are in progress', async () => {
   });
 
   await pressControl('Send a reminder');
+  await screen.findByText('People · 1 selected');
   await pressControl('Send announcement');
 
   await screen.findByText('Sent to 1 person');

@@ -28,13 +28,15 @@ func createProfessionalRecord(t *testing.T) *wallet {
 func renderSections(t *testing.T, owner *wallet, sections ...string) (page, pdfText string) {
 	_, pagePath := owner.CreateShareLink(owner.CreatePacket(servertest.Object{"sections": sections}).ID, nil)
 	pageTexts := servertest.ExtractPageTexts(t, owner.Get(pagePath+"/packet.pdf").RequireSuccess())
-	return string(owner.Get(pagePath).RequireSuccess()), strings.Join(pageTexts, "\n")
+	// Text extraction returns a no-break space as a space.
+	page = strings.ReplaceAll(string(owner.Get(pagePath).RequireSuccess()), "\u00a0", " ")
+	return page, strings.Join(pageTexts, "\n")
 }
 
 func TestRecordSections_AgreeOnThePageAndInThePDF(t *testing.T) {
 	page, pdfText := renderSections(t, createProfessionalRecord(t), "summary", "work_history", "education", "case_totals")
 
-	for _, expected := range []string{"Cardiac <b>CRNA</b>", "Lakeside Anesthesia", "Sep 2023 to present", "Expected May 2027", "Hours: 1.25", "General\u00a0(1)"} {
+	for _, expected := range []string{"Cardiac <b>CRNA</b>", "Lakeside Anesthesia", "Sep 2023 to present", "Expected May 2027", "Hours: 1.25", "General (1)"} {
 		assert.Contains(t, page, html.EscapeString(expected))
 		assert.Contains(t, pdfText, expected)
 	}
