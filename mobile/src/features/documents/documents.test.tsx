@@ -111,6 +111,7 @@ it('starts a packet from a document', async () => {
   await pressControl(document.name);
   await pressControl('More actions');
   await pressControl('Send in a packet');
+  await screen.findByLabelText('Packet name');
 
   await pressControl('Save packet');
 

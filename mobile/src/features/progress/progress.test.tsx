@@ -37,6 +37,7 @@ it('starts a portfolio packet with the transcript, the resume and case totals', 
   });
 
   await pressControl('Start a portfolio packet');
+  await screen.findByLabelText('Packet name');
   await pressControl('Save packet');
 
   await waitFor(() =>
