@@ -45,6 +45,7 @@ test('a new packet: loading, failed, empty and without search results', async ({
   await findRow(page, 'Add a credential').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'packets-new-empty');
   await account.createCredential();
+  await openScreenPath(page, account, ['Packets', 'Build your first packet']);
   await page.getByRole('searchbox').fill('Passport');
   await findRow(page, 'Show everything').scrollIntoViewIfNeeded();
   await saveScreenshot(page, 'packets-new-no-results');
