@@ -13,7 +13,6 @@ import (
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/require"
 
-	"capnora.app/server/internal/platform/mail"
 	"capnora.app/server/internal/servertest"
 )
 
@@ -52,8 +51,7 @@ func (f *fixture) followReply(t testing.TB, response servertest.Response) (secre
 	f.Clock.Advance(30 * time.Second)
 	values := map[string]string{"refreshToken": issued.RefreshToken, "twoStepToken": issued.TwoStepToken, "authenticatorSecret": issued.Secret}
 	if issued.ChallengeID != "" {
-		message, _ := lo.Find(f.Mailbox.ListMessages(), func(message mail.Message) bool { return message.Code != "" })
-		f.values["challengeId"], values["emailedCode"] = issued.ChallengeID, message.Code
+		f.values["challengeId"], values["emailedCode"] = issued.ChallengeID, f.Mailbox.FindLatestCode()
 	}
 	if secret := lo.CoalesceOrEmpty(issued.Secret, f.values["authenticatorSecret"]); secret != "" {
 		values["authenticatorCode"] = lo.Must(totp.GenerateCode(secret, f.Clock.Now()))

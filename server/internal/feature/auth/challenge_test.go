@@ -29,7 +29,7 @@ type challenge struct {
 func startChallenge(server *servertest.Server, path string, body servertest.Object) challenge {
 	reply := servertest.Decode[auth.Challenge](server.NewClient("").Post(path, body))
 	server.RunJobs()
-	return challenge{server: server, id: reply.ChallengeID, code: server.Mailbox.ListMessages()[0].Code}
+	return challenge{server: server, id: reply.ChallengeID, code: server.Mailbox.FindLatestCode()}
 }
 
 func signUp(server *servertest.Server, password string) challenge {

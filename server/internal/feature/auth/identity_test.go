@@ -15,7 +15,7 @@ import (
 func receiveCode(server *servertest.Server, response servertest.Response) servertest.Object {
 	challengeID := servertest.Decode[auth.Challenge](response).ChallengeID
 	server.RunJobs()
-	return servertest.Object{"challengeId": challengeID, "code": server.Mailbox.ListMessages()[0].Code}
+	return servertest.Object{"challengeId": challengeID, "code": server.Mailbox.FindLatestCode()}
 }
 
 func TestIdentityCode_SetsAFirstPassword(t *testing.T) {

@@ -6,6 +6,8 @@ import (
 	"slices"
 	"sync"
 
+	"github.com/samber/lo"
+
 	"capnora.app/server/internal/platform/mail"
 )
 
@@ -36,4 +38,11 @@ func (m *InMemoryMailbox) ListMessages() []mail.Message {
 	messages := slices.Clone(m.messages)
 	slices.Reverse(messages)
 	return messages
+}
+
+// FindLatestCode returns the code of the newest message that has one, or "".
+// Jobs run concurrently, so a message without a code can arrive after it.
+func (m *InMemoryMailbox) FindLatestCode() string {
+	message, _ := lo.Find(m.ListMessages(), func(message mail.Message) bool { return message.Code != "" })
+	return message.Code
 }
