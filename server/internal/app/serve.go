@@ -53,7 +53,7 @@ func (a *App) Serve(ctx context.Context) error {
 	}
 	ctx = context.WithoutCancel(ctx)
 	a.Logger.InfoContext(ctx, "server stopping")
-	return errors.Join(err, a.drainRequests(ctx, server), workers.Stop(ctx))
+	return errors.Join(err, a.drainRequests(ctx, server), a.stopWorkers(ctx, workers))
 }
 
 func (a *App) buildHTTPServer(handler http.Handler) *http.Server {

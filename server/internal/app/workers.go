@@ -17,6 +17,8 @@ import (
 const (
 	jobTimeout         = 5 * time.Minute
 	defaultWorkerCount = 10
+	// resultSaveTimeout is how long shutdown waits for the database to store the results of jobs that have ended.
+	resultSaveTimeout = 3 * time.Second
 )
 
 // BuildWorkerConfig returns the configuration of a River client that runs every registered job.
@@ -26,7 +28,7 @@ func (a *App) BuildWorkerConfig() *river.Config {
 		Workers:              a.Registry.Workers,
 		JobTimeout:           jobTimeout,
 		RescueStuckJobsAfter: jobTimeout + time.Minute,
-		SoftStopTimeout:      a.Config.ShutdownTimeout / 4,
+		SoftStopTimeout:      a.getSoftStopTimeout(),
 		FetchCooldown:        10 * time.Millisecond,
 		Queues: map[string]river.QueueConfig{
 			river.QueueDefault: {MaxWorkers: defaultWorkerCount},
@@ -52,6 +54,23 @@ func (a *App) startWorkers(ctx context.Context) (*river.Client[pgx.Tx], error) {
 		return nil, err
 	}
 	return workers, workers.Start(context.WithoutCancel(ctx))
+}
+
+// stopWorkers bounds the wait, since River retries storing a job's result for as long as the database is unavailable.
+// A job whose result is not stored runs again.
+func (a *App) stopWorkers(ctx context.Context, workers *river.Client[pgx.Tx]) error {
+	timeout := a.getSoftStopTimeout() + resultSaveTimeout
+	ctx, cancel := context.WithTimeout(ctx, timeout)
+	defer cancel()
+	if err := workers.Stop(ctx); err != nil {
+		return fmt.Errorf("stop job workers within %s: %w", timeout, err)
+	}
+	return nil
+}
+
+// getSoftStopTimeout returns how long running jobs may continue once the workers are stopping.
+func (a *App) getSoftStopTimeout() time.Duration {
+	return a.Config.ShutdownTimeout / 4
 }
 
 // requeueAbandonedJobs releases the running jobs of instances that have no database connection. River would wait

@@ -62,3 +62,18 @@ func TestShutdown_ReleasesAStalledJobAtTheTimeout(t *testing.T) {
 	states := queryValue[[]string](d, "SELECT array_agg(state::text) FROM river_job WHERE kind = $1", reminder.SendDueArgs{}.Kind())
 	assert.Subset(t, []string{"available", "retryable"}, states)
 }
+
+func TestShutdown_EndsWhenAJobsResultCannotBeStored(t *testing.T) {
+	d := createDeployment(t)
+	d.environment["SHUTDOWN_TIMEOUT"] = "100ms"
+	d.createDueReminders()
+	d.enqueueJobs(reminder.SendDueArgs{})
+	d.blockWrites("notifications")
+	server := d.startServer()
+	d.waitUntilBlocked("CreateNotifications", 1)
+	d.blockWrites("river_job")
+
+	server.beginShutdown()
+
+	assert.Equal(t, 1, server.waitForExit())
+}
