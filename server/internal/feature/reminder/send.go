@@ -2,6 +2,7 @@ package reminder
 
 import (
 	"context"
+	"fmt"
 	"slices"
 	"time"
 
@@ -32,12 +33,31 @@ func (h *handler) sendDueReminders(ctx context.Context, _ SendDueArgs) error {
 	if err != nil {
 		return err
 	}
+	var failures []error
 	for ownerIDs := range slices.Chunk(candidateIDs, ownerBatchSize) {
-		if err := h.Database.Transact(ctx, func(tx *db.Tx) error { return SendToOwners(ctx, tx, ownerIDs...) }); err != nil {
-			return err
-		}
+		failures = append(failures, h.sendBatch(ctx, ownerIDs)...)
+	}
+	if len(failures) > 0 {
+		return fmt.Errorf("send reminders: %d of %d users failed, first: %w", len(failures), len(candidateIDs), failures[0])
 	}
 	return nil
+}
+
+// sendBatch returns an error for each user who fails. After a failed transaction it retries the users one at a time,
+// so that one user's failure does not withhold the reminders of the others.
+func (h *handler) sendBatch(ctx context.Context, ownerIDs []uuid.UUID) (failures []error) {
+	sendInTransaction := func(ownerIDs ...uuid.UUID) error {
+		return h.Database.Transact(ctx, func(tx *db.Tx) error { return SendToOwners(ctx, tx, ownerIDs...) })
+	}
+	if sendInTransaction(ownerIDs...) == nil {
+		return nil
+	}
+	for _, ownerID := range ownerIDs {
+		if err := sendInTransaction(ownerID); err != nil {
+			failures = append(failures, fmt.Errorf("user %s: %w", ownerID, err))
+		}
+	}
+	return failures
 }
 
 // SendToOwners sends the reminders that are due at tx.Now to the users in ownerIDs.

@@ -7,7 +7,10 @@ import (
 
 	"github.com/samber/lo"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
+	"capnora.app/server/internal/db"
+	"capnora.app/server/internal/feature/reminder"
 	"capnora.app/server/internal/platform/calendar"
 	"capnora.app/server/internal/platform/mail"
 	"capnora.app/server/internal/servertest"
@@ -87,6 +90,21 @@ func TestSend_SkipsADeletedAccount(t *testing.T) {
 	user.Send(http.MethodDelete, "/me", servertest.Object{"password": "correct horse"}).RequireSuccess()
 
 	assert.Equal(t, []string{"Your Capnora account is deleted"}, runJobsAt(server, 1, 8))
+}
+
+func TestSend_ReachesOtherUsersWhenOneFails(t *testing.T) {
+	server := servertest.Start(t)
+	failingUser, otherUser := server.CreateUser(), server.CreateUser()
+	failingUser.CreateCredential(buildExpiry(31))
+	otherUser.CreateCredential(buildExpiry(31))
+	server.ExecSQL("UPDATE users SET time_zone = 'Unknown/Zone' WHERE id = $1", failingUser.User.ID)
+	server.Clock.Set(getChicagoTime(1, 8))
+	require.NoError(t, server.Database.Transact(t.Context(), func(tx *db.Tx) error { return tx.EnqueueJobs(t.Context(), reminder.SendDueArgs{}) }))
+
+	err := server.Instance.RunJobs(t.Context())
+
+	require.ErrorContains(t, err, failingUser.User.ID.String())
+	assert.Contains(t, server.DumpTable("notifications"), otherUser.User.ID.String())
 }
 
 func TestSend_HonorsAnExtraThresholdBefore90Days(t *testing.T) {
