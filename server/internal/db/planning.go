@@ -8,6 +8,9 @@ import (
 )
 
 // genericPlanArrayLength is the length that PostgreSQL's cached plan of a prepared statement assumes for any array.
+//
+// A shorter list is estimated as cheaper than that plan, so PostgreSQL plans it anew on every execution. A query that takes
+// longer to plan than to run avoids this by reading such a list through a subquery, which hides its length from the planner.
 const genericPlanArrayLength = 10
 
 // replanningConnection has a query planned for its actual arguments when one of them is a longer list of ids.

@@ -72,8 +72,11 @@ WHERE requirement_selections.credential_id <> excluded.credential_id;
 DELETE FROM requirement_selections WHERE member_id = $1 AND item_id = $2 AND state = $3;
 
 -- name: ListSharedCandidates :many
+-- The subquery keeps a short list on the cached plan; see genericPlanArrayLength.
 SELECT member_id, id, version_number, category, title, state, expires_on, review_state, reviewer_note
-FROM shared_credentials WHERE member_id = ANY (@member_ids::uuid[]) AND NOT archived;
+FROM shared_credentials
+WHERE member_id = ANY (CASE WHEN cardinality(@member_ids::uuid[]) > 10 THEN @member_ids::uuid[] ELSE (SELECT @member_ids::uuid[]) END)
+  AND NOT archived;
 
 -- name: ListApprovedEarlierVersions :many
 SELECT r.member_id, v.credential_id, v.category, v.title, v.state, v.expires_on

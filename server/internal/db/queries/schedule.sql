@@ -90,7 +90,11 @@ WHERE member_id = ANY (@member_ids::uuid[]) AND ends_at > @now AND NOT is_cancel
 GROUP BY member_id, facility_id;
 
 -- name: ListFutureShifts :many
-SELECT * FROM shift_records WHERE member_id = ANY (@member_ids::uuid[]) AND ends_at > @now AND NOT is_cancelled ORDER BY starts_at, id;
+-- The subqueries keep a short list on the cached plan; see genericPlanArrayLength.
+SELECT * FROM shift_records
+WHERE member_id = ANY (CASE WHEN cardinality(@member_ids::uuid[]) > 10 THEN @member_ids::uuid[] ELSE (SELECT @member_ids::uuid[]) END)
+  AND ends_at > (SELECT @now::timestamptz) AND NOT is_cancelled
+ORDER BY starts_at, id;
 
 -- name: GetFacilityAssignment :one
 SELECT * FROM facility_assignments WHERE id = $1;

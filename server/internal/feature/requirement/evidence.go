@@ -17,7 +17,7 @@ type Snapshot struct {
 	Evidence map[uuid.UUID]*Evidence
 }
 
-// LoadSnapshot runs a constant number of queries for any number of members. The caller authorizes.
+// LoadSnapshot runs a bounded number of queries for any number of members. The caller authorizes.
 // A member who is not sharing has evidence without credentials.
 func LoadSnapshot(ctx context.Context, queries *db.Queries, now time.Time, members ...db.MemberRecord) (Snapshot, error) {
 	policy, err := LoadPolicy(ctx, queries, lo.UniqMap(members, func(member db.MemberRecord, _ int) uuid.UUID { return member.OrganizationID })...)
@@ -96,8 +96,15 @@ func (s Snapshot) loadCandidates(ctx context.Context, queries *db.Queries, membe
 			renewals.CredentialIds = append(renewals.CredentialIds, row.ID)
 		}
 	}
-	earlierRows, err := queries.ListApprovedEarlierVersions(ctx, renewals)
-	for _, row := range earlierRows {
+	return s.loadEarlierVersions(ctx, queries, renewals)
+}
+
+func (s Snapshot) loadEarlierVersions(ctx context.Context, queries *db.Queries, renewals db.ListApprovedEarlierVersionsParams) error {
+	if len(renewals.CredentialIds) == 0 {
+		return nil
+	}
+	rows, err := queries.ListApprovedEarlierVersions(ctx, renewals)
+	for _, row := range rows {
 		evidence := s.Evidence[row.MemberID]
 		evidence.earlierVersions = append(evidence.earlierVersions, Candidate{
 			CredentialID: row.CredentialID, State: row.State, ExpiresOn: row.ExpiresOn,
