@@ -21,7 +21,8 @@ export function groupBy<Item>(items: readonly Item[], getKey: (item: Item) => st
 
 /** Orders by UTF-16 code unit, which is chronological for calendar dates. */
 export function compareCodeUnits(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
 }
 
 /** Returns the latest date first, and within a date the latest edit first. */
