@@ -2,6 +2,7 @@ package db
 
 import (
 	"context"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -13,20 +14,31 @@ import (
 // longer to plan than to run avoids this by reading such a list through a subquery, which hides its length from the planner.
 const genericPlanArrayLength = 10
 
-// replanningConnection has a query planned for its actual arguments when one of them is a longer list of ids.
+// replanningConnection has a query planned for its actual arguments when the cached plan would expect too few rows.
 // A plan that suits ten members can take quadratic time for 2,000.
 type replanningConnection struct {
 	DBTX
 }
 
 func (c replanningConnection) Query(ctx context.Context, statement string, arguments ...any) (pgx.Rows, error) {
-	for _, argument := range arguments {
-		if ids, isIDList := argument.([]uuid.UUID); isIDList && len(ids) > genericPlanArrayLength {
-			// This mode uses the unnamed statement, whose plan is never cached.
-			return c.DBTX.Query(ctx, statement, append([]any{pgx.QueryExecModeCacheDescribe}, arguments...)...)
-		}
+	if slices.ContainsFunc(arguments, exceedsCachedEstimate) {
+		// This mode uses the unnamed statement, whose plan is never cached.
+		arguments = append([]any{pgx.QueryExecModeCacheDescribe}, arguments...)
 	}
 	return c.DBTX.Query(ctx, statement, arguments...)
+}
+
+// exceedsCachedEstimate reports whether argument is a long list of ids, or an omitted id filter,
+// which the cached plan assumes to be present.
+func exceedsCachedEstimate(argument any) bool {
+	switch value := argument.(type) {
+	case []uuid.UUID:
+		return len(value) > genericPlanArrayLength
+	case *uuid.UUID:
+		return value == nil
+	default:
+		return false
+	}
 }
 
 func newQueries(connection DBTX) *Queries {

@@ -26,6 +26,10 @@ import (
 // minDefaultPoolSize replaces pgx's 4, with which a small machine's cores idle while requests wait for a connection.
 const minDefaultPoolSize = 8
 
+// plannerSettings applies to every connection. A query over a large organization passes PostgreSQL's cost threshold for JIT,
+// whose compilation takes longer than it saves. The default random_page_cost, 4, prefers scanning 20,000 rows to 100 index lookups.
+const plannerSettings = "SET jit = off; SET random_page_cost = 1.1"
+
 // Connect opens a pool and checks that the database answers.
 func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	config, err := pgxpool.ParseConfig(databaseURL)
@@ -43,8 +47,7 @@ func Connect(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 		connection.TypeMap().RegisterType(&pgtype.Type{
 			Name: "timestamptz", OID: pgtype.TimestamptzOID, Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 		})
-		// A query over a large organization passes PostgreSQL's cost threshold for JIT, whose compilation takes longer than it saves.
-		_, err := connection.Exec(ctx, "SET jit = off")
+		_, err := connection.Exec(ctx, plannerSettings)
 		return err
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, config)
