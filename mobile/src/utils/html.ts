@@ -10,7 +10,7 @@ type Content = Markup | Markup[] | string | number | false | undefined;
 
 /** A template tag that escapes every interpolated value except Markup. */
 export function markup(literals: TemplateStringsArray, ...values: Content[]): Markup {
-  return { source: literals.map((literal, index) => literal + renderContent(values[index])).join('') };
+  return { source: literals.reduce((source, literal, index) => source + renderContent(values[index - 1]) + literal) };
 }
 
 function renderContent(content: Content): string {

@@ -1,7 +1,7 @@
 import { startOfWeek } from 'date-fns/startOfWeek';
 
 import type { CaseCounts, CaseLog, CaseTotals } from '@/api/schema.gen';
-import { compareCodeUnits, groupBy, sumDecimalsBy } from '@/utils/aggregates';
+import { compareCodeUnits, groupBy, sumBy, sumDecimalsBy } from '@/utils/aggregates';
 import { type CalendarDate, parseCalendarDate, toCalendarDate } from '@/utils/dates';
 
 import { AGE_BAND_LABELS, ANESTHESIA_TYPE_LABELS, ASA_CLASS_OPTIONS, TECHNIQUE_LABELS } from './presentation';
@@ -45,8 +45,11 @@ export function countCasesThisWeek(cases: CaseLog[], today: CalendarDate): numbe
 
 /** Ignores letter case, and names each count by the spelling that sorts first. */
 function countKeys(keys: string[]): CaseCounts {
-  return groupBy(keys, (key) => key.toLowerCase())
-    .map(([, spellings]) => ({ key: spellings.sort()[0], count: spellings.length }))
+  const countsBySpelling = new Map<string, number>();
+  for (const key of keys) countsBySpelling.set(key, (countsBySpelling.get(key) ?? 0) + 1);
+  const spellings = [...countsBySpelling].sort(([first], [second]) => compareCodeUnits(first, second));
+  return groupBy(spellings, ([spelling]) => spelling.toLowerCase())
+    .map(([, variants]) => ({ key: variants[0][0], count: sumBy(variants, ([, count]) => count) }))
     .sort((first, second) => second.count - first.count || compareCodeUnits(first.key, second.key));
 }
 
