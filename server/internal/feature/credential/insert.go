@@ -14,7 +14,8 @@ func InsertCredentials(ctx context.Context, tx *db.Tx, ownerID uuid.UUID, inputs
 	rows := make([]db.CopyCredentialsParams, len(inputs))
 	versions := make([]db.CopyCredentialVersionsParams, len(inputs))
 	for index, input := range inputs {
-		id, versionID := uuid.New(), uuid.New()
+		// Time-ordered ids keep a large import's index writes on adjacent pages.
+		id, versionID := uuid.Must(uuid.NewV7()), uuid.Must(uuid.NewV7())
 		rows[index] = db.CopyCredentialsParams{ID: id, OwnerID: ownerID, CurrentVersionID: versionID, UpdatedAt: tx.Now}
 		versions[index] = db.CopyCredentialVersionsParams{
 			ID: versionID, CredentialID: id, VersionNumber: 1, Category: string(input.Category), Title: input.Title,
