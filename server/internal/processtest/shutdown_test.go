@@ -47,7 +47,7 @@ func TestShutdown_ClosesAStalledUploadAtTheTimeout(t *testing.T) {
 	d.assertNoOrphans(0)
 }
 
-func TestShutdown_ReleasesAStalledJobAtTheTimeout(t *testing.T) {
+func startWithStalledJob(t *testing.T) (*deployment, *serverProcess) {
 	d := createDeployment(t)
 	d.environment["SHUTDOWN_TIMEOUT"] = "100ms"
 	d.createDueReminders()
@@ -55,6 +55,11 @@ func TestShutdown_ReleasesAStalledJobAtTheTimeout(t *testing.T) {
 	d.blockWrites("notifications")
 	server := d.startServer()
 	d.waitUntilBlocked("CreateNotifications", 1)
+	return d, server
+}
+
+func TestShutdown_ReleasesAStalledJobAtTheTimeout(t *testing.T) {
+	d, server := startWithStalledJob(t)
 
 	server.beginShutdown()
 
@@ -64,13 +69,7 @@ func TestShutdown_ReleasesAStalledJobAtTheTimeout(t *testing.T) {
 }
 
 func TestShutdown_EndsWhenAJobsResultCannotBeStored(t *testing.T) {
-	d := createDeployment(t)
-	d.environment["SHUTDOWN_TIMEOUT"] = "100ms"
-	d.createDueReminders()
-	d.enqueueJobs(reminder.SendDueArgs{})
-	d.blockWrites("notifications")
-	server := d.startServer()
-	d.waitUntilBlocked("CreateNotifications", 1)
+	d, server := startWithStalledJob(t)
 	d.blockWrites("river_job")
 
 	server.beginShutdown()
