@@ -10,7 +10,7 @@ type Content = Markup | Markup[] | string | number | false | undefined;
 
 /** A template tag that escapes every interpolated value except Markup. */
 export function markup(literals: TemplateStringsArray, ...values: Content[]): Markup {
-  return { source: literals.reduce((source, literal, index) => source + renderContent(values[index - 1]) + literal) };
+  return { source: literals.reduce((source, literal, index) => source + literal + renderContent(values[index]), '') };
 }
 
 function renderContent(content: Content): string {
